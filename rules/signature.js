@@ -1,0 +1,18 @@
+export const MIN_SIGNATURE_POINTS = 20;
+export const MAX_SIGNATURE_POINTS = 20_000;
+
+export const countPoints = (strokes) => strokes.reduce((sum, stroke) => sum + stroke.length, 0);
+
+export const isLongEnough = (strokes) => countPoints(strokes) >= MIN_SIGNATURE_POINTS;
+
+/** SVG path data for the pad, the console and the PDF. A lone point becomes a dot. */
+export const strokePath = (stroke) =>
+  stroke.map(({ x, y }, index) => (index ? `L${x} ${y}` : `M${x} ${y}l0.01 0`)).join("");
+
+export function signatureBounds(strokes) {
+  const xs = strokes.flatMap((stroke) => stroke.map(({ x }) => x));
+  const ys = strokes.flatMap((stroke) => stroke.map(({ y }) => y));
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x || 1, height: Math.max(...ys) - y || 1 };
+}
