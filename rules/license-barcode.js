@@ -63,15 +63,15 @@ function splitLines({ directory, subfile }) {
 
   // An unterminated value is whole only if the directory says that just the terminator is missing.
   const missing = Number(/(?:DL|EN)\d{4}(\d{4})/.exec(directory)?.[1]) - own.length;
-  if (missing !== 1 || !lines.at(-1)) lines.pop();
+  const unterminated = missing === 1 && lines.at(-1) ? "" : lines.pop();
 
   // A scanner that loses the terminator glues the state's subfile onto the last value.
   const stateMark = /Z[A-Z]/.exec(directory)?.[0].repeat(2);
   const isGlued = !text.startsWith(stateMark, own.length) && lines.at(-1)?.includes(stateMark);
   if (isGlued) lines.pop();
 
-  const hasEnded = stateSubfileAt >= 0 || own.includes("\r") || missing <= 2;
-  return { lines, mayBeCut: isGlued || !hasEnded };
+  const hasEnded = stateSubfileAt >= 0 || own.includes("\r") || missing <= 1;
+  return { lines, mayBeCut: isGlued || !hasEnded || unterminated.startsWith("DAD") };
 }
 
 function readElements(lines) {

@@ -1,14 +1,16 @@
 // The demo fleet's pictures: any body type, in any paint, from three sides.
 import { BODIES } from "./bodies.js";
-import { drawFront, drawRear } from "./end-views.js";
+import { drawFront } from "./front-view.js";
 import { BLACK, PAINTS, WHITE } from "./paints.js";
+import { drawRear } from "./rear-view.js";
 import { drawSide } from "./side-view.js";
 import { box, disc, group, linear, radial } from "./svg.js";
 
 const WIDTH = 1200;
 const HEIGHT = 750;
-const UPWARDS = [0, 1, 0, 0];
 const DOWNWARDS = [0, 0, 0, 1];
+// Cars are drawn with y flipped, so on them the same direction runs from the road to the roof.
+const UPWARDS = DOWNWARDS;
 const ACROSS = [0, 0, 1, 0];
 
 // `scale` is pixels to the centimetre, and keeps every car inside the central 80% of the picture.
@@ -87,7 +89,7 @@ function materials({ light, base, shade, tint }, { sill, height, end }) {
       [1, WHITE],
     ]),
     linear("halo", DOWNWARDS, [
-      [0, WHITE, 0.6],
+      [0, WHITE, 0.5],
       [0.8, WHITE, 0.15],
     ]),
   ];

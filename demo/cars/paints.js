@@ -3,9 +3,9 @@ export const PAINTS = {
   white: {
     label: "Pearl White",
     light: "#ffffff",
-    base: "#eceff3",
-    shade: "#a3adbb",
-    tint: "#bfd0e2",
+    base: "#e7ebf0",
+    shade: "#98a3b3",
+    tint: "#b4c8de",
   },
   silver: { label: "Silver", light: "#f1f4f7", base: "#b7bfc9", shade: "#6b7583", tint: "#e6d9c8" },
   graphite: {

@@ -38,8 +38,8 @@ function cabin({ windows, pillars, glassTop, belt: [, belt], mirror }) {
     svg`M${below - width / 2} ${belt}h${width}L${above + width / 2} ${top}h${-width}Z`;
   const [frontPillar] = pillars[0];
   const seat = (x) => [
-    box(x, belt + 12, 12, 15, 5, TRIM, 0.55),
-    shape(svg`M${x + 1} ${belt}v8q8 7 17 0l3 -8Z`, TRIM, 0.55),
+    shape(svg`M${x + 2} ${belt + 12}l-3 12q0 4 4 4q4 0 5 -4l2 -9q0 -3 -8 -3Z`, TRIM, 0.6),
+    shape(svg`M${x + 4} ${belt}l-2 8q6 5 12 1l4 -9Z`, TRIM, 0.6),
   ];
   const gleam = (x, width) => svg`M${x} ${belt}h${width}l22 ${glassTop - belt - 1}h${-width}Z`;
   return [
@@ -194,6 +194,7 @@ export function drawSide(body, paint) {
     body.rails && roofRails(body),
     shape(side.screens, "url(#glass)"),
     cabin(side),
+    line(outline, paint.shade, 1.2),
     paintwork("url(#paint)"),
     paintwork("url(#curve)"),
     line(side.windows, CHROME, 3.4, 0.85),
