@@ -1,0 +1,41 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import Icon from "./components/Icon";
+import paperTheme from "./constants/paperTheme";
+import { DialogProvider } from "./context/DialogContext";
+import useSessionWatch from "./hooks/account/useSessionWatch";
+import useConnectionWatch from "./hooks/useConnectionWatch";
+import useStartUp from "./hooks/useStartUp";
+import Navigation from "./navigation/Navigation";
+import { queryClient } from "./stores/queryCache";
+
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
+SplashScreen.preventAutoHideAsync();
+
+/** What runs for as long as the app does, whichever screen is open. */
+function Watchers() {
+  useConnectionWatch();
+  useSessionWatch();
+  return null;
+}
+
+export default function App() {
+  if (!useStartUp()) return null;
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <DialogProvider>
+            <StatusBar style="dark" />
+            <Navigation onReady={SplashScreen.hide} />
+            <Watchers />
+          </DialogProvider>
+        </PaperProvider>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

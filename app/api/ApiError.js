@@ -1,0 +1,17 @@
+/** A failed call. `message` is fit to show; `status` is 0 when the server never answered. */
+export class ApiError extends Error {
+  constructor({ status = 0, code, message, fields = {}, ...extras }) {
+    super(message);
+    Object.assign(this, { name: "ApiError", status, code, fields, extras });
+  }
+}
+
+export const offlineError = (
+  message = "We can't reach the server. Check your connection and try again.",
+) => new ApiError({ code: "offline", message });
+
+export const timeoutError = () =>
+  new ApiError({ code: "timeout", message: "The server is taking too long to answer. Try again." });
+
+/** A wrong password is a 401 too, but says nothing about the session. */
+export const endsSession = (error) => error.status === 401 && error.code !== "wrong_credentials";

@@ -1,0 +1,21 @@
+import { path } from "./path.js";
+
+export default ({ get, post, remove }) => ({
+  listSlots: (query) => get("/slots", query),
+  bookAppointment: (appointment) => post("/appointments", appointment),
+  cancelAppointment: (id) => remove(path`/appointments/${id}`),
+  getReturnQuote: (id, returnDate) => get(path`/subscriptions/${id}/return-quote`, { returnDate }),
+  giveNotice: (id, returnDate) => post(path`/subscriptions/${id}/return`, { returnDate }),
+  cancelNotice: (id) => remove(path`/subscriptions/${id}/return`),
+  requestRoadside: (request) => post("/roadside", request),
+  listPayments: (page) => get("/payments", page),
+  getBilling: () => get("/billing"),
+  payBalance: () => post("/billing/pay"),
+  createMethodSetup: () => post("/payment-method-setups"),
+  getMethodSetup: (id) => get(path`/payment-method-setups/${id}`),
+  listChat: (page) => get("/chat", page),
+  sendChat: (message) => post("/chat", message),
+  markChatRead: () => post("/chat/read"),
+  listNotifications: (page) => get("/notifications", page),
+  markNotificationsRead: () => post("/notifications/read"),
+});

@@ -1,0 +1,1 @@
+export { readBlob as readImage } from "./client";

@@ -1,0 +1,42 @@
+const NAME = "Car Subscription";
+const APP_ID = "com.example.carsubscription";
+const CAMERA = "The camera scans your driver's license and takes photos for support.";
+const PHOTOS = "Choose a photo of your driver's license, or one to send to support.";
+const LOCATION = "Your location suggests the nearest city and tells roadside help where you are.";
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+export default {
+  name: NAME,
+  slug: "car-subscription",
+  version: "0.1.0",
+  scheme: "carsubscription",
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: { package: APP_ID },
+  web: { output: "single" },
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  plugins: [
+    "expo-secure-store",
+    "expo-notifications",
+    "expo-web-browser",
+    [
+      "expo-camera",
+      { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      "expo-image-picker",
+      { photosPermission: PHOTOS, cameraPermission: CAMERA, microphonePermission: false },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
+  ],
+};

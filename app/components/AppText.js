@@ -1,0 +1,30 @@
+import { StyleSheet, Text } from "react-native";
+import { colors, type } from "../constants/theme";
+
+const MUTED_VARIANTS = ["support", "caption", "tiny", "eyebrow"];
+
+/** All text. `variant` is a key of the theme's `type`; `level` makes it a heading (one 1 a screen). */
+export default function AppText({
+  variant = "body",
+  color,
+  center = false,
+  level,
+  style,
+  ...props
+}) {
+  const defaultColor = MUTED_VARIANTS.includes(variant) ? colors.textMuted : colors.text;
+  return (
+    <Text
+      {...(level && { role: "heading", "aria-level": level })}
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[variants[variant], { color: color ?? defaultColor }, center && styles.center, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(type);
+
+const styles = StyleSheet.create({
+  center: { textAlign: "center" },
+});

@@ -1,0 +1,49 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { colors, radii, space } from "../constants/theme";
+import useTopClearance from "../navigation/useTopClearance";
+import AppText from "./AppText";
+import Column from "./Column";
+
+/** The near-black header: `left`, a title over a subtitle, `right`, and any children below. */
+export default function DarkHeader({ title, subtitle, left, right, maxWidth, children }) {
+  const top = useTopClearance();
+  const focused = useIsFocused();
+  return (
+    <View style={[styles.header, { paddingTop: top + space.lg }]}>
+      {focused && top > 0 && <StatusBar style="light" />}
+      <Column maxWidth={maxWidth} style={styles.content}>
+        {title ? (
+          <View style={styles.row}>
+            {left}
+            <View style={styles.titles}>
+              <AppText variant="title" level={1} color={colors.onDark}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="support" color={colors.onDarkMuted}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            {right}
+          </View>
+        ) : null}
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingBottom: space.xl,
+    backgroundColor: colors.dark,
+    borderBottomLeftRadius: radii.header,
+    borderBottomRightRadius: radii.header,
+  },
+  content: { gap: space.lg, paddingHorizontal: space.lg },
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  titles: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,6 @@
+import Notice from "./Notice";
+
+/** A failed action's message, or nothing while there is no `error`. */
+export default function ErrorNotice({ error, ...props }) {
+  return error ? <Notice tone="failed" message={error.message} {...props} /> : null;
+}

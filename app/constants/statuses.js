@@ -1,0 +1,21 @@
+// The tone and wording of every status that a pill can show.
+export const STATUSES = {
+  none: { tone: "finished", label: "Not scanned" },
+  pending: { tone: "waiting", label: "Pending" },
+  approved: { tone: "live", label: "Approved" },
+  declined: { tone: "failed", label: "Declined" },
+  draft: { tone: "waiting", label: "On hold" },
+  signed: { tone: "accepted", label: "Signed" },
+  paid: { tone: "accepted", label: "Paid" },
+  scheduled: { tone: "planned", label: "Scheduled" },
+  ready: { tone: "accepted", label: "Ready" },
+  active: { tone: "live", label: "Active" },
+  returning: { tone: "waiting", label: "Returning" },
+  returned: { tone: "finished", label: "Returned" },
+  cancelled: { tone: "failed", label: "Cancelled" },
+  succeeded: { tone: "live", label: "Succeeded" },
+  failed: { tone: "failed", label: "Failed" },
+  refunded: { tone: "finished", label: "Refunded" },
+  booked: { tone: "planned", label: "Booked" },
+  coming_soon: { tone: "planned", label: "Coming soon" },
+};

@@ -1,0 +1,25 @@
+import { api } from "../../api";
+import { queryClient } from "../../stores/queryCache";
+import { accountKey } from "../../stores/queryKeys";
+import { acceptUser, currentUser } from "../../stores/user";
+import { useServerQuery } from "../useServerQuery";
+
+async function fetchMe() {
+  const user = await api.getMe();
+  return acceptUser(user) ? user : (currentUser() ?? user);
+}
+
+/** Asks again now, for after a call that changes the user, such as a scan or a driver link. */
+export const refreshMe = () => queryClient.refetchQueries({ queryKey: accountKey("me") });
+
+/** The query for the signed-in User. Its `data` is undefined for a guest. */
+export default function useMe(options) {
+  return useServerQuery({
+    key: ["me"],
+    queryFn: fetchMe,
+    persist: true,
+    staleTime: 10_000,
+    refetchOnWindowFocus: "always",
+    ...options,
+  });
+}

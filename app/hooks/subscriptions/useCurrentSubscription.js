@@ -1,0 +1,24 @@
+import { OPEN_STATES } from "../../../rules/subscription-states";
+import { api } from "../../api";
+import { queryClient } from "../../stores/queryCache";
+import { accountKey } from "../../stores/queryKeys";
+import { useServerQuery } from "../useServerQuery";
+
+/** Refetches every query whose key starts with "subscriptions". */
+export const refreshSubscriptions = () =>
+  queryClient.invalidateQueries({ queryKey: accountKey("subscriptions") });
+
+async function fetchCurrent() {
+  const [newest] = (await api.listSubscriptions({ limit: 1 })).items;
+  return OPEN_STATES.includes(newest?.state) ? newest : null;
+}
+
+/** The query for the user's open subscription. Its `data` is null when there is none. */
+export default function useCurrentSubscription(options) {
+  return useServerQuery({
+    key: ["subscriptions", "current"],
+    queryFn: fetchCurrent,
+    persist: true,
+    ...options,
+  });
+}

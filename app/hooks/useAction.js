@@ -1,0 +1,55 @@
+import { useRef, useState } from "react";
+import { offlineError } from "../api/ApiError";
+import { useDialog } from "../context/DialogContext";
+import { isOnline } from "../stores/connection";
+
+/**
+ * Every write goes through here. `run(...args)` ignores a second tap, refuses offline, and never
+ * rejects: it resolves to `{ ok, data, error }`. A failure opens a dialog, unless `inline` says
+ * that the screen shows `error` itself, or `onError(error, ...args)` returns true: handled.
+ */
+export default function useAction(
+  perform,
+  {
+    onSuccess,
+    onError,
+    inline = false,
+    errorTitle = "That didn't work",
+    offlineMessage = "This needs a connection. Reconnect and try again.",
+  } = {},
+) {
+  const dialog = useDialog();
+  const running = useRef(false);
+  const [state, setState] = useState({ busy: false, error: null });
+
+  async function attempt(args) {
+    try {
+      if (!isOnline()) throw offlineError(offlineMessage);
+      const data = await perform(...args);
+      await onSuccess?.(data, ...args);
+      return { ok: true, data };
+    } catch (error) {
+      return { ok: false, error };
+    }
+  }
+
+  async function run(...args) {
+    if (running.current) return { ok: false };
+    running.current = true;
+    setState({ busy: true, error: null });
+    const outcome = await attempt(args);
+    running.current = false;
+    const { error = null } = outcome;
+    setState({ busy: false, error });
+    if (error && (await onError?.(error, ...args)) !== true && !inline && error.status !== 401) {
+      dialog.alert(
+        error.code === "offline"
+          ? { icon: "cloud-offline-outline", title: "You're offline", message: error.message }
+          : { icon: "alert-circle-outline", title: errorTitle, message: error.message },
+      );
+    }
+    return outcome;
+  }
+
+  return { run, ...state, reset: () => setState((last) => ({ ...last, error: null })) };
+}

@@ -1,0 +1,41 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { scopedKey } from "../stores/queryKeys";
+import { useSession } from "../stores/session";
+
+function useScopedOptions({ scope = "account", key, persist = false, enabled = true, ...options }) {
+  const session = useSession();
+  return {
+    queryKey: scopedKey(scope, session, key),
+    enabled: enabled && (scope !== "account" || session.userId !== null),
+    ...(persist && { meta: { persist }, gcTime: Infinity }),
+    ...options,
+  };
+}
+
+/**
+ * Every read goes through here. It takes useQuery's options, with these in place of `queryKey`:
+ * - `key`: the resource, such as ["payments", id].
+ * - `scope`: "account" (the default; idle for guests), "priced" (anything that can carry a driver
+ *   price; dropped when the user or their link changes) or "public".
+ * - `persist`: keep it on the device for reading offline. Never for license data.
+ */
+export function useServerQuery(options) {
+  return useQuery(useScopedOptions(options));
+}
+
+const joinPages = ({ pages }) => ({
+  // A record can slip onto two pages when the list changes between them.
+  items: [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()],
+  total: pages[0].total,
+});
+
+/** The same for a paged list. `fetchPage(cursor)` gets a page; `data` is `{ items, total }`. */
+export function useServerList({ fetchPage, ...options }) {
+  return useInfiniteQuery({
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages,
+    ...useScopedOptions(options),
+  });
+}

@@ -1,0 +1,13 @@
+import { api } from "../api";
+import { useServerQuery } from "./useServerQuery";
+
+/** The operator's settings, or undefined until they have loaded once. */
+export default function useSettings() {
+  return useServerQuery({
+    scope: "public",
+    key: ["settings"],
+    queryFn: () => api.getSettings(),
+    persist: true,
+    staleTime: 60_000,
+  }).data;
+}

@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useEffect } from "react";
+import { Platform } from "react-native";
+import { APP_NAME } from "../constants/app";
+import { colors } from "../constants/theme";
+import { preloadComponent } from "../hooks/useLazyComponent";
+import useReducedMotion from "../hooks/useReducedMotion";
+import { useDeviceMarket } from "../stores/market";
+import { useSession } from "../stores/session";
+import linking from "./linking";
+import { navigationRef } from "./navigate";
+import { PAGE_NAMES } from "./routes";
+import { screenProps } from "./screenProps";
+import { LAZY_SCREENS } from "./screens";
+import Tabs from "./Tabs";
+
+const PRELOAD_AFTER_MS = 3000;
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const DOCUMENT_TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
+};
+
+const Stack = createStackNavigator();
+
+const isNewcomer = () => !useSession.getState().userId && !useDeviceMarket.getState().marketId;
+
+/** The website fetches its other screens early, so that they open at once, and offline too. */
+function usePreloadedScreens() {
+  useEffect(() => {
+    if (Platform.OS !== "web") return undefined;
+    const preload = () => Promise.allSettled(Object.values(LAZY_SCREENS).map(preloadComponent));
+    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
+export default function Navigation({ onReady }) {
+  const still = useReducedMotion();
+  usePreloadedScreens();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={THEME}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={onReady}
+    >
+      <Stack.Navigator
+        initialRouteName={isNewcomer() ? "Welcome" : "Tabs"}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(still && { animation: "none" }),
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {PAGE_NAMES.map((name) => (
+          <Stack.Screen key={name} {...screenProps(name)} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

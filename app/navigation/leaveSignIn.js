@@ -1,0 +1,20 @@
+import { CommonActions } from "@react-navigation/native";
+import { useDeviceMarket } from "../stores/market";
+import { navigationRef, resetTo } from "./navigate";
+
+const SIGN_IN_PAGES = ["Welcome", "SignIn", "PasswordReset"];
+
+/** Returns to whatever asked for an account. From Welcome it goes on to a city, then to Browse. */
+export default function leaveSignIn(user) {
+  const { routes } = navigationRef.getRootState();
+  const first = routes.findIndex(({ name }) => SIGN_IN_PAGES.includes(name));
+  if (first === -1) return;
+  if (first > 0 && routes[first].name !== "Welcome") {
+    const index = first - 1;
+    navigationRef.dispatch((state) =>
+      CommonActions.reset({ ...state, index, routes: state.routes.slice(0, first) }),
+    );
+  } else {
+    resetTo((user.marketId ?? useDeviceMarket.getState().marketId) ? "Browse" : "Market");
+  }
+}

@@ -1,0 +1,41 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Platform, StyleSheet, View } from "react-native";
+import Lazy from "../components/Lazy";
+import { useSignedIn } from "../stores/session";
+import { ROUTES } from "./routes";
+import { EAGER_SCREENS, LAZY_SCREENS } from "./screens";
+import SignInGate from "./SignInGate";
+
+// A covered screen keeps its scroll position, but a browser's keyboard must not reach into it.
+function Layer({ children }) {
+  const covered = !useIsFocused() && Platform.OS === "web";
+  return <View style={[styles.layer, covered && styles.covered]}>{children}</View>;
+}
+
+function propsFor(name) {
+  const route = ROUTES[name];
+  const Eager = EAGER_SCREENS[name];
+
+  function RoutedScreen(props) {
+    const locked = !useSignedIn() && route.account;
+    const screen = Eager ? <Eager {...props} /> : <Lazy load={LAZY_SCREENS[name]} {...props} />;
+    return <Layer>{locked ? <SignInGate route={route} /> : screen}</Layer>;
+  }
+
+  return {
+    name,
+    component: RoutedScreen,
+    options: { title: route.title },
+    getId: route.idParam && (({ params }) => params[route.idParam]),
+  };
+}
+
+const PROPS = Object.fromEntries(Object.keys(ROUTES).map((name) => [name, propsFor(name)]));
+
+/** What a navigator needs to register the screen of this name. */
+export const screenProps = (name) => PROPS[name];
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  covered: { visibility: "hidden" },
+});

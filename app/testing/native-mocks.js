@@ -1,0 +1,47 @@
+// Stand-ins for what only a phone has. A test steers one through its jest.fn().
+require("react-native-gesture-handler/jestSetup");
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
+
+jest.mock("expo-secure-store", () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => secrets.set(key, value),
+    deleteItemAsync: async (key) => secrets.delete(key),
+  };
+});
+jest.mock("expo-font", () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  createURL: (path) => `carsubscription://${path.replace(/^\//, "")}`,
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+}));
+jest.mock("expo-web-browser", () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: "opened" })),
+  openAuthSessionAsync: jest.fn(async () => ({ type: "cancel" })),
+}));
+jest.mock("expo-location", () => ({
+  Accuracy: { Low: 2, Balanced: 3, High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "denied" })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));
+// React Navigation's stack and react-native-modal still use InteractionManager, and are told so.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default() {} }));
