@@ -155,8 +155,10 @@ function lowerTrim(body, paint) {
       ];
   return [
     box(rear + reach - 1, sill - 1, front - rear - 2 * reach + 2, cladding ? 10 : 4, 1, TRIM),
+    '<g stroke-linecap="butt">',
     line(arches(cladding ? 7 : 5), paint.light, 1.6, 0.4),
     cladding ? line(arches(2.4), "#22252b", 6) : line(arches(1.8), paint.shade, 3.6, 0.3),
+    "</g>",
     bumpers,
   ];
 }

@@ -2,7 +2,7 @@
 // angle doubled, so that the two sides of a bar agree and the strokes of printed text cancel out.
 const CELL = 12;
 const PATCH_RADIUS = 2;
-const SAME_PATCH_SHARE = 0.4;
+const CELLS_BETWEEN_PLACES = 3;
 
 function voteByCell({ data, width, height }) {
   const columns = Math.ceil(width / CELL);
@@ -46,18 +46,6 @@ function sumPatch(grid, index) {
   return { ...patch, strength: Math.hypot(patch.cos, patch.sin) };
 }
 
-/** The patches that touch `seed` and share its direction. */
-function spreadFrom(grid, patches, seed) {
-  const needed = SAME_PATCH_SHARE * seed.strength ** 2;
-  const reached = new Set([seed.index]);
-  for (const index of reached) {
-    for (const near of around(grid, index, 1)) {
-      if (patches[near].cos * seed.cos + patches[near].sin * seed.sin > needed) reached.add(near);
-    }
-  }
-  return reached;
-}
-
 /** Yields likely places as `{ x, y, angle }`, best first. `angle` runs across the bars. */
 export function* findBars(image) {
   const grid = voteByCell(image);
@@ -71,8 +59,6 @@ export function* findBars(image) {
       y: (Math.floor(seed.index / grid.columns) + 0.5) * CELL,
       angle: Math.atan2(seed.sin, seed.cos) / 2,
     };
-    for (const index of spreadFrom(grid, patches, seed)) {
-      for (const near of around(grid, index, 1)) covered.add(near);
-    }
+    for (const near of around(grid, seed.index, CELLS_BETWEEN_PLACES)) covered.add(near);
   }
 }

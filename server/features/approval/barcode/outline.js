@@ -1,11 +1,14 @@
 // Follows a barcode outwards from one place inside it, strip by strip, to find its corners.
 // The work is done in a turned frame: u runs across the bars and v along them.
+import { findBars } from "./find-bars.js";
 import { sampleAt } from "./grey-image.js";
 
 const STRIP_WIDTH = 32;
 const STEP = 16;
 const MAX_HALF_HEIGHT = 360;
 const MIN_STRIPS = 8;
+const MAX_PLACES = 60;
+const MAX_OUTLINES = 8;
 const INSIDE_SHARE = 0.5;
 const SLANTS = Array.from({ length: 31 }, (_, index) => (index - 15) * 0.02);
 
@@ -90,7 +93,7 @@ function findSlant(frame, u, top, bottom) {
 }
 
 /** The corners of the barcode at `place` with a margin around it, clockwise, or null. */
-export function outlineBarcode(image, place) {
+function outlineBarcode(image, place) {
   const frame = turnedFrame(image, place);
   const strips = [...followStrips(frame, -1).reverse(), ...followStrips(frame, 1)];
   if (strips.length < MIN_STRIPS) return null;
@@ -112,4 +115,26 @@ export function outlineBarcode(image, place) {
     };
   });
   return left && right && [left.upper, right.upper, right.lower, left.lower];
+}
+
+const isInside = ({ x, y }, corners) =>
+  corners.every((to, index) => {
+    const from = corners.at(index - 1);
+    return (to.x - from.x) * (y - from.y) >= (to.y - from.y) * (x - from.x);
+  });
+
+/** Yields the corners of what may be barcodes, best first. A card also has a one-dimensional one. */
+export function* outlineBarcodes(image) {
+  const found = [];
+  let placesLeft = MAX_PLACES;
+  for (const place of findBars(image)) {
+    if (found.length === MAX_OUTLINES || placesLeft === 0) return;
+    const runsAlike = ({ angle }) => Math.abs(Math.sin(angle - place.angle)) < 0.2;
+    if (found.some((earlier) => runsAlike(earlier) && isInside(place, earlier.corners))) continue;
+    placesLeft--;
+    const corners = outlineBarcode(image, place);
+    if (!corners) continue;
+    found.push({ angle: place.angle, corners });
+    yield corners;
+  }
 }

@@ -4,14 +4,12 @@ import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import sharp from "sharp";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
-import { findBars } from "./find-bars.js";
 import { fromGrey, straighten, toGrey } from "./grey-image.js";
-import { outlineBarcode } from "./outline.js";
+import { outlineBarcodes } from "./outline.js";
 
 const MAX_SIDE = 2400;
 const SEARCH_SIDE = 1200;
 const MIN_SIDE = 100;
-const MAX_PLACES = 5;
 const STRAIGHT_WIDTH = 1800;
 // Each undoes more blur than the one before.
 const SHARPENINGS = [
@@ -69,20 +67,17 @@ async function readOutlined(photo, corners) {
 
 export default async function readPhoto(bytes) {
   const fit = { fit: "inside", withoutEnlargement: true };
-  const photo = await toGrey(sharp(bytes).resize(MAX_SIDE, MAX_SIDE, fit).removeAlpha());
+  const photo = await toGrey(
+    sharp(bytes).resize(MAX_SIDE, MAX_SIDE, fit).flatten({ background: "#fff" }),
+  );
   if (Math.min(photo.width, photo.height) < MIN_SIDE) return null;
   const small = await toGrey(fromGrey(photo).resize(SEARCH_SIDE, SEARCH_SIDE, fit).blur(0.7));
   const scale = photo.width / small.width;
 
-  let tried = 0;
-  for (const place of findBars(small)) {
-    const corners = outlineBarcode(small, place)?.map(({ x, y }) => ({
-      x: x * scale,
-      y: y * scale,
-    }));
-    const text = corners && (await readOutlined(photo, corners));
+  for (const outline of outlineBarcodes(small)) {
+    const corners = outline.map(({ x, y }) => ({ x: x * scale, y: y * scale }));
+    const text = await readOutlined(photo, corners);
     if (text) return text;
-    if (++tried === MAX_PLACES) break;
   }
   return decode(photo);
 }
