@@ -9,7 +9,7 @@ import { outlineBarcodes } from "./outline.js";
 
 const MAX_SIDE = 2400;
 const SEARCH_SIDE = 1200;
-const MIN_SIDE = 100;
+const MIN_SIDE = 8;
 const STRAIGHT_WIDTH = 1800;
 // Each undoes more blur than the one before.
 const SHARPENINGS = [
@@ -71,7 +71,7 @@ export default async function readPhoto(bytes) {
     sharp(bytes).resize(MAX_SIDE, MAX_SIDE, fit).flatten({ background: "#fff" }),
   );
   if (Math.min(photo.width, photo.height) < MIN_SIDE) return null;
-  const small = await toGrey(fromGrey(photo).resize(SEARCH_SIDE, SEARCH_SIDE, fit).blur(0.7));
+  const small = await toGrey(fromGrey(photo).resize(SEARCH_SIDE, SEARCH_SIDE, { fit: "inside" }).blur(0.7));
   const scale = photo.width / small.width;
 
   for (const outline of outlineBarcodes(small)) {
