@@ -40,6 +40,22 @@ jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "denied" })),
   getCurrentPositionAsync: jest.fn(),
 }));
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true })),
+  launchCameraAsync: jest.fn(async () => ({ canceled: true })),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+// A shrunk photo keeps the address of its original.
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: {
+    manipulate(uri) {
+      const image = { width: 4000, height: 3000, saveAsync: async () => ({ uri }), release() {} };
+      const context = { renderAsync: async () => image, resize: () => context, release() {} };
+      return context;
+    },
+  },
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
 jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));
