@@ -13,7 +13,7 @@ config.watchFolders = [fromRoot("rules"), fromRoot("node_modules")];
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: fromRoot("node_modules", ".cache", "metro") }),
 ];
-config.resolver.assetExts.push("woff2");
+config.resolver.assetExts.push("woff2", "wasm");
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper is given Ionicons, so its own icon set would be dead weight.

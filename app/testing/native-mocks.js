@@ -40,6 +40,18 @@ jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "denied" })),
   getCurrentPositionAsync: jest.fn(),
 }));
+jest.mock("expo-camera", () => {
+  const { createElement, useImperativeHandle } = require("react");
+  let shots = 0;
+  const takePictureAsync = async () => ({ uri: `shot-${(shots += 1)}.jpg` });
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+    CameraView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ takePictureAsync }));
+      return createElement("CameraView", props);
+    },
+  };
+});
 jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true })),
   launchCameraAsync: jest.fn(async () => ({ canceled: true })),

@@ -1,6 +1,34 @@
+import { useState } from "react";
 import PageHeader from "../../components/PageHeader";
+import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
+import useIsExpired from "../../hooks/approval/useIsExpired";
+import useLatestScan from "../../hooks/approval/useLatestScan";
+import DecisionStep from "./DecisionStep";
+import ScanStep from "./ScanStep";
 
-export default function ApprovalScreen() {
-  return <Screen header={<PageHeader title="Get approved" />} />;
+export default function ApprovalScreen({ route }) {
+  const latest = useLatestScan();
+  const isExpired = useIsExpired();
+  const [scanningAgain, setScanningAgain] = useState(false);
+  const scan = latest.data;
+
+  if (scan === undefined) {
+    return (
+      <Screen header={<PageHeader title="Get approved" />}>
+        <QueryState query={latest} />
+      </Screen>
+    );
+  }
+  const lapsedOn = scan && isExpired(scan.expiry) ? scan.expiry : null;
+  if (!scan || scanningAgain || lapsedOn) {
+    return <ScanStep lapsedOn={lapsedOn} onSubmitted={() => setScanningAgain(false)} />;
+  }
+  return (
+    <DecisionStep
+      latest={latest}
+      vehicleId={route.params?.vehicleId}
+      onScanAgain={() => setScanningAgain(true)}
+    />
+  );
 }

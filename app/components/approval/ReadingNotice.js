@@ -1,0 +1,52 @@
+import Button from "../Button";
+import Notice from "../Notice";
+import Spinner from "../Spinner";
+import ExpiredNotice from "./ExpiredNotice";
+
+const RETAKE = "Retake the back in good light, with the whole barcode in view.";
+const UNREAD = {
+  unreadable: { title: "We couldn't read the barcode", message: RETAKE },
+  incomplete: { title: "We read only part of the barcode", message: RETAKE },
+  not_a_license: {
+    title: "That barcode is not a driver's license",
+    message: "Use the wide barcode on the back of your license.",
+  },
+};
+
+/** Says how reading the back went, unless it went well. Without `onType`, typing has begun. */
+export default function ReadingNotice({ reading, expired, onReadAgain, onType }) {
+  const { busy, fields, refuse, error } = reading;
+  if (fields) return expired ? <ExpiredNotice expiry={fields.expiry} /> : null;
+  if (busy)
+    return (
+      <Notice
+        tone="finished"
+        icon="barcode-outline"
+        message="Reading the barcode…"
+        right={<Spinner />}
+      />
+    );
+  if (refuse === "id_card") {
+    return (
+      <Notice
+        tone="failed"
+        title="This is an ID card"
+        message="A state ID card is not a license to drive. Scan your driver's license."
+      />
+    );
+  }
+  if (error) {
+    return (
+      <Notice tone="failed" title="We couldn't send your photo" message={error.message}>
+        <Button small variant="outline" label="Try again" onPress={onReadAgain} />
+      </Notice>
+    );
+  }
+  return (
+    <Notice {...(UNREAD[refuse] ?? UNREAD.unreadable)}>
+      {onType && (
+        <Button small variant="outline" label="Type the details instead" onPress={onType} />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,190 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Camera } from "expo-camera";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { openSettings } from "expo-linking";
+import { currentUser } from "../../stores/user";
+import {
+  currentRoute,
+  fake,
+  fillIn,
+  press,
+  renderApp,
+  setOffline,
+  signInAs,
+} from "../../testing/renderApp";
+
+const barcode = ({ type = "DL", dob = "04171990", expiry = "04172031" } = {}) =>
+  `@\n\x1e\rANSI 636035100001${type}00310070${type}DAQR40055271936\nDCSRUHL\nDACTOVA\nDADNONE\nDBB${dob}\nDBA${expiry}\r`;
+
+const callsTo = (name) => fake.calls.filter((call) => call.name === name);
+const submitButton = () => screen.getByRole("button", { name: "Submit for approval" });
+const onCamera = async (event, payload) => {
+  const camera = await screen.findByTestId("camera", { includeHiddenElements: true });
+  await act(async () => fireEvent(camera, event, payload));
+};
+
+async function openApproval(url = "/approval") {
+  await signInAs();
+  await renderApp(url);
+}
+
+async function scanWithCamera(result) {
+  await press("Scan your license");
+  await onCamera("cameraReady");
+  await press("Take photo of the front");
+  await onCamera("barcodeScanned", result);
+}
+
+async function choosePhotos(text) {
+  if (text) fake.world.barcodes.set("back.heic", text);
+  for (const side of ["front", "back"]) {
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: `${side}.heic` }] });
+    await press(`Choose photo of the ${side}`);
+  }
+}
+
+test("a live scan is confirmed and approved, and leads back to the same car", async () => {
+  await openApproval("/approval?vehicleId=corolla");
+  await scanWithCamera({ data: barcode() });
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("TOVA RUHL");
+  expect(screen.getByLabelText("Date of birth")).toHaveDisplayValue("04/17/1990");
+  await press("Submit for approval");
+  expect(await screen.findByText("$500")).toBeOnTheScreen();
+  expect(currentUser().approvalStatus).toBe("approved");
+  expect(callsTo("uploadImage")).toHaveLength(2);
+  await press("Back to your car");
+  expect(currentRoute()).toMatchObject({ name: "CarDetail", params: { vehicleId: "corolla" } });
+});
+
+test("Android's shortened text is passed over for the raw barcode", async () => {
+  await openApproval();
+  await scanWithCamera({ data: "DL Ruhl  Tova", raw: barcode() });
+  expect(await screen.findByLabelText("License number")).toHaveDisplayValue("R40055271936");
+});
+
+test("the camera keeps scanning past another barcode, and has a torch", async () => {
+  await openApproval();
+  await scanWithCamera({ data: "10049273815" });
+  expect(screen.getByText("That barcode is not a driver's license.")).toBeOnTheScreen();
+  await press("Turn torch on");
+  expect(screen.getByTestId("camera")).toHaveProp("enableTorch", true);
+});
+
+test("with the camera denied, it offers photos and Settings", async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await openApproval();
+  await press("Scan your license");
+  await press("Open Settings");
+  expect(openSettings).toHaveBeenCalled();
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: "front.heic" }] });
+  await press("Choose from photos");
+  expect(await screen.findByRole("button", { name: "Retake the front" })).toBeOnTheScreen();
+});
+
+test("a license is valid through its expiry day, by the market's calendar", async () => {
+  await openApproval();
+  await scanWithCamera({ data: barcode({ expiry: "02282027" }) });
+  expect(await screen.findByText(/expired license/)).toBeOnTheScreen();
+  expect(submitButton()).toBeDisabled();
+  await press("Retake the back");
+  await onCamera("barcodeScanned", { data: barcode({ expiry: "03012027" }) });
+  await waitFor(() => expect(submitButton()).toBeEnabled());
+});
+
+test("an ID card is named as such, and cannot be typed in", async () => {
+  await openApproval();
+  await choosePhotos(barcode({ type: "ID" }));
+  expect(await screen.findByText("This is an ID card")).toBeOnTheScreen();
+  expect(screen.queryByText("Type the details instead")).toBeNull();
+  expect(submitButton()).toBeDisabled();
+});
+
+test("an unreadable photo is typed in, and the agent's decision appears by itself", async () => {
+  await openApproval();
+  await choosePhotos();
+  await press("Type the details instead");
+  await fillIn("Full name", "Tova Ruhl");
+  await fillIn("License number", "R400-5527");
+  await fillIn("State", "il");
+  await fillIn("Date of birth", "17/4/1990");
+  await fillIn("Expiry date", "1/1/2020");
+  await press("Submit for approval");
+  expect(await screen.findByText("Enter the date as MM/DD/YYYY.")).toBeOnTheScreen();
+  expect(screen.getByText("This is an expired license.")).toBeOnTheScreen();
+  await fillIn("Date of birth", "04171990");
+  await fillIn("Expiry date", "4/17/2031");
+  await press("Submit for approval");
+  expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  const [scan] = fake.world.licenseScans;
+  expect(scan).toMatchObject({ dob: "1990-04-17", expiry: "2031-04-17", issuingState: "IL" });
+
+  fake.world.decideScan(scan, { decision: "approved", limitCents: 650_00 });
+  expect(await screen.findByText("$650")).toBeOnTheScreen();
+  expect(currentUser().approvedMonthlyLimitCents).toBe(650_00);
+});
+
+test("a decline gives its reason, and the user may scan again", async () => {
+  await openApproval();
+  await choosePhotos(barcode({ dob: "04172012" }));
+  await screen.findByText("Check your details");
+  await press("Submit for approval");
+  expect(await screen.findByText(/at least 18/)).toBeOnTheScreen();
+  await press("Scan again");
+  expect(await screen.findByRole("button", { name: "Scan the front" })).toBeOnTheScreen();
+});
+
+test("failed uploads lose neither the photos nor the details", async () => {
+  await openApproval();
+  await screen.findByText("Scan your driver's license");
+  await setOffline(true);
+  await choosePhotos(barcode());
+  await screen.findByText("We couldn't send your photo");
+  await setOffline(false);
+  await press("Try again");
+  await fillIn("Full name", "TOVA RUHL-OYE");
+  fake.refuseNext("uploadImage", { status: 503, message: "Try again in a moment." });
+  await press("Submit for approval");
+  expect(await screen.findByText("Try again in a moment.")).toBeOnTheScreen();
+  await press("Submit for approval");
+  expect(await screen.findByText("TOVA RUHL-OYE")).toBeOnTheScreen();
+  expect(fake.world.uploads).toHaveLength(2);
+});
+
+test("leaving with a photo taken asks first", async () => {
+  await openApproval();
+  await choosePhotos(barcode());
+  await press("Back");
+  await press("Stay");
+  expect(currentRoute().name).toBe("Approval");
+  await press("Back");
+  await press("Leave");
+  await waitFor(() => expect(currentRoute().name).not.toBe("Approval"));
+});
+
+test("nothing of the license is stored on the device", async () => {
+  await openApproval();
+  await scanWithCamera({ data: barcode() });
+  await press("Submit for approval");
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await screen.findByText("You're approved");
+  await waitFor(async () => expect(await stored()).toContain("approved\\"));
+  expect(await stored()).not.toMatch(/RUHL|R40055271936|1990-04-17/);
+});
+
+test("a license that has since expired asks for the new one", async () => {
+  const user = await signInAs();
+  fake.world.licenseScans.push(
+    fake.world.decideScan({ userId: user.id, expiry: "2027-02-01" }, { decision: "approved" }),
+  );
+  await renderApp("/approval");
+  expect(await screen.findByText(/expired license on file/)).toBeOnTheScreen();
+});
+
+test("samples are offered only in the demo", async () => {
+  fake.world.settings.demo = false;
+  await openApproval();
+  await screen.findByText("Scan your driver's license");
+  expect(screen.queryByText("Use a sample license")).toBeNull();
+});
