@@ -1,4 +1,6 @@
-const NAME = "Car Subscription";
+import { APP_NAME } from "./constants/app.js";
+import { colors } from "./constants/theme.js";
+
 const APP_ID = "com.example.carsubscription";
 const CAMERA = "The camera scans your driver's license and takes photos for support.";
 const PHOTOS = "Choose a photo of your driver's license, or one to send to support.";
@@ -7,17 +9,25 @@ const LOCATION = "Your location suggests the nearest city and tells roadside hel
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 export default {
-  name: NAME,
+  name: APP_NAME,
   slug: "car-subscription",
   version: "0.1.0",
   scheme: "carsubscription",
   orientation: "portrait",
   userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { output: "single" },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: colors.accent },
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    [
+      "expo-splash-screen",
+      { image: "./assets/mark.png", imageWidth: 240, backgroundColor: colors.accent },
+    ],
     "expo-secure-store",
     "expo-notifications",
     "expo-web-browser",

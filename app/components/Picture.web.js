@@ -1,15 +1,15 @@
-const FILL = { position: "absolute", width: "100%", height: "100%", objectFit: "cover" };
+const FILL = { position: "absolute", width: "100%", height: "100%" };
 
-export default function Picture({ uri, alt, onError }) {
+export default function Picture({ source, alt = "", fit = "cover", onError }) {
   return (
     <img
-      src={uri}
+      src={source.uri ?? source}
       alt={alt}
       loading="lazy"
       decoding="async"
       draggable={false}
       onError={onError}
-      style={FILL}
+      style={{ ...FILL, objectFit: fit }}
     />
   );
 }

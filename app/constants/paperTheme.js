@@ -1,11 +1,12 @@
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+// Not MD3LightTheme: Paper's Babel plugin cannot import that name alone, and takes all of Paper.
+import { configureFonts, DefaultTheme } from "react-native-paper";
 import { colors, fonts } from "./theme";
 
 export default {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.semibold, fontWeight: "normal" } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accentText,
     primaryContainer: colors.accentWash,
     onPrimaryContainer: colors.accentText,

@@ -7,19 +7,21 @@ import { isOnline } from "../stores/connection";
  * Every write goes through here. `run(...args)` ignores a second tap, refuses offline, and never
  * rejects: it resolves to `{ ok, data, error }`. A failure opens a dialog, unless `inline` says
  * that the screen shows `error` itself, or `onError(error, ...args)` returns true: handled.
+ * Where one action serves many rows, `tapKey(...args)` says which taps count as the same.
  */
 export default function useAction(
   perform,
   {
     onSuccess,
     onError,
+    tapKey,
     inline = false,
     errorTitle = "That didn't work",
     offlineMessage = "This needs a connection. Reconnect and try again.",
   } = {},
 ) {
   const dialog = useDialog();
-  const running = useRef(false);
+  const running = useRef(new Set());
   const [state, setState] = useState({ busy: false, error: null });
 
   async function attempt(args) {
@@ -34,13 +36,14 @@ export default function useAction(
   }
 
   async function run(...args) {
-    if (running.current) return { ok: false };
-    running.current = true;
+    const key = tapKey?.(...args);
+    if (running.current.has(key)) return { ok: false };
+    running.current.add(key);
     setState({ busy: true, error: null });
     const outcome = await attempt(args);
-    running.current = false;
+    running.current.delete(key);
     const { error = null } = outcome;
-    setState({ busy: false, error });
+    setState({ busy: running.current.size > 0, error });
     if (error && (await onError?.(error, ...args)) !== true && !inline && error.status !== 401) {
       dialog.alert(
         error.code === "offline"

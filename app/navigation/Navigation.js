@@ -12,7 +12,7 @@ import linking from "./linking";
 import { navigationRef } from "./navigate";
 import { PAGE_NAMES } from "./routes";
 import { screenProps } from "./screenProps";
-import { LAZY_SCREENS } from "./screens";
+import { loadLaterScreens } from "./screens";
 import Tabs from "./Tabs";
 
 const PRELOAD_AFTER_MS = 3000;
@@ -29,7 +29,8 @@ const isNewcomer = () => !useSession.getState().userId && !useDeviceMarket.getSt
 function usePreloadedScreens() {
   useEffect(() => {
     if (Platform.OS !== "web") return undefined;
-    const preload = () => Promise.allSettled(Object.values(LAZY_SCREENS).map(preloadComponent));
+    // A screen that finds them missing fetches them itself.
+    const preload = () => preloadComponent(loadLaterScreens).catch(() => {});
     const timer = setTimeout(preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);

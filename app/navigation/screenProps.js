@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import Lazy from "../components/Lazy";
 import { useSignedIn } from "../stores/session";
 import { ROUTES } from "./routes";
-import { EAGER_SCREENS, LAZY_SCREENS } from "./screens";
+import { FIRST_SCREENS, loadLaterScreens } from "./screens";
 import SignInGate from "./SignInGate";
 
 // A covered screen keeps its scroll position, but a browser's keyboard must not reach into it.
@@ -14,11 +14,11 @@ function Layer({ children }) {
 
 function propsFor(name) {
   const route = ROUTES[name];
-  const Eager = EAGER_SCREENS[name];
+  const First = FIRST_SCREENS[name];
 
   function RoutedScreen(props) {
     const locked = !useSignedIn() && route.account;
-    const screen = Eager ? <Eager {...props} /> : <Lazy load={LAZY_SCREENS[name]} {...props} />;
+    const screen = First ? <First {...props} /> : <Lazy load={loadLaterScreens} {...props} />;
     return <Layer>{locked ? <SignInGate route={route} /> : screen}</Layer>;
   }
 

@@ -73,3 +73,4 @@ jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").rando
 jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));
 // React Navigation's stack and react-native-modal still use InteractionManager, and are told so.
 jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default() {} }));
+jest.mock("react-native-reanimated-carousel", () => ({ Carousel: "Carousel" }));

@@ -96,7 +96,7 @@ function materials({ light, base, shade, tint }, { sill, height, end }) {
 }
 
 /** SVG text of 1200 by 750, or null for a body type, paint or view that does not exist. */
-export function drawCar(bodyType, paintName, viewName) {
+export function drawCar(bodyType, paintName, viewName, { backdrop = true } = {}) {
   const known =
     Object.hasOwn(BODIES, bodyType) &&
     Object.hasOwn(PAINTS, paintName) &&
@@ -108,13 +108,16 @@ export function drawCar(bodyType, paintName, viewName) {
   const road = Math.round(HEIGHT * 0.53 + (body.height * scale) / 2);
   const horizon = road - 70;
   const pixels = scale.toFixed(3);
-  return [
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" viewBox="0 0 ${WIDTH} ${HEIGHT}" stroke-linecap="round" stroke-linejoin="round">`,
-    `<defs>${materials(paint, body).join("")}</defs>`,
+  const room = [
     box(0, 0, WIDTH, HEIGHT, 0, WHITE),
     box(0, 0, WIDTH, horizon, 0, "url(#wall)"),
     disc(WIDTH / 2, 430, 370, "url(#halo)"),
     box(0, horizon, WIDTH, HEIGHT * 2 - horizon, 0, "url(#floor)"),
+  ];
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" viewBox="0 0 ${WIDTH} ${HEIGHT}" stroke-linecap="round" stroke-linejoin="round">`,
+    `<defs>${materials(paint, body).join("")}</defs>`,
+    ...(backdrop ? room : []),
     group(
       `translate(${WIDTH / 2} ${road}) scale(${pixels} -${pixels}) translate(${left} 0)`,
       VIEWS[viewName].draw(body, paint),

@@ -11,7 +11,7 @@ export default function CarPhoto({ photo, alt = "", width = 400, style, children
   return (
     <View style={[styles.frame, style]}>
       {photo && photo !== broken ? (
-        <Picture uri={photoUrl(photo, width)} alt={alt} onError={() => setBroken(photo)} />
+        <Picture source={photoUrl(photo, width)} alt={alt} onError={() => setBroken(photo)} />
       ) : (
         <Icon name="car-sport-outline" size={Math.min(width / 3, 56)} color={colors.fieldEdge} />
       )}

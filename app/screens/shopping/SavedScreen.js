@@ -1,6 +1,43 @@
+import CarCard from "../../components/cars/CarCard";
+import CarGrid from "../../components/cars/CarGrid";
+import EmptyState from "../../components/EmptyState";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
+import { layout } from "../../constants/theme";
+import useSavedVehicles from "../../hooks/catalog/useSavedVehicles";
+import useSaveToggle from "../../hooks/catalog/useSaveToggle";
+import useCurrentSubscription from "../../hooks/subscriptions/useCurrentSubscription";
+import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import { goTo } from "../../navigation/navigate";
 
 export default function SavedScreen() {
-  return <Screen header={<PageHeader title="Saved cars" />} />;
+  const saved = useSavedVehicles();
+  const { toggleSave } = useSaveToggle();
+  const myVehicleId = useCurrentSubscription().data?.vehicleId;
+  useRefetchOnFocus(saved);
+
+  return (
+    <Screen scroll={false} header={<PageHeader title="Saved cars" maxWidth={layout.site} />}>
+      <CarGrid
+        query={saved}
+        renderCar={(vehicle, style) => (
+          <CarCard
+            saved
+            vehicle={vehicle}
+            unavailableLabel={vehicle.id === myVehicleId ? "Yours" : undefined}
+            onToggleSave={toggleSave}
+            style={style}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title="No saved cars yet"
+            message="Tap the heart on a car to keep it here."
+            action={{ label: "Browse cars", onPress: () => goTo("Browse") }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

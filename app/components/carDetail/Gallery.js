@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, layout, radii, shadows, space } from "../../constants/theme";
+import CarPhoto from "../cars/CarPhoto";
+import IconButton from "../IconButton";
+import Lazy from "../Lazy";
+
+const loadSwiper = () => import("./Swiper");
+
+/** A car's photos. The arrows work at once; swiping joins in when its code has arrived. */
+export default function Gallery({ name, photos, width, overlap = 0, style }) {
+  const [index, setIndex] = useState(0);
+  const count = photos.length;
+  const renderPhoto = (position) => (
+    <CarPhoto
+      photo={photos[position]}
+      alt={`${name}, photo ${position + 1} of ${count}`}
+      width={width}
+      style={styles.photo}
+    />
+  );
+  const arrow = (step) => ({
+    fill: colors.card,
+    onPress: () => setIndex((index + step + count) % count),
+    style: styles.arrow,
+  });
+
+  if (count < 2) return <View style={[styles.gallery, style]}>{renderPhoto(0)}</View>;
+  return (
+    <View style={[styles.gallery, style]}>
+      <Lazy
+        load={loadSwiper}
+        fallback={renderPhoto(index)}
+        photos={photos}
+        index={index}
+        onIndexChange={setIndex}
+        renderPhoto={renderPhoto}
+      />
+      <View style={[styles.controls, { bottom: overlap + space.sm }]}>
+        <IconButton icon="arrow-back" label="Previous photo" {...arrow(-1)} />
+        <View
+          role="status"
+          accessible
+          aria-label={`Photo ${index + 1} of ${count}`}
+          style={styles.dots}
+        >
+          {photos.map((_, position) => (
+            <View key={position} style={[styles.dot, position === index && styles.current]} />
+          ))}
+        </View>
+        <IconButton icon="arrow-forward" label="Next photo" {...arrow(1)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { aspectRatio: layout.photoRatio, overflow: "hidden", backgroundColor: colors.track },
+  photo: { width: "100%", height: "100%", borderRadius: 0 },
+  controls: {
+    position: "absolute",
+    left: space.lg,
+    right: space.lg,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
+  arrow: { opacity: 0.9, boxShadow: shadows.control },
+  dots: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 6,
+    padding: 6,
+    backgroundColor: colors.card,
+    borderRadius: radii.pill,
+  },
+  dot: { width: 8, height: 8, backgroundColor: colors.lineStrong, borderRadius: radii.pill },
+  current: { width: 20, backgroundColor: colors.accent },
+});

@@ -1,0 +1,41 @@
+import { useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Carousel } from "react-native-reanimated-carousel";
+import useReducedMotion from "../../hooks/useReducedMotion";
+
+// Only a clearly sideways drag turns the photo, so that the page still scrolls under a thumb.
+function sidewaysOnly(gesture) {
+  gesture.activeOffsetX([-12, 12]).failOffsetY([-12, 12]);
+  gesture.config.touchAction = "pan-y";
+}
+
+export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
+  const carousel = useRef(null);
+  const firstIndex = useRef(index);
+  const animated = !useReducedMotion();
+
+  useEffect(() => {
+    if (carousel.current?.getCurrentIndex() !== index)
+      carousel.current?.scrollTo({ index, animated });
+  }, [index, animated]);
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <Carousel
+        ref={carousel}
+        data={photos}
+        defaultIndex={firstIndex.current}
+        loop={false}
+        renderItem={({ index: position }) => renderPhoto(position)}
+        onSnapToItem={onIndexChange}
+        onConfigurePanGesture={sidewaysOnly}
+        style={styles.carousel}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { width: "100%", height: "100%" },
+});

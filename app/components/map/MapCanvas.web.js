@@ -1,0 +1,79 @@
+import L from "leaflet";
+import "leaflet/dist/leaflet.css";
+import { useEffect, useRef, useState } from "react";
+import { createPortal } from "react-dom";
+import { colors, fonts } from "../../constants/theme";
+import useReducedMotion from "../../hooks/useReducedMotion";
+import useSettings from "../../hooks/useSettings";
+import Touchable from "../Touchable";
+import addBaseLayer from "./addBaseLayer";
+import "./leaflet.css";
+import LotPin, { PIN_SIZE } from "./LotPin";
+import regionAround from "./regionAround";
+
+const CANVAS = {
+  position: "absolute",
+  inset: 0,
+  background: colors.land,
+  fontFamily: fonts.semibold,
+};
+
+function Pin({ map, lot: { lat, lng, name }, children }) {
+  const [html] = useState(() => document.createElement("div"));
+  useEffect(() => {
+    const icon = L.divIcon({ html, className: "", iconSize: [PIN_SIZE, PIN_SIZE] });
+    const label = Object.assign(document.createElement("span"), { textContent: name });
+    const marker = L.marker([lat, lng], { icon, keyboard: false, riseOnHover: true })
+      .bindTooltip(label, { permanent: true, direction: "bottom", offset: [0, 12] })
+      .addTo(map);
+    return () => marker.remove();
+  }, [map, html, lat, lng, name]);
+  return createPortal(children, html);
+}
+
+export default function MapCanvas({ lots, selectedId, onSelect, pinText }) {
+  const element = useRef(null);
+  const [map, setMap] = useState(null);
+  const tileUrl = useSettings()?.mapTileUrl ?? null;
+  const moving = !useReducedMotion();
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = regionAround(lots);
+
+  useEffect(() => {
+    const created = L.map(element.current, {
+      attributionControl: false,
+      scrollWheelZoom: false,
+      zoomSnap: 0.25,
+      zoomAnimation: moving,
+      inertia: moving,
+    }).fitBounds([
+      [latitude - latitudeDelta / 2, longitude - longitudeDelta / 2],
+      [latitude + latitudeDelta / 2, longitude + longitudeDelta / 2],
+    ]);
+    L.control.scale({ metric: false }).addTo(created);
+    // Offline, the pins alone still show how the lots lie.
+    addBaseLayer(created, tileUrl).catch(() => {});
+    setMap(created);
+    return () => {
+      setMap(null);
+      created.remove();
+    };
+  }, [latitude, longitude, latitudeDelta, longitudeDelta, tileUrl, moving]);
+
+  return (
+    <>
+      <div ref={element} role="group" aria-label="Map of pickup lots" style={CANVAS} />
+      {map &&
+        lots.map((lot) => (
+          <Pin key={lot.id} map={map} lot={lot}>
+            <Touchable
+              label={`${lot.name} on the map`}
+              aria-pressed={lot.id === selectedId}
+              onPress={() => onSelect?.(lot)}
+            >
+              <LotPin text={pinText?.(lot)} selected={lot.id === selectedId} />
+            </Touchable>
+          </Pin>
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+/** What other features have to say at the top of Browse. Each renders nothing when it has no news. */
+export default function BrowseBanners() {
+  return <></>;
+}

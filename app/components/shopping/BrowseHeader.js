@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+import { NOTICE_DAYS } from "../../../rules/notice";
+import { colors, layout, radii, space } from "../../constants/theme";
+import useWide from "../../hooks/useWide";
+import AppText from "../AppText";
+import Avatar from "../Avatar";
+import DarkHeader from "../DarkHeader";
+import Icon from "../Icon";
+import IconBox from "../IconBox";
+import IconButton from "../IconButton";
+import Touchable from "../Touchable";
+
+const ON_DARK = { fill: colors.darkRaised, color: colors.onDark };
+
+export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved, onOpenAccount }) {
+  const wide = useWide();
+  return (
+    <DarkHeader maxWidth={layout.site}>
+      <View style={styles.row}>
+        <View role="heading" aria-level={1} style={styles.heading}>
+          <Touchable
+            label={`Cars in ${place}. Change city`}
+            onPress={onChangeMarket}
+            style={styles.place}
+          >
+            <IconBox
+              round
+              size={40}
+              name="location"
+              fill={colors.accentOnDark}
+              color={colors.accent}
+            />
+            <View style={styles.names}>
+              <AppText variant="tiny" color={colors.onDarkMuted}>
+                Cars in
+              </AppText>
+              <AppText
+                variant={wide ? "title" : "cardTitle"}
+                color={colors.onDark}
+                numberOfLines={2}
+              >
+                {place}
+              </AppText>
+            </View>
+            <Icon name="chevron-down" size={16} color={colors.onDarkMuted} />
+          </Touchable>
+        </View>
+        {wide && (
+          <AppText variant="support" color={colors.onDarkMuted} style={styles.promise}>
+            Warranty, maintenance and roadside help included. Return with {NOTICE_DAYS} days'
+            notice.
+          </AppText>
+        )}
+        <IconButton icon="heart-outline" label="Saved cars" onPress={onOpenSaved} {...ON_DARK} />
+        {user ? (
+          <Touchable label="Your account" onPress={onOpenAccount}>
+            <Avatar name={user.name} />
+          </Touchable>
+        ) : (
+          <IconButton
+            icon="person-outline"
+            label="Your account"
+            onPress={onOpenAccount}
+            {...ON_DARK}
+          />
+        )}
+      </View>
+    </DarkHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  heading: { flex: 1, flexDirection: "row" },
+  place: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    borderRadius: radii.row,
+  },
+  names: { flexShrink: 1 },
+  promise: { maxWidth: 380, marginRight: space.lg, textAlign: "right" },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import { colors, space } from "../../constants/theme";
+import { countOf } from "../../utils/format";
+import AppText from "../AppText";
+import SegmentedTabs from "../SegmentedTabs";
+import Touchable from "../Touchable";
+
+const VIEWS = [
+  { value: "list", label: "List", icon: "list" },
+  { value: "map", label: "Map", icon: "map-outline" },
+];
+
+/** How many cars match, a way to clear the filters if `onClear` is given, and List or Map. */
+export default function ResultBar({ total, onMap, onChangeView, onClear }) {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.count}>
+        <AppText variant="heading" role="status" aria-live="polite">
+          {total === undefined ? "" : countOf(total, "car")}
+        </AppText>
+        {onClear && total > 0 && (
+          <Touchable label="Clear filters" onPress={onClear} style={styles.clear}>
+            <AppText variant="support" color={colors.accentText}>
+              Clear
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      <SegmentedTabs
+        label="View"
+        options={VIEWS}
+        value={onMap ? "map" : "list"}
+        onChange={onChangeView}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  count: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  clear: { justifyContent: "center" },
+});

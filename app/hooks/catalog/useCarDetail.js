@@ -1,0 +1,25 @@
+import { startStatus } from "../../utils/startStatus";
+import useMe from "../account/useMe";
+import useCurrentSubscription from "../subscriptions/useCurrentSubscription";
+import useRefetchOnFocus from "../useRefetchOnFocus";
+import useSimilarVehicles from "./useSimilarVehicles";
+import useVehicle from "./useVehicle";
+
+/** A car, whether this viewer can start it, and others that they could if not. */
+export default function useCarDetail(vehicleId) {
+  const query = useVehicle(vehicleId);
+  const current = useCurrentSubscription();
+  const user = useMe().data;
+  useRefetchOnFocus(query);
+  useRefetchOnFocus(current);
+
+  // A malformed id is refused as invalid, which to a visitor is the same as not found.
+  const missing = [400, 404].includes(query.error?.status);
+  const vehicle = missing ? undefined : query.data;
+  const subscription = current.data;
+  const status = vehicle && startStatus({ vehicle, user, subscription });
+  const enabled = Boolean(status?.suggestOthers);
+  const similar = useSimilarVehicles(vehicleId, { enabled }).data;
+
+  return { query, vehicle, missing, subscription, status, similar: enabled ? similar : undefined };
+}

@@ -1,0 +1,70 @@
+// Browse keeps its filters in the URL, as text that anyone can edit. This reads them back.
+import { formatMoney, MAX_PRICE_CENTS } from "../../rules/money";
+import { BODY_TYPES } from "../../rules/vehicle";
+
+const DOLLARS = /^\$?\s*(\d+|\d{1,3}(,\d{3})+)(\.\d{1,2})?$/;
+
+/** Route params that remove every filter, leaving the market, the sort and the view. */
+export const NO_FILTERS = {
+  body: undefined,
+  min: undefined,
+  max: undefined,
+  offers: undefined,
+  within: undefined,
+  lot: undefined,
+};
+
+/** The cents in "450" or "$1,200.50", or undefined for anything else. */
+export function parseDollars(text) {
+  if (typeof text !== "string" || !DOLLARS.test(text.trim())) return undefined;
+  const cents = Math.round(Number(text.replace(/[$,\s]/g, "")) * 100);
+  return cents <= MAX_PRICE_CENTS ? cents : undefined;
+}
+
+/** Filters that make no sense, or are not this viewer's to use, are left out. */
+export function readFilters(params, user) {
+  const limitCents =
+    user?.approvalStatus === "approved" ? user.approvedMonthlyLimitCents : undefined;
+  return {
+    bodyType: BODY_TYPES.find((type) => type === params.body),
+    minCents: parseDollars(params.min),
+    maxCents: parseDollars(params.max),
+    driverOffer: Boolean(params.offers && user?.driverLinked),
+    limitCents,
+    withinLimit: Boolean(params.within && limitCents != null),
+    lotId: params.lot || undefined,
+    sort: params.sort === "price_desc" ? "price_desc" : "price_asc",
+  };
+}
+
+export const hasFilters = ({ bodyType, minCents, maxCents, driverOffer, withinLimit, lotId }) =>
+  Boolean(bodyType || driverOffer || withinLimit || lotId) || (minCents ?? maxCents) !== undefined;
+
+/** The query that GET /vehicles and GET /lots share. */
+export function toQuery(
+  marketId,
+  { bodyType, minCents, maxCents, driverOffer, withinLimit, limitCents },
+) {
+  return {
+    marketId,
+    bodyType,
+    minCents,
+    maxCents: withinLimit ? Math.min(maxCents ?? limitCents, limitCents) : maxCents,
+    driverOffer: driverOffer || undefined,
+  };
+}
+
+export function describePriceRange({ minCents, maxCents }) {
+  if (maxCents === undefined)
+    return minCents === undefined ? undefined : `From ${formatMoney(minCents)}`;
+  if (minCents === undefined) return `Up to ${formatMoney(maxCents)}`;
+  return `${formatMoney(minCents)} to ${formatMoney(maxCents)}`;
+}
+
+/** What is wrong with a typed range, by field. Either end may be blank. */
+export function priceRangeErrors({ min, max }) {
+  const errorIn = (text) =>
+    text.trim() && parseDollars(text) === undefined ? "Enter dollars, such as 450." : undefined;
+  const backwards = parseDollars(min) > parseDollars(max);
+  return { min: errorIn(min), max: backwards ? "Must not be below the minimum." : errorIn(max) };
+}
