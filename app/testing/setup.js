@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { configure } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { api } from "../api";
 import { noteContact } from "../stores/connection";
@@ -10,8 +9,14 @@ import { clearSession } from "../stores/session";
 
 // A first render compiles the screens that it loads, which takes seconds on a cold cache.
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 queryClient.setQueryDefaults([], { gcTime: Infinity });
+
+// The whole app runs on real timers, so lists, cards and queries update outside act(). Tests wait
+// for what they expect, and React's warning about it would bury every real one.
+const reportError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes("not wrapped in act")) reportError(message, ...details);
+};
 
 beforeEach(async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
