@@ -1,6 +1,5 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { parseLicenseBarcode } from "../../../rules/license-barcode";
 import { colors, layout, radii, space } from "../../constants/theme";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
@@ -18,7 +17,7 @@ const HINTS = {
 };
 
 /** The viewfinder for one `side`. `onShot` gets `{ uri, barcode }`, with a barcode if it saw one. */
-export default function LicenseCamera({ side, onShot, onPick }) {
+export default function LicenseCamera({ side, parseBarcode, onShot, onPick }) {
   const feed = useRef(null);
   const shooting = useRef(false);
   const [status, setStatus] = useState({});
@@ -40,7 +39,7 @@ export default function LicenseCamera({ side, onShot, onPick }) {
   }
 
   function handleBarcode(text) {
-    const { refuse } = parseLicenseBarcode(text);
+    const { refuse } = parseBarcode(text);
     // Scanning on could not turn an ID card into a license, so the form explains that one.
     if (refuse && refuse !== "id_card") setSetback(refuse);
     else shoot(text);
