@@ -78,7 +78,7 @@ export default [
   },
   {
     files: ["app/**/*.js"],
-    ignores: ["app/api/client.js", ...TESTS],
+    ignores: ["app/api/client.js", "app/scripts/**", ...TESTS],
     rules: {
       "no-restricted-globals": [
         "error",

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { colors, motion, radii, shadows, space, tones } from "../constants/theme";
+import { colors, radii, shadows, space, tones } from "../constants/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import IconBox from "./IconBox";
@@ -19,13 +19,7 @@ export default function Dialog({
   onAnswer,
 }) {
   return (
-    <Overlay
-      visible
-      label={title}
-      onClose={() => onAnswer(false)}
-      animationIn="fadeIn"
-      durationMs={motion.fadeMs}
-    >
+    <Overlay visible label={title} onClose={() => onAnswer(false)}>
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.body}>
           <IconBox round size={72} name={icon} style={styles.icon} {...(danger && DANGER)} />

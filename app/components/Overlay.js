@@ -3,9 +3,19 @@ import Modal from "react-native-modal";
 import { colors, motion } from "../constants/theme";
 import useReducedMotion from "../hooks/useReducedMotion";
 
-/** What a sheet and a dialog share: the scrim, the ways out, and calm for those who ask for it. */
-export default function Overlay({ label, visible, onClose, durationMs, ...props }) {
-  const { width, height } = useWindowDimensions();
+const FADE = { animationIn: "fadeIn", animationOut: "fadeOut" };
+
+/** What a sheet and a dialog share: the scrim and the ways out. It fades in, unless it `rises`. */
+export default function Overlay({
+  label,
+  visible,
+  rises = false,
+  onClose,
+  onHidden,
+  style,
+  children,
+}) {
+  const { width } = useWindowDimensions();
   const still = useReducedMotion();
   const timing = (ms) => (still ? 1 : ms);
   return (
@@ -14,16 +24,19 @@ export default function Overlay({ label, visible, onClose, durationMs, ...props 
       isVisible={visible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
+      onModalHide={onHidden}
       deviceWidth={width}
-      deviceHeight={height * 2}
       backdropColor={colors.scrim}
-      backdropOpacity={0.45}
-      animationInTiming={timing(durationMs)}
+      backdropOpacity={1}
+      {...(!rises && FADE)}
+      animationInTiming={timing(rises ? motion.sheetMs : motion.fadeMs)}
       animationOutTiming={timing(motion.fadeMs)}
       backdropTransitionInTiming={timing(motion.fadeMs)}
       backdropTransitionOutTiming={1}
       statusBarTranslucent
-      {...props}
-    />
+      style={style}
+    >
+      {children}
+    </Modal>
   );
 }

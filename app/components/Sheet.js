@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, motion, radii, space } from "../constants/theme";
+import { colors, radii, space } from "../constants/theme";
 import { DialogOutlet } from "../context/DialogContext";
 import useWide from "../hooks/useWide";
 import AppText from "./AppText";
@@ -27,9 +27,8 @@ export default function Sheet({
       label={title}
       visible={visible}
       onClose={onClose}
-      onModalHide={onHidden}
-      durationMs={wide ? motion.fadeMs : motion.sheetMs}
-      {...(wide && { animationIn: "fadeIn", animationOut: "fadeOut" })}
+      onHidden={onHidden}
+      rises={!wide}
       style={styles.overlay}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.centred]}>

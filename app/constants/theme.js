@@ -27,7 +27,7 @@ export const colors = {
   sky: "#EDF2FF",
   water: "#DCE8F5",
   land: "#F7F5F0",
-  scrim: "#000000",
+  scrim: "rgba(0, 0, 0, 0.45)",
   overPhoto: "rgba(0, 0, 0, 0.55)",
   clear: "transparent",
 };

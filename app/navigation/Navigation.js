@@ -1,10 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { useEffect } from "react";
-import { Platform } from "react-native";
 import { APP_NAME } from "../constants/app";
 import { colors } from "../constants/theme";
-import { preloadComponent } from "../hooks/useLazyComponent";
 import useReducedMotion from "../hooks/useReducedMotion";
 import { useDeviceMarket } from "../stores/market";
 import { useSession } from "../stores/session";
@@ -12,10 +9,9 @@ import linking from "./linking";
 import { navigationRef } from "./navigate";
 import { PAGE_NAMES } from "./routes";
 import { screenProps } from "./screenProps";
-import { loadLaterScreens } from "./screens";
 import Tabs from "./Tabs";
+import usePreload from "./usePreload";
 
-const PRELOAD_AFTER_MS = 3000;
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
@@ -25,20 +21,9 @@ const Stack = createStackNavigator();
 
 const isNewcomer = () => !useSession.getState().userId && !useDeviceMarket.getState().marketId;
 
-/** The website fetches its other screens early, so that they open at once, and offline too. */
-function usePreloadedScreens() {
-  useEffect(() => {
-    if (Platform.OS !== "web") return undefined;
-    // A screen that finds them missing fetches them itself.
-    const preload = () => preloadComponent(loadLaterScreens).catch(() => {});
-    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-}
-
 export default function Navigation({ onReady }) {
   const still = useReducedMotion();
-  usePreloadedScreens();
+  usePreload();
   return (
     <NavigationContainer
       ref={navigationRef}

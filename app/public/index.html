@@ -25,7 +25,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #c2410c;
         outline-offset: 2px;
       }

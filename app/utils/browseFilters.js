@@ -4,6 +4,11 @@ import { BODY_TYPES } from "../../rules/vehicle";
 
 const DOLLARS = /^\$?\s*(\d+|\d{1,3}(,\d{3})+)(\.\d{1,2})?$/;
 
+export const SORTS = [
+  { value: "price_asc", label: "Lowest price first" },
+  { value: "price_desc", label: "Highest price first" },
+];
+
 /** Route params that remove every filter, leaving the market, the sort and the view. */
 export const NO_FILTERS = {
   body: undefined,

@@ -20,9 +20,8 @@ export default function Gallery({ name, photos, width, overlap = 0, style }) {
     />
   );
   const arrow = (step) => ({
-    fill: colors.card,
+    fill: colors.clear,
     onPress: () => setIndex((index + step + count) % count),
-    style: styles.arrow,
   });
 
   if (count < 2) return <View style={[styles.gallery, style]}>{renderPhoto(0)}</View>;
@@ -36,8 +35,9 @@ export default function Gallery({ name, photos, width, overlap = 0, style }) {
         onIndexChange={setIndex}
         renderPhoto={renderPhoto}
       />
-      <View style={[styles.controls, { bottom: overlap + space.sm }]}>
-        <IconButton icon="arrow-back" label="Previous photo" {...arrow(-1)} />
+      <View style={[styles.controls, { bottom: overlap }]}>
+        <View style={styles.pill} />
+        <IconButton icon="chevron-back" label="Previous photo" {...arrow(-1)} />
         <View
           role="status"
           accessible
@@ -48,7 +48,7 @@ export default function Gallery({ name, photos, width, overlap = 0, style }) {
             <View key={position} style={[styles.dot, position === index && styles.current]} />
           ))}
         </View>
-        <IconButton icon="arrow-forward" label="Next photo" {...arrow(1)} />
+        <IconButton icon="chevron-forward" label="Next photo" {...arrow(1)} />
       </View>
     </View>
   );
@@ -59,23 +59,25 @@ const styles = StyleSheet.create({
   photo: { width: "100%", height: "100%", borderRadius: 0 },
   controls: {
     position: "absolute",
-    left: space.lg,
-    right: space.lg,
+    alignSelf: "center",
+    maxWidth: "90%",
     flexDirection: "row",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
-    pointerEvents: "box-none",
+    alignItems: "center",
   },
-  arrow: { opacity: 0.9, boxShadow: shadows.control },
-  dots: {
-    flexShrink: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: 6,
-    padding: 6,
+  pill: {
+    position: "absolute",
+    inset: space.sm,
     backgroundColor: colors.card,
     borderRadius: radii.pill,
+    boxShadow: shadows.control,
   },
-  dot: { width: 8, height: 8, backgroundColor: colors.lineStrong, borderRadius: radii.pill },
+  dots: { flexShrink: 1, flexDirection: "row", gap: space.xs },
+  dot: {
+    flexShrink: 1,
+    width: 8,
+    height: 8,
+    backgroundColor: colors.lineStrong,
+    borderRadius: radii.pill,
+  },
   current: { width: 20, backgroundColor: colors.accent },
 });

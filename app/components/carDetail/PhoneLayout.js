@@ -15,6 +15,7 @@ export default function PhoneLayout({
   photos,
   save,
   summary,
+  facts,
   similar,
   costs,
   details,
@@ -36,7 +37,10 @@ export default function PhoneLayout({
     >
       <Gallery name={name} photos={photos} width={width} overlap={OVERLAP} style={styles.gallery} />
       <View style={styles.page}>
-        <View style={styles.summary}>{summary}</View>
+        <View style={styles.summary}>
+          {summary}
+          {facts}
+        </View>
         {similar}
         {costs}
         {details}

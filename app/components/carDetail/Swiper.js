@@ -1,5 +1,5 @@
-import { useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Carousel } from "react-native-reanimated-carousel";
 import useReducedMotion from "../../hooks/useReducedMotion";
@@ -12,7 +12,8 @@ function sidewaysOnly(gesture) {
 
 export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
   const carousel = useRef(null);
-  const firstIndex = useRef(index);
+  const [firstIndex] = useState(index);
+  const [dragged, setDragged] = useState(false);
   const animated = !useReducedMotion();
 
   useEffect(() => {
@@ -25,17 +26,25 @@ export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
       <Carousel
         ref={carousel}
         data={photos}
-        defaultIndex={firstIndex.current}
+        defaultIndex={firstIndex}
         loop={false}
         renderItem={({ index: position }) => renderPhoto(position)}
+        onScrollStart={() => setDragged(true)}
         onSnapToItem={onIndexChange}
         onConfigurePanGesture={sidewaysOnly}
         style={styles.carousel}
       />
+      {/* The slides lie in a heap for their first frames, so the photo on show covers them. */}
+      {!dragged && index === firstIndex && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
+          {renderPhoto(index)}
+        </View>
+      )}
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
+  cover: { pointerEvents: "none" },
   carousel: { width: "100%", height: "100%" },
 });

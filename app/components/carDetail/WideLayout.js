@@ -13,6 +13,7 @@ export default function WideLayout({
   photos,
   save,
   summary,
+  facts,
   similar,
   costs,
   details,
@@ -27,7 +28,10 @@ export default function WideLayout({
       contentStyle={styles.content}
     >
       <View style={styles.columns}>
-        <Gallery name={name} photos={photos} width={PHOTO_WIDTH} style={styles.gallery} />
+        <View style={styles.look}>
+          <Gallery name={name} photos={photos} width={PHOTO_WIDTH} style={styles.gallery} />
+          {facts}
+        </View>
         <Card style={styles.offer}>
           {summary}
           {costs}
@@ -43,7 +47,8 @@ export default function WideLayout({
 const styles = StyleSheet.create({
   content: { gap: space.xxl, paddingTop: space.xxl },
   columns: { flexDirection: "row", alignItems: "flex-start", gap: space.xxl },
-  gallery: { flex: 1, aspectRatio: 1.45, borderRadius: radii.card },
+  look: { flex: 1, gap: space.lg },
+  gallery: { borderRadius: radii.card },
   offer: { width: 420, gap: space.lg, padding: space.xxl },
   details: { flexDirection: "row", gap: space.section, padding: space.xxl },
 });

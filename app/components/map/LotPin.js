@@ -5,6 +5,9 @@ import Icon from "../Icon";
 
 export const PIN_SIZE = layout.target;
 
+export const pinLabel = (lot, text) =>
+  `${lot.name} on the map${text === undefined ? "" : `: ${text}`}`;
+
 export default function LotPin({ text, selected }) {
   const color = selected ? colors.onAccent : colors.onDark;
   return (

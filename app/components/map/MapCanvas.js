@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import MapView, { Marker } from "react-native-maps";
-import LotPin from "./LotPin";
+import LotPin, { pinLabel } from "./LotPin";
 import regionAround from "./regionAround";
 
 const CENTRE = { x: 0.5, y: 0.5 };
@@ -19,7 +19,7 @@ export default function MapCanvas({ lots, selectedId, onSelect, pinText }) {
       {lots.map((lot) => (
         <Marker
           key={lot.id}
-          accessibilityLabel={`${lot.name} on the map`}
+          accessibilityLabel={pinLabel(lot, pinText?.(lot))}
           coordinate={{ latitude: lot.lat, longitude: lot.lng }}
           anchor={CENTRE}
           onPress={() => onSelect?.(lot)}

@@ -8,7 +8,7 @@ import useSettings from "../../hooks/useSettings";
 import Touchable from "../Touchable";
 import addBaseLayer from "./addBaseLayer";
 import "./leaflet.css";
-import LotPin, { PIN_SIZE } from "./LotPin";
+import LotPin, { PIN_SIZE, pinLabel } from "./LotPin";
 import regionAround from "./regionAround";
 
 const CANVAS = {
@@ -66,7 +66,7 @@ export default function MapCanvas({ lots, selectedId, onSelect, pinText }) {
         lots.map((lot) => (
           <Pin key={lot.id} map={map} lot={lot}>
             <Touchable
-              label={`${lot.name} on the map`}
+              label={pinLabel(lot, pinText?.(lot))}
               aria-pressed={lot.id === selectedId}
               onPress={() => onSelect?.(lot)}
             >

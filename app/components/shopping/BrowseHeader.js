@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { NOTICE_DAYS } from "../../../rules/notice";
 import { colors, layout, radii, space } from "../../constants/theme";
 import useWide from "../../hooks/useWide";
+import { initials } from "../../utils/format";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
 import DarkHeader from "../DarkHeader";
@@ -53,7 +54,7 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
         )}
         <IconButton icon="heart-outline" label="Saved cars" onPress={onOpenSaved} {...ON_DARK} />
         {user ? (
-          <Touchable label="Your account" onPress={onOpenAccount}>
+          <Touchable label={`Your account (${initials(user.name)})`} onPress={onOpenAccount}>
             <Avatar name={user.name} />
           </Touchable>
         ) : (

@@ -2,17 +2,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/theme";
 import useWide from "../../hooks/useWide";
-import { describePriceRange } from "../../utils/browseFilters";
+import { describePriceRange, SORTS } from "../../utils/browseFilters";
 import Chip from "../Chip";
 import PickerChip from "../PickerChip";
 import BodyTypeCircles from "./BodyTypeCircles";
 import PriceSheet from "./PriceSheet";
 import SideScroller from "./SideScroller";
-
-const SORTS = [
-  { value: "price_asc", label: "Lowest price first" },
-  { value: "price_desc", label: "Highest price first" },
-];
 
 const flag = (on) => (on ? "1" : undefined);
 
@@ -28,6 +23,14 @@ export default function FilterBar({ filters, lotName, driverLinked, onChange, on
     <View style={[styles.bar, wide && styles.sideBySide]}>
       <BodyTypeCircles value={filters.bodyType} onChange={(body) => onChange({ body })} />
       <Chips>
+        <PickerChip
+          label="Sort"
+          text="Sort"
+          icon="swap-vertical"
+          options={SORTS}
+          value={filters.sort}
+          onChange={(sort) => onChange({ sort: sort === "price_asc" ? undefined : sort })}
+        />
         {filters.lotId && (
           <Chip
             role="button"
@@ -60,13 +63,6 @@ export default function FilterBar({ filters, lotName, driverLinked, onChange, on
           onPress={
             driverLinked ? () => onChange({ offers: flag(!filters.driverOffer) }) : onWantOffers
           }
-        />
-        <PickerChip
-          label="Sort"
-          icon="swap-vertical"
-          options={SORTS}
-          value={filters.sort}
-          onChange={(sort) => onChange({ sort: sort === "price_asc" ? undefined : sort })}
         />
       </Chips>
       <PriceSheet

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/theme";
+import { SORTS } from "../../utils/browseFilters";
 import { countOf } from "../../utils/format";
 import AppText from "../AppText";
 import SegmentedTabs from "../SegmentedTabs";
@@ -11,13 +12,16 @@ const VIEWS = [
 ];
 
 /** How many cars match, a way to clear the filters if `onClear` is given, and List or Map. */
-export default function ResultBar({ total, onMap, onChangeView, onClear }) {
+export default function ResultBar({ total, sort, onMap, onChangeView, onClear }) {
   return (
     <View style={styles.bar}>
       <View style={styles.count}>
-        <AppText variant="heading" role="status" aria-live="polite">
-          {total === undefined ? "" : countOf(total, "car")}
-        </AppText>
+        <View role="status" aria-live="polite">
+          <AppText variant="heading">
+            {total === undefined ? "Cars" : countOf(total, "car")}
+          </AppText>
+          <AppText variant="tiny">{SORTS.find(({ value }) => value === sort).label}</AppText>
+        </View>
         {onClear && total > 0 && (
           <Touchable label="Clear filters" onPress={onClear} style={styles.clear}>
             <AppText variant="support" color={colors.accentText}>

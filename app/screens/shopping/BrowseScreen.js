@@ -105,6 +105,7 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
           />
           <ResultBar
             total={cars.data?.total}
+            sort={filters.sort}
             onMap={onMap}
             onChangeView={(view) => onChange({ view: view === "map" ? view : undefined })}
             onClear={clear}

@@ -72,9 +72,9 @@ export default function CarDetailScreen({ navigation, route }) {
         <>
           <CarTitle name={name} vehicle={vehicle} />
           <LastUpdated query={query} />
-          <FactStrip vehicle={vehicle} />
         </>
       }
+      facts={<FactStrip vehicle={vehicle} />}
       similar={<SimilarCars cars={similar} />}
       costs={<CarCosts vehicle={vehicle} />}
       details={
