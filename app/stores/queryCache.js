@@ -20,6 +20,12 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Refetches after a write. Invalidating alone would settle for a first load begun before it. */
+export async function refreshQueries(queryKey) {
+  await queryClient.cancelQueries({ queryKey, type: "active" });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 const firstPages = (data) =>
   data?.pageParams
     ? {

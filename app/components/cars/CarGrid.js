@@ -12,6 +12,8 @@ import Spinner from "../Spinner";
 import CarCardSkeleton from "./CarCardSkeleton";
 import CarRow, { intoRows, useCarColumns } from "./CarRow";
 
+const FIRST_CARDS = 5;
+
 const Gutter = (props) => <Column maxWidth={layout.site} style={styles.gutter} {...props} />;
 
 function Skeletons({ columns }) {
@@ -81,7 +83,7 @@ export default function CarGrid({ query, renderCar, header, empty, ref }) {
       onEndReached={handleEndReached}
       onEndReachedThreshold={2}
       refreshControl={usePullToRefresh(query.refetch)}
-      initialNumToRender={3}
+      initialNumToRender={Math.ceil(FIRST_CARDS / columns)}
       maxToRenderPerBatch={2}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { api } from "../../api";
-import { queryClient } from "../../stores/queryCache";
+import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
 import { acceptUser, currentUser } from "../../stores/user";
 import { useServerQuery } from "../useServerQuery";
@@ -10,7 +10,7 @@ async function fetchMe() {
 }
 
 /** Asks again now, for after a call that changes the user, such as a scan or a driver link. */
-export const refreshMe = () => queryClient.refetchQueries({ queryKey: accountKey("me") });
+export const refreshMe = () => refreshQueries(accountKey("me"));
 
 /** The query for the signed-in User. Its `data` is undefined for a guest. */
 export default function useMe(options) {

@@ -1,7 +1,7 @@
-import { queryClient } from "../../stores/queryCache";
+import { refreshQueries } from "../../stores/queryCache";
 import { pricedKey } from "../../stores/queryKeys";
 
 /** Refetches every car and lot on show, for after a hold, a cancel or a changed price. */
 export default function refreshCars() {
-  return queryClient.invalidateQueries({ queryKey: pricedKey() });
+  return refreshQueries(pricedKey());
 }

@@ -1,12 +1,12 @@
 import { api } from "../../api";
-import { queryClient } from "../../stores/queryCache";
+import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
 import useWithAccount from "../account/useWithAccount";
 import useAction from "../useAction";
 import { useServerQuery } from "../useServerQuery";
 
 const OPTIONS = {
-  onSuccess: () => queryClient.invalidateQueries({ queryKey: accountKey("waitlist") }),
+  onSuccess: () => refreshQueries(accountKey("waitlist")),
   offlineMessage: "Changing the waitlist needs a connection.",
 };
 

@@ -1,12 +1,11 @@
 import { OPEN_STATES } from "../../../rules/subscription-states";
 import { api } from "../../api";
-import { queryClient } from "../../stores/queryCache";
+import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
 import { useServerQuery } from "../useServerQuery";
 
 /** Refetches every query whose key starts with "subscriptions". */
-export const refreshSubscriptions = () =>
-  queryClient.invalidateQueries({ queryKey: accountKey("subscriptions") });
+export const refreshSubscriptions = () => refreshQueries(accountKey("subscriptions"));
 
 async function fetchCurrent() {
   const [newest] = (await api.listSubscriptions({ limit: 1 })).items;
