@@ -5,7 +5,8 @@ import globals from "globals";
 
 // A feature may import only from the layers before its own.
 const FEATURE_LAYERS = [
-  ["accounts", "notifications", "uploads", "audit"],
+  ["accounts", "audit"],
+  ["notifications", "uploads"],
   ["catalog", "approval", "payments"],
   ["subscriptions"],
   ["driver-link", "contracts", "billing", "appointments", "roadside", "chat"],

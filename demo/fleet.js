@@ -7,7 +7,11 @@ import { EVERYDAY_MODELS, PREMIUM_MODELS, SHOWCASE_MODELS } from "./models.js";
 
 const NEWEST_YEAR = 2025;
 const DOLLARS_LESS_A_YEAR = 20;
-const HOURS = ["Daily 9 AM – 6 PM", "Daily 8 AM – 7 PM", "Daily 9 AM – 7 PM"];
+const HOURS = [
+  { hours: "Daily 9 AM – 6 PM", opensHour: 9, closesHour: 18 },
+  { hours: "Daily 8 AM – 7 PM", opensHour: 8, closesHour: 19 },
+  { hours: "Daily 9 AM – 7 PM", opensHour: 9, closesHour: 19 },
+];
 const PAINT_NAMES = Object.keys(PAINTS);
 const VIN_YEARS = { 2022: "N", 2023: "P", 2024: "R", 2025: "S" };
 const VIN_LETTERS = "ABCDEFGHJKLMNPRSTUVWXYZ";
@@ -79,7 +83,7 @@ const marketLots = (marketId) =>
     address,
     lat,
     lng,
-    hours: HOURS[index],
+    ...HOURS[index],
   }));
 
 export function demoFleet() {

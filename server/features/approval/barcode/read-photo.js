@@ -71,7 +71,9 @@ export default async function readPhoto(bytes) {
     sharp(bytes).resize(MAX_SIDE, MAX_SIDE, fit).flatten({ background: "#fff" }),
   );
   if (Math.min(photo.width, photo.height) < MIN_SIDE) return null;
-  const small = await toGrey(fromGrey(photo).resize(SEARCH_SIDE, SEARCH_SIDE, { fit: "inside" }).blur(0.7));
+  const small = await toGrey(
+    fromGrey(photo).resize(SEARCH_SIDE, SEARCH_SIDE, { fit: "inside" }).blur(0.7),
+  );
   const scale = photo.width / small.width;
 
   for (const outline of outlineBarcodes(small)) {

@@ -1,0 +1,71 @@
+import compress from "@fastify/compress";
+import { migrate } from "../server/db/migrate.js";
+import { randomToken, signText } from "../server/secrets.js";
+import { carPictureRoutes } from "./car-picture-routes.js";
+import { openDemoClock } from "./clock.js";
+import { createPaymentsStandIn } from "./payments/stand-in.js";
+import { demoRoutes } from "./routes.js";
+import sampleLicenseRoutes from "./sample-license-routes.js";
+import { seedFleet } from "./seed.js";
+
+const terminalMail = {
+  send: async ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
+};
+
+async function loadState(db, { demoNow }) {
+  await migrate(db, new URL("migrations/", import.meta.url), "demo_migrations");
+  await db
+    .insertInto("demoState")
+    .values({
+      clockOffsetMs: demoNow ? demoNow - Date.now() : 0,
+      secret: randomToken(),
+      staffPassword: randomToken().replace(/[\W_]/g, "").slice(0, 16),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return db.selectFrom("demoState").selectAll().executeTakeFirstOrThrow();
+}
+
+// What production makes the operator set. A setting that is given wins.
+function withDemoDefaults(given, origin, { secret, staffPassword }) {
+  const defaults = {
+    appSecret: secret,
+    staffEmail: "staff@example.com",
+    staffPassword,
+    hotline: "+1 800 555 0199",
+    paymentsUrl: `${origin}/stand-ins/payments`,
+    paymentsApiKey: signText(secret, "payments key"),
+    paymentsWebhookSecret: signText(secret, "payments webhooks"),
+  };
+  const filled = Object.entries(defaults).map(([name, value]) => [name, given[name] ?? value]);
+  return { ...given, ...Object.fromEntries(filled) };
+}
+
+/**
+ * Everything that the demo adds to a server listening at `origin`: settings, a clock that can be
+ * moved, the stand-ins, the sample fleet and the controls.
+ */
+export async function openDemo({ db, log, origin, config: given }) {
+  const config = withDemoDefaults(given, origin, await loadState(db, given));
+  const clock = await openDemoClock(db, config.databaseUrl);
+  await seedFleet(db);
+  const payments = createPaymentsStandIn({ db, clock, log, config, origin });
+
+  async function pages(app) {
+    await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+    await app.register(payments.routes, { prefix: "/stand-ins/payments" });
+    await app.register(carPictureRoutes);
+    await app.register(sampleLicenseRoutes);
+  }
+
+  return {
+    config,
+    clock,
+    mail: terminalMail,
+    // A stand-in that runs elsewhere does its own timed work.
+    jobs: given.paymentsUrl ? [] : payments.jobs,
+    apiRoutes: [demoRoutes],
+    pages,
+    close: clock.close,
+  };
+}

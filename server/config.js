@@ -1,0 +1,90 @@
+import { SetupError } from "./errors.js";
+
+const kind = (expects, read) => ({ expects, read });
+const TEXT = kind("text", (value) => value);
+const URL_TEXT = kind("a URL", (value) => (URL.canParse(value) ? value : undefined));
+const SECRET = kind("at least 32 characters", (value) => (value.length >= 32 ? value : undefined));
+const INSTANT = kind("an ISO 8601 time", (value) =>
+  Number.isNaN(Date.parse(value)) ? undefined : new Date(value),
+);
+const whole = (min, max) =>
+  kind(`a whole number from ${min} to ${max}`, (value) =>
+    /^\d+$/.test(value) && value >= min && value <= max ? Number(value) : undefined,
+  );
+const oneOf = (...choices) =>
+  kind(choices.join(" or "), (value) => choices.find((choice) => choice === value));
+const someOf = (...choices) =>
+  kind(`a comma-separated choice of ${choices.join(", ")}`, (value) => {
+    const chosen = value.split(",").map((choice) => choice.trim());
+    return chosen.every((choice) => choices.includes(choice)) ? chosen : undefined;
+  });
+
+// Production must set these; the demo fills them in itself.
+const REQUIRED = Symbol("required in production");
+
+// Name, kind and default. docs/settings.md explains each; `APP_SECRET` is read as `config.appSecret`.
+const SETTINGS = [
+  ["PORT", whole(0, 65535), 3000],
+  ["HOST", TEXT, "127.0.0.1"],
+  ["PUBLIC_URL", URL_TEXT, REQUIRED],
+  ["TRUST_PROXY", TEXT],
+  ["DATA_DIR", TEXT, "./data"],
+  ["DATABASE_URL", TEXT],
+  ["APP_SECRET", SECRET, REQUIRED],
+  ["STAFF_EMAIL", TEXT],
+  ["STAFF_PASSWORD", TEXT],
+  ["LOG_LEVEL", oneOf("debug", "info", "warn", "error", "silent")],
+  ["SWEEP_EVERY_MS", whole(50, 86_400_000), 2000],
+  ["OPERATOR_NAME", TEXT, "Car Subscription"],
+  ["HOTLINE", TEXT, REQUIRED],
+  ["APPROVAL_LIMIT_CENTS", whole(1, 100_000_00), 500_00],
+  ["MILEAGE_ALLOWANCE", whole(1, 100_000), 1500],
+  ["SLOT_CAPACITY", whole(1, 1000), 1],
+  ["MAP_TILE_URL", URL_TEXT],
+  ["SENTRY_DSN", URL_TEXT],
+  ["SMTP_URL", URL_TEXT],
+  ["MAIL_FROM", TEXT, "no-reply@localhost"],
+  ["PAYMENTS_ADAPTER", TEXT],
+  ["PAYMENTS_URL", URL_TEXT, REQUIRED],
+  ["PAYMENTS_SHEET_ORIGIN", URL_TEXT],
+  ["PAYMENTS_API_KEY", TEXT, REQUIRED],
+  ["PAYMENTS_WEBHOOK_SECRET", TEXT, REQUIRED],
+  ["PAYMENTS_TIMEOUT_MS", whole(100, 60_000), 6000],
+  ["PARTNER_NAME", TEXT, "Ride Partner"],
+  ["PARTNER_LINK_METHODS", someOf("password", "consent"), ["password", "consent"]],
+];
+
+const DEMO_SETTINGS = [
+  ["DEMO_NOW", INSTANT],
+  ["RATE_LIMITS", oneOf("on", "off"), "on"],
+];
+
+const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, first) => first.toUpperCase());
+
+/** Reads the settings, or refuses with every one that is missing or misshapen. */
+export function readConfig(env) {
+  const production = env.NODE_ENV === "production";
+  const config = { production, rateLimits: "on" };
+  const problems = [];
+
+  for (const [name, { expects, read }, fallback] of [
+    ...SETTINGS,
+    ...(production ? [] : DEMO_SETTINGS),
+  ]) {
+    const given = env[name]?.trim();
+    const value = given ? read(given) : fallback;
+    if (given && value === undefined) problems.push(`${name} must be ${expects}.`);
+    if (value === REQUIRED && production) problems.push(`${name} is not set.`);
+    config[camelCase(name)] = value === REQUIRED ? undefined : value;
+  }
+  if (production && !config.staffEmail !== !config.staffPassword) {
+    problems.push("STAFF_EMAIL and STAFF_PASSWORD must be set together.");
+  }
+
+  if (problems.length > 0) {
+    throw new SetupError(
+      ["Cannot start until these settings are right:", ...problems].join("\n  "),
+    );
+  }
+  return config;
+}

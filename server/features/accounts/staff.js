@@ -1,0 +1,23 @@
+import { fieldError } from "../../../rules/fields.js";
+import { SetupError } from "../../errors.js";
+import { createUser, findByEmail } from "./accounts.js";
+
+/** Makes a staff account. Answers false if one already has that email. */
+export async function addStaff(ctx, { name = "Support", email, password }) {
+  const problem = fieldError("email", email) ?? fieldError("password", password);
+  if (problem) throw new SetupError(`The staff account was not made. ${problem}`);
+  const exists = async () => {
+    const user = await findByEmail(ctx.db, email);
+    // Anyone can sign up under any email, so a customer's account is never promoted.
+    if (user?.role === "customer") throw new SetupError(`${email} belongs to a customer.`);
+    return Boolean(user);
+  };
+  if (await exists()) return false;
+  try {
+    await createUser(ctx, { name, email, password, role: "staff" });
+    return true;
+  } catch (error) {
+    if (await exists()) return false;
+    throw error;
+  }
+}

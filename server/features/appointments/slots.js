@@ -1,0 +1,86 @@
+import { sql } from "kysely";
+import { DateTime } from "luxon";
+import { addDays } from "../../../rules/days.js";
+import { AWAITING_HANDOVER_STATES, DRIVING_STATES } from "../../../rules/subscription-states.js";
+import { HOUR, later } from "../../clock.js";
+import { requireState, todayFor } from "../subscriptions/subscriptions.js";
+
+const DAYS_AHEAD = 14;
+const LEAD_MS = 2 * HOUR;
+const DELIVERY_HOURS = { opensHour: 9, closesHour: 17 };
+
+export const HANDOVER_KINDS = ["pickup", "delivery"];
+
+const STATES_FOR = {
+  pickup: AWAITING_HANDOVER_STATES,
+  delivery: AWAITING_HANDOVER_STATES,
+  maintenance: DRIVING_STATES,
+  return: ["returning"],
+};
+
+function daysFor(ctx, subscription, kind) {
+  const today = todayFor(ctx, subscription);
+  const { returnDate } = subscription;
+  if (kind === "return" && returnDate >= today) return [returnDate];
+  const days = Array.from({ length: DAYS_AHEAD }, (_, ahead) => addDays(today, ahead));
+  return kind === "maintenance" && returnDate ? days.filter((day) => day < returnDate) : days;
+}
+
+async function placesFor(db, { vehicle: { marketId } }, kind, lotId) {
+  if (kind === "delivery") return [{ place: marketId, lotId: null, ...DELIVERY_HOURS }];
+  const lots = await db
+    .selectFrom("lots")
+    .selectAll()
+    .where("marketId", "=", marketId)
+    .$if(Boolean(lotId), (all) => all.where("id", "=", lotId))
+    .orderBy("name")
+    .execute();
+  return lots.map(({ id, opensHour, closesHour }) => ({
+    place: id,
+    lotId: id,
+    opensHour,
+    closesHour,
+  }));
+}
+
+/** Every hourly slot that this subscription could book, taken or not, soonest first. */
+export async function offeredSlots(ctx, db, subscription, { kind, lotId }) {
+  requireState(subscription, STATES_FOR[kind], `book a ${kind} time`);
+  const places = await placesFor(db, subscription, kind, lotId);
+  const earliest = later(ctx.clock.now(), LEAD_MS);
+  const slots = [];
+  for (const day of daysFor(ctx, subscription, kind)) {
+    const midnight = DateTime.fromISO(day, { zone: subscription.timeZone });
+    for (let hour = 0; hour < 24; hour += 1) {
+      const open = places.filter(
+        ({ opensHour, closesHour }) => opensHour <= hour && hour < closesHour,
+      );
+      if (open.length === 0) continue;
+      const local = midnight.set({ hour });
+      const slotStart = local.toJSDate();
+      // The hour that daylight saving skips is no slot.
+      if (local.hour !== hour || slotStart < earliest) continue;
+      const time = `${hour % 12 || 12}:00 ${hour < 12 ? "AM" : "PM"}`;
+      slots.push(...open.map(({ place, lotId }) => ({ slotStart, day, time, place, lotId })));
+    }
+  }
+  return slots;
+}
+
+export const bookedAppointments = (db) =>
+  db.selectFrom("appointments").where("status", "=", sql.lit("booked"));
+
+export async function freeSlots(ctx, subscription, choice) {
+  const slots = await offeredSlots(ctx, ctx.db, subscription, choice);
+  if (slots.length === 0) return [];
+  const full = await bookedAppointments(ctx.db)
+    .select(["place", "slotStart"])
+    .where("place", "in", [...new Set(slots.map(({ place }) => place))])
+    .where("slotStart", ">=", slots[0].slotStart)
+    .groupBy(["place", "slotStart"])
+    .having(sql`count(*)`, ">=", ctx.config.slotCapacity)
+    .execute();
+  const keyOf = ({ place, slotStart }) => `${place} ${slotStart.getTime()}`;
+  const taken = new Set(full.map(keyOf));
+  return slots.filter((slot) => !taken.has(keyOf(slot)));
+}

@@ -1,0 +1,46 @@
+import { pageOf } from "../../db/paging.js";
+import * as s from "../../http/schema.js";
+import { readLicense, submitScan } from "./scans.js";
+import { licenseFields, LicenseScan } from "./schemas.js";
+
+const MAX_BARCODE_LENGTH = 8000;
+
+export async function approvalRoutes(app, { ctx }) {
+  app.post(
+    "/license-scans/read",
+    s.route("Read a license's fields from a photo of its barcode", {
+      body: s.input({ imageRef: s.id }),
+      reply: s.record({ firstName: s.string, lastName: s.string, ...licenseFields }),
+    }),
+    ({ user, body }) => readLicense(ctx, user.id, body.imageRef),
+  );
+
+  app.post(
+    "/license-scans",
+    s.route("Send a license for a decision", {
+      body: s.input(
+        { frontImageRef: s.id, backImageRef: s.id, ...licenseFields },
+        {
+          barcode: s.nullable(s.text(MAX_BARCODE_LENGTH)),
+          firstName: {
+            ...s.text(200),
+            description: "Ignored, so that a read can be sent back whole.",
+          },
+          lastName: {
+            ...s.text(200),
+            description: "Ignored, so that a read can be sent back whole.",
+          },
+        },
+      ),
+      reply: LicenseScan,
+    }),
+    ({ user, body: { firstName, lastName, ...scan } }) => submitScan(ctx, user.id, scan),
+  );
+
+  app.get(
+    "/license-scans",
+    s.route("My scans, newest first", { querystring: s.listQuery(), reply: s.listOf(LicenseScan) }),
+    ({ user, query }) =>
+      pageOf(ctx.db.selectFrom("licenseScans").selectAll().where("userId", "=", user.id), query),
+  );
+}

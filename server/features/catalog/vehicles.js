@@ -1,0 +1,108 @@
+import { sql } from "kysely";
+import { priceFor } from "../../../rules/price.js";
+import { mapPage, pageOf } from "../../db/paging.js";
+import { found } from "../../errors.js";
+
+const SIMILAR_COUNT = 4;
+
+/** The column that holds what `priceFor` answers. A test holds the two together. */
+export const shownPriceColumn = (driverLinked) =>
+  driverLinked ? "linkedMonthlyCents" : "monthlyCents";
+
+/** A vehicle as this viewer may see it: only a linked driver learns of an offer. */
+export function presentVehicle(vehicle, driverLinked) {
+  const { monthlyCents, basis } = priceFor(vehicle, driverLinked);
+  const driverOffer = basis === "driver";
+  return {
+    ...vehicle,
+    shownMonthlyCents: monthlyCents,
+    driverOffer,
+    driverMonthlyCents: driverOffer ? monthlyCents : null,
+  };
+}
+
+/** Staff see the real offer beside the standard price. */
+export const presentToStaff = (vehicle) => ({
+  ...presentVehicle(vehicle, true),
+  shownMonthlyCents: vehicle.monthlyCents,
+});
+
+export const withDetails = (vehicles) =>
+  vehicles
+    .selectAll("vehicles")
+    .select(sql`(select name from lots where lots.id = vehicles.lot_id)`.as("lotName"));
+
+export const findVehicle = async (db, id) =>
+  found(
+    await withDetails(db.selectFrom("vehicles")).where("id", "=", id).executeTakeFirst(),
+    "car",
+  );
+
+/** The cars that a viewer can start in a live market, narrowed by Browse's filters. */
+export function availableVehicles(db, filters, driverLinked) {
+  const { marketId, bodyType, lotId, minCents, maxCents, driverOffer } = filters;
+  const price = shownPriceColumn(driverLinked);
+  const hasOffer = driverLinked ? sql`driver_monthly_cents is not null` : sql`false`;
+  return db
+    .selectFrom("vehicles")
+    .where("vehicles.marketId", "=", marketId)
+    .where("vehicles.status", "=", sql.lit("available"))
+    .where(sql`exists (select from markets where id = ${marketId} and status = 'live')`)
+    .$if(bodyType !== undefined, (cars) => cars.where("bodyType", "=", bodyType))
+    .$if(lotId !== undefined, (cars) => cars.where("lotId", "=", lotId))
+    .$if(minCents !== undefined, (cars) => cars.where(price, ">=", minCents))
+    .$if(maxCents !== undefined, (cars) => cars.where(price, "<=", maxCents))
+    .$if(driverOffer === true, (cars) => cars.where(hasOffer));
+}
+
+export async function listVehicles(db, query, driverLinked) {
+  const page = await pageOf(withDetails(availableVehicles(db, query, driverLinked)), query, {
+    by: [shownPriceColumn(driverLinked), "seq"],
+    direction: query.sort === "price_desc" ? "desc" : "asc",
+  });
+  return mapPage(page, (vehicle) => presentVehicle(vehicle, driverLinked));
+}
+
+export async function countVehicles(db, filters, driverLinked) {
+  const { total } = await availableVehicles(db, filters, driverLinked)
+    .select(sql`count(*)`.as("total"))
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
+export function listLots(db, filters, driverLinked) {
+  const stock = availableVehicles(db, filters, driverLinked)
+    .select(["lotId", sql`count(*)`.as("count")])
+    .select(({ fn }) => fn.min(shownPriceColumn(driverLinked)).as("fromCents"))
+    .groupBy("lotId");
+  return db
+    .selectFrom("lots")
+    .leftJoin(stock.as("stock"), "stock.lotId", "lots.id")
+    .selectAll("lots")
+    .select(["fromCents", sql`coalesce(stock.count, 0)`.as("vehicleCount")])
+    .where("lots.marketId", "=", filters.marketId)
+    .orderBy("name")
+    .execute();
+}
+
+/** Available cars near this one's price and within the limit, those of its body type first. */
+export async function similarVehicles(db, vehicle, { driverLinked, limitCents }) {
+  const price = shownPriceColumn(driverLinked);
+  const target = Math.min(vehicle[price], limitCents ?? Infinity);
+  const near = (operator, direction) =>
+    withDetails(
+      availableVehicles(db, { marketId: vehicle.marketId, maxCents: limitCents }, driverLinked),
+    )
+      .where("id", "<>", vehicle.id)
+      .where(price, operator, target)
+      .orderBy(price, direction)
+      .limit(SIMILAR_COUNT * 5)
+      .execute();
+  const candidates = (await Promise.all([near("<=", "desc"), near(">", "asc")])).flat();
+  const otherBody = (car) => car.bodyType !== vehicle.bodyType;
+  const gap = (car) => Math.abs(car[price] - target);
+  return candidates
+    .sort((a, b) => otherBody(a) - otherBody(b) || gap(a) - gap(b))
+    .slice(0, SIMILAR_COUNT)
+    .map((car) => presentVehicle(car, driverLinked));
+}

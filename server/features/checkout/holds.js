@@ -1,0 +1,89 @@
+import { sql } from "kysely";
+import pMap from "p-map";
+import { HOLD_STATES } from "../../../rules/subscription-states.js";
+import { DAY, later } from "../../clock.js";
+import { conflict, wrongState } from "../../errors.js";
+import { abandonPayments, refundPayments, syncPayments } from "../payments/payments.js";
+import {
+  amend,
+  findOwnSubscription,
+  moveTo,
+  raiseFlag,
+  requireState,
+  withSubscription,
+} from "../subscriptions/subscriptions.js";
+
+export const SLOW_DEBIT_MS = 7 * DAY;
+
+export const isHold = (subscription) => HOLD_STATES.includes(subscription.state);
+
+/** A bank debit on its way keeps the hold past its deadline. */
+export const isOverdue = (ctx, subscription) =>
+  isHold(subscription) && !subscription.debitSince && subscription.holdExpiresAt <= ctx.clock.now();
+
+export const debitOnItsWay = () =>
+  wrongState("Your bank payment is on its way. The car stays held for you until it settles.");
+
+export function requireLiveHold(ctx, subscription) {
+  if (subscription.cancelReason === "expired" || isOverdue(ctx, subscription)) {
+    throw conflict(
+      "hold_expired",
+      "Your 30-minute hold has ended. Start the car again to continue.",
+    );
+  }
+}
+
+/** Asks the provider to cancel a hold's open payment, which may show that it was paid after all. */
+export async function closeOpenPayment(ctx, id, wanted = isHold) {
+  const payments = await withSubscription(ctx, id, (trx, subscription) =>
+    wanted(subscription) ? abandonPayments(ctx, trx, id) : [],
+  );
+  await syncPayments(ctx, payments);
+}
+
+/** Cancels and frees the car. Whatever money has come or still comes is given back. */
+export async function cancelAndRefund(ctx, trx, subscription, cancelReason) {
+  const payments = await refundPayments(ctx, trx, subscription.id);
+  await moveTo(ctx, trx, subscription, "cancelled", { cancelReason, holdDueAt: null, flags: [] });
+  return payments;
+}
+
+export async function cancelHold(ctx, userId, id) {
+  await findOwnSubscription(ctx.db, userId, id);
+  await closeOpenPayment(ctx, id);
+  await withSubscription(ctx, id, async (trx, subscription) => {
+    if (subscription.state === "cancelled") return;
+    requireState(subscription, HOLD_STATES, "cancel");
+    if (subscription.debitSince) throw debitOnItsWay();
+    await cancelAndRefund(ctx, trx, subscription, "user");
+  });
+}
+
+async function watchDebit(ctx, trx, subscription) {
+  const flagAt = later(subscription.debitSince, SLOW_DEBIT_MS);
+  const slow = flagAt <= ctx.clock.now();
+  if (slow) await raiseFlag(trx, subscription, "slow_debit");
+  return slow ? null : flagAt;
+}
+
+export async function expireHold(ctx, id) {
+  await closeOpenPayment(ctx, id, (subscription) => isOverdue(ctx, subscription));
+  await withSubscription(ctx, id, async (trx, subscription) => {
+    if (isOverdue(ctx, subscription)) return cancelAndRefund(ctx, trx, subscription, "expired");
+    if (!isHold(subscription)) return amend(trx, subscription, { holdDueAt: null });
+    const holdDueAt = subscription.debitSince
+      ? await watchDebit(ctx, trx, subscription)
+      : subscription.holdExpiresAt;
+    return amend(trx, subscription, { holdDueAt });
+  });
+}
+
+export async function expireOverdueHolds(ctx) {
+  const overdue = await ctx.db
+    .selectFrom("subscriptions")
+    .select("id")
+    .where(sql`state in ('draft', 'signed') and debit_since is null`)
+    .where("holdExpiresAt", "<=", ctx.clock.now())
+    .execute();
+  await pMap(overdue, ({ id }) => expireHold(ctx, id), { concurrency: 8 });
+}

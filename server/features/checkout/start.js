@@ -1,0 +1,125 @@
+import { sql } from "kysely";
+import { formatMoney } from "../../../rules/money.js";
+import { centsOverLimit, priceFor } from "../../../rules/price.js";
+import { HOLD_MINUTES, HOLDS_PER_DAY } from "../../../rules/subscription-states.js";
+import { DAY, later, MINUTE } from "../../clock.js";
+import { findRow } from "../../db/rows.js";
+import { conflict, found, tooOften } from "../../errors.js";
+import { withAccount } from "../accounts/lock.js";
+import { requireApproval } from "../approval/scans.js";
+import { vehicleDescription } from "../catalog/schemas.js";
+import { pendingPayments } from "../payments/payments.js";
+import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
+import { cancelAndRefund, closeOpenPayment, isHold } from "./holds.js";
+
+function refuseAsOpen(open) {
+  const replaceable = isHold(open) && !open.debitSince;
+  const message = replaceable
+    ? "You already have a car on hold. Give it up to start this one."
+    : "You already have a subscription. You can have one car at a time.";
+  return conflict("subscription_open", message, { subscriptionId: open.id, replaceable });
+}
+
+async function claimVehicle(trx, vehicleId, open) {
+  const vehicle = await trx
+    .selectFrom("vehicles")
+    .selectAll()
+    .where("id", "=", vehicleId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  const market = await findRow(trx, "markets", found(vehicle, "car").marketId);
+  const free = vehicle.status === "available" || open?.vehicleId === vehicleId;
+  if (!free || market.status !== "live") {
+    throw conflict("vehicle_unavailable", "Sorry, this car is no longer available.");
+  }
+  return { vehicle, market };
+}
+
+function agreePrice(vehicle, user, seen) {
+  const price = priceFor(vehicle, user.driverLinked);
+  const { monthlyCents } = price;
+  const { upfrontCents } = vehicle;
+  const limitCents = user.approvedMonthlyLimitCents;
+  const overLimitCents = centsOverLimit(monthlyCents, limitCents);
+  if (
+    (seen.monthlyCents ?? monthlyCents) !== monthlyCents ||
+    (seen.upfrontCents ?? upfrontCents) !== upfrontCents
+  ) {
+    throw conflict(
+      "price_changed",
+      `The price is now ${formatMoney(monthlyCents)} a month and ${formatMoney(upfrontCents)} upfront.`,
+      { upfrontCents, monthlyCents, priceBasis: price.basis, overLimitCents },
+    );
+  }
+  if (overLimitCents > 0) {
+    throw conflict(
+      "over_limit",
+      `This car is ${formatMoney(overLimitCents)} a month over your limit of ${formatMoney(limitCents)}.`,
+      { overLimitCents },
+    );
+  }
+  return price;
+}
+
+async function requireHoldAllowance(trx, userId, now) {
+  const { holds } = await trx
+    .selectFrom("subscriptions")
+    .select(sql`count(*)`.as("holds"))
+    .where("userId", "=", userId)
+    .where("createdAt", ">", later(now, -DAY))
+    .executeTakeFirstOrThrow();
+  if (holds >= HOLDS_PER_DAY) {
+    throw tooOften(`You have held ${HOLDS_PER_DAY} cars in 24 hours. Please try again tomorrow.`);
+  }
+}
+
+const describe = (vehicle) =>
+  Object.fromEntries(Object.keys(vehicleDescription).map((field) => [field, vehicle[field]]));
+
+async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, providerAsked) {
+  await requireApproval(ctx, trx, user);
+  const open = await findOpenSubscription(trx, user.id);
+  if (open && isHold(open) && open.vehicleId === vehicleId && !replace) return { draft: open };
+  if (open && (!replace || !isHold(open) || open.debitSince)) throw refuseAsOpen(open);
+
+  const { vehicle, market } = await claimVehicle(trx, vehicleId, open);
+  const price = agreePrice(vehicle, user, seen);
+  const now = ctx.clock.now();
+  await requireHoldAllowance(trx, user.id, now);
+
+  if (open) {
+    const paying = await pendingPayments(trx)
+      .where("subscriptionId", "=", open.id)
+      .executeTakeFirst();
+    if (paying && !providerAsked) return { closeFirst: open };
+    await cancelAndRefund(ctx, trx, open, "replaced");
+  }
+  const holdExpiresAt = later(now, HOLD_MINUTES * MINUTE);
+  const draft = await createDraft(ctx, trx, {
+    userId: user.id,
+    vehicleId,
+    vehicle: describe(vehicle),
+    odometer: vehicle.mileage,
+    timeZone: market.timeZone,
+    upfrontCents: vehicle.upfrontCents,
+    monthlyCents: price.monthlyCents,
+    standardMonthlyCents: price.standardMonthlyCents,
+    priceBasis: price.basis,
+    driverAccountId: price.basis === "driver" ? user.driverAccountId : null,
+    mileageAllowance: ctx.config.mileageAllowance,
+    holdExpiresAt,
+    holdDueAt: holdExpiresAt,
+    createdAt: now,
+  });
+  return { draft };
+}
+
+/** Holds a car at today's price. An old hold goes only in the step that makes the new one. */
+export async function startSubscription(ctx, userId, request) {
+  const attempt = (providerAsked) =>
+    withAccount(ctx, userId, (trx, user) => tryStart(ctx, trx, user, request, providerAsked));
+  const { draft, closeFirst } = await attempt(false);
+  if (draft) return draft;
+  await closeOpenPayment(ctx, closeFirst.id);
+  return (await attempt(true)).draft;
+}

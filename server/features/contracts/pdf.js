@@ -1,0 +1,62 @@
+import { buffer } from "node:stream/consumers";
+import { fileURLToPath } from "node:url";
+import PDFDocument from "pdfkit";
+import { signatureBounds, strokePath } from "../../../rules/signature.js";
+import { inZone } from "../../clock.js";
+
+// The built-in fonts drop letters such as ễ and Ł.
+const font = (name) => fileURLToPath(import.meta.resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+const REGULAR = font("DejaVuSans");
+const BOLD = font("DejaVuSans-Bold");
+
+const MARGIN = 60;
+const PAD = { width: 260, height: 80 };
+const SIGNATURE_BLOCK_HEIGHT = 220;
+
+function drawText(doc, text) {
+  for (const paragraph of text.split(/\n\s*\n/)) {
+    const heading = /^# (.*)\n?/.exec(paragraph);
+    if (heading) doc.font(BOLD, 12).moveDown(0.3).text(heading[1]).moveDown(0.4);
+    const body = paragraph.slice(heading?.[0].length);
+    if (body) doc.font(REGULAR, 9.5).text(body, { lineGap: 2.5 }).moveDown(0.7);
+  }
+}
+
+function drawStrokes(doc, strokes) {
+  const bounds = signatureBounds(strokes);
+  const scale = Math.min(PAD.width / bounds.width, PAD.height / bounds.height);
+  const place = ({ x, y }) => ({
+    x: (MARGIN + (x - bounds.x) * scale).toFixed(2),
+    y: (doc.y + (y - bounds.y) * scale).toFixed(2),
+  });
+  doc.lineWidth(1.4).lineCap("round").lineJoin("round");
+  doc.path(strokes.map((stroke) => strokePath(stroke.map(place))).join("")).stroke();
+  doc.y += PAD.height + 8;
+  doc
+    .lineWidth(0.5)
+    .moveTo(MARGIN, doc.y)
+    .lineTo(MARGIN + PAD.width, doc.y)
+    .stroke();
+}
+
+export function drawContract(signature, timeZone) {
+  const { text, strokes, signerName, signedAt, termsVersion, textHash } = signature;
+  const doc = new PDFDocument({
+    size: "LETTER",
+    margin: MARGIN,
+    font: REGULAR,
+    info: { Title: "Car subscription agreement", CreationDate: signedAt },
+  });
+  drawText(doc, text);
+
+  if (doc.y > doc.page.height - MARGIN - SIGNATURE_BLOCK_HEIGHT) doc.addPage();
+  doc.font(BOLD, 12).text("Signature").moveDown(0.6);
+  drawStrokes(doc, strokes);
+  const localTime = inZone(signedAt, timeZone).toFormat("MMMM d, yyyy 'at' h:mm a ZZZZ");
+  doc.font(BOLD, 9.5).moveDown(0.5).text(signerName);
+  doc.font(REGULAR, 8.5).moveDown(0.4);
+  doc.text(`Signed ${localTime} (${signedAt.toISOString()})`, { lineGap: 2 });
+  doc.text(`Terms version ${termsVersion}. SHA-256 of the text signed:`, { lineGap: 2 });
+  doc.text(textHash).end();
+  return buffer(doc);
+}

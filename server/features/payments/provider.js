@@ -1,0 +1,32 @@
+import { HOUR, later, MINUTE } from "../../clock.js";
+import { Refusal } from "../../errors.js";
+
+export const providerUnavailable = () =>
+  new Refusal(
+    503,
+    "provider_unavailable",
+    "The payment provider is not answering. Nothing was charged. Please try again.",
+  );
+
+/** Answers null when the provider did not answer, which never means that nothing happened. */
+export async function askProvider(ctx, ask) {
+  try {
+    return await ask(ctx.providers.payments);
+  } catch (err) {
+    ctx.log.warn({ err }, "the payment provider did not answer");
+    return null;
+  }
+}
+
+/** When to ask again about something unsettled: soon at first, then less and less often. */
+export function nextCheck(ctx, { createdAt }) {
+  const now = ctx.clock.now();
+  return later(now, Math.min(Math.max((now - createdAt) / 2, MINUTE), 6 * HOUR));
+}
+
+export const methodColumns = ({ method, customerRef }) => ({
+  methodRef: method.ref,
+  methodKind: method.kind,
+  methodLabel: method.label,
+  paymentCustomerId: customerRef,
+});

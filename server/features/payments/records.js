@@ -1,0 +1,27 @@
+import { sql } from "kysely";
+import * as s from "../../http/schema.js";
+
+export const Payment = s.record({
+  id: s.id,
+  subscriptionId: s.id,
+  kind: s.oneOf(["upfront", "monthly"]),
+  amountCents: s.integer,
+  status: s.oneOf(["pending", "succeeded", "failed", "refunded"]),
+  processing: s.boolean,
+  providerRef: s.nullable(s.string),
+  failureMessage: s.nullable(s.string),
+  methodLabel: s.nullable(s.string),
+  fromDate: s.nullable(s.day),
+  untilDate: s.nullable(s.day),
+  createdAt: s.instant,
+});
+
+export const Sheet = { clientSecret: s.string, sheetUrl: s.string };
+
+/** Payments with all the fields of `Payment`. */
+export const paymentRecords = (db) =>
+  db
+    .selectFrom("payments")
+    .leftJoin("bills", "bills.id", "payments.billId")
+    .selectAll("payments")
+    .select(["fromDate", "untilDate", sql`provider_status = 'processing'`.as("processing")]);

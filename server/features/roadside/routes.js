@@ -1,0 +1,34 @@
+import { DRIVING_STATES } from "../../../rules/subscription-states.js";
+import { insertRow } from "../../db/rows.js";
+import { invalid } from "../../errors.js";
+import * as s from "../../http/schema.js";
+import { requireState, withOwnSubscription } from "../subscriptions/subscriptions.js";
+
+const position = { lat: s.nullable(s.latitude), lng: s.nullable(s.longitude) };
+
+export const RoadsideRequest = s.record({
+  id: s.id,
+  subscriptionId: s.id,
+  ...position,
+  note: s.string,
+  closedAt: s.nullable(s.instant),
+  createdAt: s.instant,
+});
+
+export async function roadsideRoutes(app, { ctx }) {
+  app.post(
+    "/roadside",
+    s.route("Ask for roadside help, with or without a position", {
+      body: s.input({ subscriptionId: s.id }, { ...position, note: s.field("note") }),
+      reply: RoadsideRequest,
+    }),
+    ({ user, body: { subscriptionId, lat = null, lng = null, note = "" } }) =>
+      withOwnSubscription(ctx, user.id, subscriptionId, (trx, subscription) => {
+        requireState(subscription, DRIVING_STATES, "ask for roadside help");
+        if ((lat === null) !== (lng === null))
+          throw invalid("lat", "Send both lat and lng, or neither.");
+        const request = { subscriptionId, lat, lng, note: note.trim(), createdAt: ctx.clock.now() };
+        return insertRow(trx, "roadsideRequests", request);
+      }),
+  );
+}

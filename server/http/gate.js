@@ -1,0 +1,81 @@
+import { setTimeout } from "node:timers/promises";
+import DataLoader from "dataloader";
+import { Refusal, signedOut } from "../errors.js";
+import { expireOverdueHolds } from "../features/checkout/holds.js";
+import { sha256 } from "../secrets.js";
+
+const STAFF_PATHS = /^\/api\/(staff|demo)\//;
+const EXPIRY_WAIT_MS = 2000;
+
+// Every call needs this, so it is one prepared statement, shared by calls that arrive together.
+const LOOK_UP = {
+  name: "gate",
+  text: `
+    select (select version from catalog_version) as version,
+      (select min(hold_expires_at) from subscriptions
+        where state in ('draft', 'signed') and debit_since is null) as "nextHoldEnd",
+      s.token_hash as "tokenHash", u.id, u.role, u.driver_linked as "driverLinked"
+    from (values (1)) as always
+    left join sessions s on s.token_hash = any($1) and s.expires_at > $2
+    left join lateral (select * from users where id = s.user_id limit 1) u on true`,
+};
+
+async function lookUp({ pool, clock }, tokenHashes) {
+  const client = await pool.connect();
+  try {
+    const values = [[...new Set(tokenHashes)], clock.wall()];
+    const { rows } = await client.query({ ...LOOK_UP, values });
+    const users = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((hash) => ({ ...rows[0], user: users.get(hash) }));
+  } finally {
+    client.release();
+  }
+}
+
+/**
+ * What happens before every API call: finds who is calling, checks that they may, and ends holds
+ * whose time is up, so that no answer depends on when the sweep last ran.
+ */
+export function addGate(app, ctx) {
+  const loader = new DataLoader((hashes) => lookUp(ctx, hashes), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  let expiring;
+
+  async function endOverdueHolds() {
+    expiring ??= expireOverdueHolds(ctx)
+      .catch((err) => ctx.log.error({ err }, "ending holds failed"))
+      .finally(() => (expiring = undefined));
+    // A slow payment provider must not hold up everyone's calls.
+    await Promise.race([expiring, setTimeout(EXPIRY_WAIT_MS, null, { ref: false })]);
+  }
+
+  app.decorateRequest("user", null);
+  app.decorateRequest("catalogVersion", 0);
+
+  app.addHook("onRequest", async (request, reply) => {
+    reply.headers({
+      "cache-control": "no-store",
+      "x-content-type-options": "nosniff",
+      "x-server-time": ctx.clock.now().toISOString(),
+    });
+    const { url, config } = request.routeOptions;
+    if (config.webhook) return;
+
+    const { authorization } = request.headers;
+    const tokenHash = authorization ? sha256(authorization.replace(/^Bearer /i, "")) : "";
+    let state = await loader.load(tokenHash);
+    if (state.nextHoldEnd && state.nextHoldEnd <= ctx.clock.now()) {
+      await endOverdueHolds();
+      state = await loader.load(tokenHash);
+    }
+
+    if (!state.user && (authorization || !config.open)) throw signedOut();
+    if (STAFF_PATHS.test(url) && state.user.role !== "staff") {
+      throw new Refusal(403, "forbidden", "Only staff can do this.");
+    }
+    request.user = state.user ?? null;
+    request.catalogVersion = state.version;
+  });
+}

@@ -1,0 +1,46 @@
+import * as s from "./schema.js";
+
+const Settings = s.record({
+  demo: s.boolean,
+  operatorName: s.string,
+  hotline: s.string,
+  mileageAllowance: s.integer,
+  mapTileUrl: s.nullable(s.string),
+  sentryDsn: s.nullable(s.string),
+  passwordReset: s.boolean,
+  partnerName: s.string,
+  linkMethods: s.arrayOf(s.string),
+});
+
+export async function serviceRoutes(app, { ctx }) {
+  const { config, providers } = ctx;
+
+  app.get(
+    "/health",
+    s.route("Answers once the server and its database can serve", {
+      open: true,
+      reply: s.record({ status: s.string }),
+    }),
+    async () => ({ status: "ok" }),
+  );
+
+  app.get(
+    "/settings",
+    s.route("The operator's settings that apps need", { open: true, reply: Settings }),
+    async () => ({
+      demo: !config.production,
+      operatorName: config.operatorName,
+      hotline: config.hotline,
+      mileageAllowance: config.mileageAllowance,
+      mapTileUrl: config.mapTileUrl ?? null,
+      sentryDsn: config.sentryDsn ?? null,
+      passwordReset: Boolean(providers.mail),
+      partnerName: config.partnerName,
+      linkMethods: config.partnerLinkMethods,
+    }),
+  );
+
+  app.get("/openapi.json", { config: { open: true }, schema: { hide: true } }, async () =>
+    app.swagger(),
+  );
+}
