@@ -4,7 +4,7 @@ import { Picker } from "@react-native-picker/picker";
 export default function OptionPicker({ label, options, value, onChange, ...props }) {
   return (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={(next) => onChange(next)}

@@ -17,12 +17,20 @@ export default function Touchable({
     onPress?.();
   }
 
+  // Browsers press only buttons with the space bar, though users expect it of the other controls.
+  function handleKeyDown(event) {
+    if (event.key !== " " || role === "button" || role === "link" || props.disabled) return;
+    event.preventDefault();
+    onPress?.();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       href={href}
       onPress={handlePress}
+      onKeyDown={handleKeyDown}
       style={({ pressed }) => [styles.target, style, pressed && { opacity: dim }]}
       {...props}
     />
