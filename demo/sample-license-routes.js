@@ -1,5 +1,4 @@
 import { randomInt } from "node:crypto";
-import { drawSampleLicense } from "./sample-license.js";
 
 const KINDS = {
   valid: {},
@@ -20,6 +19,8 @@ export default async function sampleLicenseRoutes(app) {
     for (const [side, number] of Object.entries(NUMBER_FOR)) {
       const options = { schema: { hide: true } };
       app.get(`/demo/licenses/${kind}-${side}.jpg`, options, async (request, reply) => {
+        // Loaded on first use: sharp and the barcode writer would weigh on every start.
+        const { drawSampleLicense } = await import("./sample-license.js");
         const image = await drawSampleLicense(side, { ...fields, licenseNumber: number() });
         return reply.type("image/jpeg").header("cache-control", "no-store").send(image);
       });

@@ -1,0 +1,184 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { drawSampleLicense } from "../demo/sample-license.js";
+import { addDays } from "../rules/days.js";
+import { photograph } from "../server/testing/photograph.js";
+import { inspect, NARROW, PHONE, startWebsite, WIDE } from "./support/browser.js";
+import { captureLicense, licenseBack, scanLicense, showToCamera } from "./support/camera.js";
+
+const { server, open } = await startWebsite();
+const front = await drawSampleLicense("front");
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const field = (page, label) => page.getByLabel(label, { exact: true });
+const scansOf = async (customer) => (await customer.get("/license-scans")).items;
+
+async function openApproval(t, options) {
+  const customer = await server.signUp();
+  return { customer, page: await open(t, "/approval", { customer, ...options }) };
+}
+
+async function choosePhoto(page, buttonName, buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    button(page, buttonName).click(),
+  ]);
+  await chooser.setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+}
+
+async function choosePhotos(page, back) {
+  await choosePhoto(page, "Choose photo of the front", front);
+  await choosePhoto(page, "Choose photo of the back", back);
+}
+
+/** Inspects the page as it stands at each width. */
+async function inspectWidths(page, name) {
+  for (const viewport of [NARROW, WIDE, PHONE]) {
+    await page.setViewportSize(viewport);
+    await inspect(page, `approval-${name}-${viewport.width}`);
+  }
+}
+
+test("Acceptance check 3: an expired license is blocked at capture", async (t) => {
+  const { page, customer } = await openApproval(t);
+  const { today } = (await customer.all("/markets")).find(({ id }) => id === "chicago");
+  await captureLicense(page, { expiry: addDays(today, -1) });
+  await page.getByText("expired license").waitFor();
+  assert.ok(await button(page, "Submit for approval").isDisabled());
+  assert.deepEqual(await scansOf(customer), []);
+  await inspectWidths(page, "expired");
+
+  await showToCamera(page, await licenseBack({ expiry: today }));
+  await button(page, "Retake the back").click();
+  await button(page, "Submit for approval").click();
+  await page.getByText("You're approved").waitFor();
+});
+
+test("a barcode scanned in the browser is approved, and leads back to the same car", async (t) => {
+  const customer = await server.signUp();
+  const car = await server.cheapestCar(customer);
+  const page = await open(t, `/cars/${car.id}`, { customer });
+  const serverReads = [];
+  page.on("request", (request) => request.url().endsWith("/read") && serverReads.push(request));
+  await button(page, "Start").click();
+  await page.getByText("Scan your driver's license").waitFor();
+  await inspectWidths(page, "start");
+
+  await showToCamera(page, await licenseBack({ lastName: "NÚÑEZ", licenseNumber: "N70012345678" }));
+  await button(page, "Scan your license").click();
+  await page.getByTestId("guide-frame").waitFor();
+  await inspectWidths(page, "camera");
+  const track = await page.evaluateHandle(
+    () => document.querySelector("video").srcObject.getTracks()[0],
+  );
+  await button(page, "Take photo of the front").click();
+  assert.equal(await field(page, "Full name").inputValue(), "JORDAN NÚÑEZ");
+  assert.equal(await field(page, "Date of birth").inputValue(), "04/17/1990");
+  assert.equal(await track.evaluate(({ readyState }) => readyState), "ended");
+  await inspectWidths(page, "confirm");
+
+  await button(page, "Submit for approval").dblclick();
+  await page.getByText("You're approved").waitFor();
+  assert.equal((await scansOf(customer)).length, 1);
+  assert.deepEqual(serverReads, []);
+});
+
+test("the decision survives a reload, and no license data stays in the browser", async (t) => {
+  const customer = await server.signUp();
+  const car = await server.cheapestCar(customer);
+  const page = await open(t, `/approval?vehicleId=${car.id}`, { customer });
+  await scanLicense(page, { lastName: "QUILLON", licenseNumber: "Q70012345678" });
+  await page.reload();
+  await page.getByText("Within your limit").waitFor();
+  await page.getByText("$500", { exact: true }).waitFor();
+  await inspectWidths(page, "approved");
+  const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  assert.match(stored, /approved/);
+  assert.doesNotMatch(stored, /QUILLON|Q70012345678|1990-04-17|data:image/);
+  await button(page, "Back to your car").click();
+  await button(page, "Start").click();
+  await page.waitForURL(/\/checkout\//);
+});
+
+test("with the camera denied, the server reads a tilted photo from the library", async (t) => {
+  const { page } = await openApproval(t, { permissions: [] });
+  await button(page, "Scan your license").click();
+  await page.getByText("Camera access is off").waitFor();
+  await inspectWidths(page, "denied");
+  await choosePhoto(page, "Choose from photos", Buffer.from("not a picture"));
+  await page.getByText("We couldn't open that picture").waitFor();
+
+  const conditions = { width: 4000, height: 3000, turn: 140, tilt: 28, light: 0.4, blur: 2 };
+  await choosePhotos(page, await photograph(await licenseBack(), conditions));
+  assert.equal(await field(page, "Full name").inputValue(), "JORDAN SAMPLE");
+  await button(page, "Submit for approval").click();
+  await page.getByText("You're approved").waitFor();
+});
+
+test("typed details wait for an agent, whose decisions appear without a reload", async (t) => {
+  const { page, customer } = await openApproval(t);
+  await choosePhotos(page, front);
+  await button(page, "Type the details instead").waitFor();
+  await inspectWidths(page, "unreadable");
+  await button(page, "Type the details instead").click();
+  await button(page, "Submit for approval").click();
+  await page.getByText("Enter the name on your license.").waitFor();
+  await inspectWidths(page, "mistakes");
+  for (const text of ["Jordan Sample", "S123-4567", "il", "4/17/1990", "04172060"]) {
+    await page.keyboard.type(text);
+    await page.keyboard.press(text === "04172060" ? "Enter" : "Tab");
+  }
+  await page.getByText("We're checking your license").waitFor();
+  await inspectWidths(page, "pending");
+
+  const [scan] = await scansOf(customer);
+  assert.deepEqual([scan.dob, scan.expiry, scan.issuingState], ["1990-04-17", "2060-04-17", "IL"]);
+  const decide = ({ id }, body) => server.staff.post(`/staff/license-scans/${id}/decision`, body);
+  await decide(scan, { decision: "declined", reason: "The photo of the back is missing." });
+  await page.getByText("The photo of the back is missing.").waitFor();
+  await inspectWidths(page, "declined");
+
+  await button(page, "Scan again").click();
+  await scanLicense(page);
+  await page.getByText("We're checking your license").waitFor();
+  await decide((await scansOf(customer))[0], { decision: "approved", limitCents: 650_00 });
+  await page.getByText("$650", { exact: true }).waitFor();
+});
+
+test("a state ID card is not taken for a license", async (t) => {
+  const { page } = await openApproval(t);
+  await captureLicense(page, { documentType: "ID" });
+  await page.getByText("This is an ID card").waitFor();
+  assert.ok(await button(page, "Submit for approval").isDisabled());
+  await inspectWidths(page, "id-card");
+});
+
+test("a dropped connection, or Back, loses neither the photos nor the details", async (t) => {
+  const { page, customer } = await openApproval(t);
+  await page.route("**/api/uploads", (route) => route.abort());
+  await captureLicense(page);
+  await field(page, "Full name").fill("Jordan Lee Sample");
+  await button(page, "Submit for approval").click();
+  await page.getByRole("alert").waitFor();
+  await inspectWidths(page, "failed");
+  await button(page, "Back").click();
+  await button(page, "Stay").click();
+
+  await page.unroute("**/api/uploads");
+  await button(page, "Submit for approval").click();
+  await page.getByText("You're approved").waitFor();
+  assert.equal((await scansOf(customer))[0].fullName, "Jordan Lee Sample");
+});
+
+test("the demo's samples show each outcome with no real license", async (t) => {
+  const { page } = await openApproval(t);
+  await button(page, "Expired sample").click();
+  await page.getByText("expired license").waitFor();
+  await button(page, "Under-18 sample").click();
+  await button(page, "Submit for approval").click();
+  await page.getByText("You must be at least 18").waitFor();
+  await button(page, "Scan again").click();
+  await button(page, "Use a sample license").click();
+  await button(page, "Submit for approval").click();
+  await page.getByText("You're approved").waitFor();
+});
