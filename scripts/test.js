@@ -21,7 +21,7 @@ const nodeTests = (folders, concurrency = os.availableParallelism()) =>
 
 const SUITES = {
   lint: () => npm(["run", "lint"]),
-  server: () => nodeTests(["rules", "server", "demo", "bin"]),
+  server: () => nodeTests(["rules", "server", "demo", "bin", "app/api"]),
   app: () => npm(["test", "--workspace", "app"]),
   async browser() {
     await ensureBuilt();

@@ -17,13 +17,15 @@ export default function useBrowse(params, navigation) {
   const market = markets.data?.find(({ id }) => id === marketId);
   const noMarket = !marketId || (markets.data !== undefined && !market);
 
-  const filters = readFilters(params, user);
+  const asked = readFilters(params, user);
   const onMap = params.view === "map";
-  const query = toQuery(marketId, filters);
+  const query = toQuery(marketId, asked);
   // Cars are asked for without waiting for the markets, which saves a round trip.
   const enabled = !noMarket && market?.status !== "coming_soon";
+  const lots = useLots(query, { enabled: enabled && (onMap || Boolean(asked.lotId)) });
+  const strayLot = lots.data?.every(({ id }) => id !== asked.lotId);
+  const filters = strayLot ? { ...asked, lotId: undefined } : asked;
   const cars = useVehicles({ ...query, lotId: filters.lotId, sort: filters.sort }, { enabled });
-  const lots = useLots(query, { enabled: enabled && (onMap || Boolean(filters.lotId)) });
   useRefetchOnFocus(cars);
   useRefetchOnFocus(lots);
 

@@ -1,0 +1,160 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { vehicleName } from "../rules/vehicle.js";
+import { inspect, NARROW, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+
+const { server, open } = await startWebsite();
+
+const CHICAGO = "/cars?market=chicago";
+const carsIn = (query = "") => server.guest.all(`/vehicles?marketId=chicago${query}`);
+const cardOf = (page, car) => page.locator(`a[href="/cars/${car.id}"]`);
+
+async function expectList(page, cars) {
+  await page.getByRole("status").getByText(`${cars.length} car`).waitFor();
+  await cardOf(page, cars[0]).waitFor();
+  assert.equal(await page.getByRole("link").first().getAttribute("href"), `/cars/${cars[0].id}`);
+}
+
+async function scrollUntil(page, locator) {
+  await page.mouse.move(200, 500);
+  for (let turn = 0; turn < 300 && !(await locator.count()); turn += 1) {
+    await page.mouse.wheel(0, 400);
+    await page.waitForTimeout(80);
+  }
+  await locator.scrollIntoViewIfNeeded();
+}
+
+test("filters and sort live in the URL and survive a reload", async (t) => {
+  const page = await open(t, CHICAGO);
+  await expectList(page, await carsIn());
+  await inspect(page, "browse");
+
+  await page.getByRole("radio", { name: "SUV" }).click();
+  await page.getByRole("combobox", { name: "Sort" }).selectOption("Highest price first");
+  await page.getByRole("button", { name: "Price", exact: true }).click();
+  await page.getByLabel("Maximum ($)").fill("550");
+  await inspect(page, "price-filter");
+  await page.keyboard.press("Enter");
+  const expected = await carsIn("&bodyType=suv&maxCents=55000&sort=price_desc");
+  await expectList(page, expected);
+  assert.deepEqual(Object.fromEntries(new URL(page.url()).searchParams), {
+    market: "chicago",
+    body: "suv",
+    sort: "price_desc",
+    max: "550",
+  });
+
+  await page.reload();
+  await expectList(page, expected);
+});
+
+test("scrolling pages to the last car, and Back returns to the same place", async (t) => {
+  const page = await open(t, `${CHICAGO}&min=100`);
+  const cars = await carsIn();
+  await expectList(page, cars);
+  const last = cardOf(page, cars.at(-1));
+  await scrollUntil(page, last);
+  await last.hover();
+  const before = await last.boundingBox();
+  assert.ok((await page.getByRole("link").count()) < cars.length, "only nearby rows are mounted");
+
+  await last.click();
+  await page.getByRole("heading", { name: vehicleName(cars.at(-1)) }).waitFor();
+  await page.goBack();
+  await last.waitFor();
+  assert.deepEqual(await last.boundingBox(), before);
+  assert.match(page.url(), /min=100/);
+});
+
+test("tapping a lot on the map lists its cars", async (t) => {
+  const page = await open(t, CHICAGO);
+  const [lot] = await server.guest.all("/lots?marketId=chicago");
+  await page.getByRole("tab", { name: "Map" }).click();
+  await page.getByRole("button", { name: `${lot.name} on the map` }).click();
+  await expectList(page, await carsIn(`&lotId=${lot.id}`));
+  await inspect(page, "map");
+});
+
+test("within my limit hides dearer cars, and no match offers to clear the filters", async (t) => {
+  const page = await open(t, `${CHICAGO}&min=501`, { customer: await server.approved() });
+  await page.getByRole("checkbox", { name: "Within my limit" }).press("Space");
+  await page.getByText("No cars match").waitFor();
+  await inspect(page, "no-match");
+  await page.getByRole("button", { name: "Clear filters" }).click();
+  await page.getByRole("checkbox", { name: "Within my limit" }).click();
+  await expectList(page, await carsIn("&maxCents=50000"));
+});
+
+test("a slow answer shows skeletons, and a failed one a retry", async (t) => {
+  const page = await open(t, "/market");
+  const asked = new Promise((resolve) => page.route("**/api/vehicles?*", resolve, { times: 1 }));
+  await page.getByRole("radio", { name: "Chicago" }).click();
+  await page.getByRole("progressbar", { name: "Loading cars" }).waitFor();
+  await inspect(page, "loading");
+  await (await asked).fulfill({ status: 502, body: "Bad gateway" });
+  await page.getByText("This didn't load").waitFor();
+  await inspect(page, "failed");
+  await page.getByRole("button", { name: "Try again" }).click();
+  await expectList(page, await carsIn());
+});
+
+test("offline, Browse and its cars are readable after a restart", async (t) => {
+  const page = await open(t, CHICAGO);
+  const cars = await carsIn();
+  await expectList(page, cars);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await page.reload();
+
+  await page.getByText("You're offline. Last updated").waitFor();
+  await inspect(page, "offline");
+  await cardOf(page, cars[0]).click();
+  await page.getByRole("heading", { name: vehicleName(cars[0]) }).waitFor();
+
+  await page.context().setOffline(false);
+  await page.getByRole("status").getByText("Last updated").waitFor({ state: "hidden" });
+});
+
+test("a guest's Save carries on after sign-in, and a taken car stays in Saved", async (t) => {
+  const page = await open(t, "/cars?market=denver");
+  const customer = await server.signUp({ marketId: "denver" });
+  const car = await server.cheapestCar(customer);
+  await page.getByRole("button", { name: `Save ${vehicleName(car)}` }).click();
+  await submitSignIn(page, customer);
+  await page.getByRole("button", { name: `Remove ${vehicleName(car)} from saved` }).waitFor();
+
+  await server.reach("paid", { vehicle: car });
+  await page.getByRole("button", { name: "Saved cars" }).click();
+  await page.getByRole("link", { name: "Unavailable" }).waitFor();
+  await inspect(page, "saved");
+  await page.getByRole("button", { name: "Back" }).click();
+  await cardOf(page, car).waitFor({ state: "detached" });
+});
+
+for (const [viewport, columns] of [
+  [NARROW, 1],
+  [WIDE, 3],
+]) {
+  test(`at ${viewport.width} wide the cars stand ${columns} abreast`, async (t) => {
+    const page = await open(t, CHICAGO, { viewport });
+    await expectList(page, await carsIn());
+    const tops = await page
+      .getByRole("link")
+      .evaluateAll((links) => links.map((link) => link.getBoundingClientRect().top));
+    assert.equal(tops.filter((top) => top === tops[0]).length, columns);
+    await inspect(page, `browse-${viewport.width}`);
+  });
+}
+
+test("a mangled link still leads somewhere", async (t) => {
+  const page = await open(t, `${CHICAGO}&body=tank&min=abc&lot=nowhere&sort=1&sort=2`);
+  await expectList(page, await carsIn());
+  for (const [url, text] of [
+    ["/cars?market=atlantis", "Where will you drive?"],
+    ["/cars/not-a-car", "We couldn't find this car"],
+    ["/no/such/page", "Lowest price first"],
+  ]) {
+    await page.goto(url);
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+});

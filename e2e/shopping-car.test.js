@@ -1,0 +1,69 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { vehicleName } from "../rules/vehicle.js";
+import { inspect, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+
+const { server, open } = await startWebsite();
+
+const cars = await server.guest.all("/vehicles?marketId=chicago");
+const startButton = (page) => page.getByRole("button", { name: "Start", exact: true });
+
+test("Acceptance check 2: Start opens Approval for an unapproved user", async (t) => {
+  const customer = await server.signUp();
+  const page = await open(t, `/cars/${cars[0].id}`, { customer });
+  await startButton(page).click();
+  await page.waitForURL(`/approval?vehicleId=${cars[0].id}`);
+  assert.deepEqual(await customer.all("/subscriptions"), []);
+});
+
+test("Acceptance check 4: a $600 car is disabled under a $500 limit, with the reason", async (t) => {
+  const car = cars.find(({ monthlyCents }) => monthlyCents === 600_00);
+  const page = await open(t, `/cars/${car.id}`, { customer: await server.approved() });
+  await page.getByText("This car is $100 a month over your $500 limit.").waitFor();
+  assert.equal(await startButton(page).isDisabled(), true);
+  await page.getByRole("heading", { name: "Similar cars you can start" }).waitFor();
+  await inspect(page, "car-over-limit");
+
+  await page.getByRole("link").first().click();
+  await page.getByRole("button", { name: "Start", exact: true, disabled: false }).waitFor();
+});
+
+test("a guest's Start carries on after signing in, and not after giving up", async (t) => {
+  const page = await open(t, `/cars/${cars[0].id}`);
+  await startButton(page).click();
+  await page.getByText("You need an account to start this car.").waitFor();
+  await inspect(page, "sign-in");
+  await page.goBack();
+  await startButton(page).click();
+  await submitSignIn(page, await server.signUp());
+  await page.waitForURL(`/approval?vehicleId=${cars[0].id}`);
+  await page.goBack();
+  await page.waitForURL(`/cars/${cars[0].id}`);
+});
+
+test("a held car says so to others, and lets its holder continue", async (t) => {
+  const { customer, subscription } = await server.reach("draft", { vehicle: cars[1] });
+  const other = await open(t, `/cars/${cars[1].id}`);
+  await other.getByText("Someone else is signing for this car.").waitFor();
+  assert.equal(await startButton(other).isDisabled(), true);
+
+  const holder = await open(t, `/cars/${cars[1].id}`, { customer });
+  await holder.getByRole("button", { name: "Continue", exact: true }).click();
+  await holder.waitForURL(`/checkout/${subscription.id}`);
+});
+
+test("a car's page has its own title, and photos that turn by arrow and by drag", async (t) => {
+  const page = await open(t, `/cars/${cars[0].id}`, { viewport: WIDE });
+  await page.getByText(/First charged one month after you get the car, around/).waitFor();
+  assert.equal(await page.title(), `${vehicleName(cars[0])} · Car Subscription`);
+  await page.locator('img[alt$="photo 3 of 3"]').waitFor({ state: "attached" });
+  await inspect(page, "car-1440");
+
+  await page.mouse.move(700, 300);
+  await page.mouse.down();
+  await page.mouse.move(200, 300, { steps: 12 });
+  await page.mouse.up();
+  await page.getByRole("status", { name: "Photo 2 of 3" }).waitFor();
+  await page.getByRole("button", { name: "Next photo" }).click();
+  await page.waitForFunction(() => document.elementFromPoint(480, 300).alt?.endsWith("3 of 3"));
+});

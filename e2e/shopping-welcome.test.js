@@ -1,0 +1,94 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { PASSWORD } from "../server/testing/journeys.js";
+import { inspect, startWebsite, submitSignIn } from "./support/browser.js";
+
+const { server, open } = await startWebsite();
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+test("Acceptance check 1: a coming-soon market shows the waitlist toggle and no cars", async (t) => {
+  const page = await open(t, "/");
+  await button(page, "Choose your city").waitFor();
+  await inspect(page, "welcome");
+  await button(page, "Choose your city").click();
+  await page.getByRole("radio", { name: "Austin" }).waitFor();
+  await inspect(page, "market");
+  await page.getByRole("radio", { name: "Austin" }).click();
+
+  await page.getByRole("switch", { name: "Notify me", checked: false }).waitFor();
+  await page.getByText("We're on our way to Austin").waitFor();
+  assert.equal(await page.getByRole("link").count(), 0);
+  await inspect(page, "coming-soon");
+
+  const customer = await server.signUp({ marketId: undefined });
+  await page.getByRole("switch", { name: "Notify me" }).click();
+  await submitSignIn(page, customer);
+  await page.getByRole("switch", { name: "Notify me", checked: true }).waitFor();
+  assert.deepEqual(
+    (await customer.all("/waitlist")).map(({ marketId }) => marketId),
+    ["austin"],
+  );
+});
+
+test("location suggests the nearest market, which is remembered once chosen", async (t) => {
+  const page = await open(t, "/market", {
+    geolocation: { latitude: 39.7, longitude: -105 },
+    permissions: ["geolocation"],
+  });
+  await button(page, "Use my location").click();
+  await page.getByRole("button", { name: /You're near Denver/ }).click();
+  await page.waitForURL("/cars?market=denver");
+  await page.goto("/");
+  await page.waitForURL("/cars?market=denver");
+});
+
+test("with location denied the user is sent to the list", async (t) => {
+  const page = await open(t, "/market", { permissions: [] });
+  await button(page, "Use my location").click();
+  await page.getByText("Pick your city from the list.").waitFor();
+  await page.getByRole("radio", { name: "Boston" }).click();
+  await page.waitForURL("/cars?market=boston");
+});
+
+test("signing up names what is wrong and loses nothing typed", async (t) => {
+  const { email } = await server.signUp();
+  const page = await open(t, "/welcome");
+  await button(page, "Sign up").click();
+  await page.getByLabel("Name").fill("Zoë <b>O'Neil</b>");
+  await page.getByLabel("Email").fill(email);
+  await page.getByLabel("Password").fill(PASSWORD);
+  await page.getByLabel("Phone (optional)").fill("12");
+  await button(page, "Create account").click();
+  await page.getByText("Enter a phone number such as").waitFor();
+  await inspect(page, "sign-up");
+
+  await page.getByLabel("Phone (optional)").fill("(312) 555-0142");
+  await button(page, "Create account").click();
+  await page.locator('[aria-label="Email"][aria-invalid="true"]').fill("zoe@example.com");
+  await button(page, "Create account").click();
+  await page.waitForURL("/market");
+  const { user } = await server.guest.post("/auth/login", {
+    email: "zoe@example.com",
+    password: PASSWORD,
+  });
+  assert.equal(user.name, "Zoë <b>O'Neil</b>");
+});
+
+test("a session that the server has ended returns to Welcome, in every tab", async (t) => {
+  const customer = await server.signUp();
+  const page = await open(t, "/saved", { customer });
+  await page.getByText("No saved cars yet").waitFor();
+  const otherTab = await page.context().newPage();
+  await otherTab.goto("/saved");
+  await otherTab.getByText("No saved cars yet").waitFor();
+
+  await customer.delete("/me");
+  await page.reload();
+  await page.getByText("Your session has ended").waitFor();
+  await otherTab.waitForURL("/welcome");
+  await page.waitForFunction(
+    (email) => !JSON.stringify(localStorage).includes(email),
+    customer.email,
+  );
+});
