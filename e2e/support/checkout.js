@@ -1,0 +1,68 @@
+import { METHODS } from "../../server/testing/journeys.js";
+
+const SHEET_LABELS = {
+  number: "Card number",
+  expiry: "Expiry (MM/YY)",
+  cvc: "CVC",
+  routingNumber: "Routing number",
+  accountNumber: "Account number",
+};
+
+export const acceptButton = (page) => page.getByRole("button", { name: "Accept and sign" });
+
+export const payButton = (page) => page.getByRole("button", { name: /^(Pay now|Try again)$/ });
+
+export const signaturePad = (page) => page.getByRole("img", { name: /^Signature pad/ });
+
+export const providerPage = (page) => page.getByTitle("Payment details").contentFrame();
+
+/** On Review & Sign: scrolls through the terms, which unlocks the pad, and gives consent. */
+export async function readAndAgree(page) {
+  const consent = page.getByRole("checkbox", { name: /^I agree to sign electronically/ });
+  await consent.scrollIntoViewIfNeeded();
+  await consent.check();
+}
+
+/** Draws one looping stroke of exactly this many points with the mouse. */
+export async function draw(page, points = 60) {
+  await signaturePad(page).scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await signaturePad(page).boundingBox();
+  const moveTo = (step) =>
+    page.mouse.move(
+      x + width * (0.15 + (0.7 * step) / points) + 18 * Math.cos(step / 2),
+      y + height * (0.45 + 0.22 * Math.sin(step / 2)),
+    );
+  await moveTo(0);
+  await page.mouse.down();
+  for (let step = 1; step < points; step += 1) await moveTo(step);
+  await page.mouse.up();
+}
+
+/** From Review & Sign to Payment Setup. */
+export async function sign(page) {
+  await readAndAgree(page);
+  await draw(page);
+  await acceptButton(page).click();
+  await payButton(page).waitFor();
+}
+
+/** Enters one of METHODS in the provider's open sheet and submits it. */
+export async function fillSheet(page, { card, bank } = METHODS.good) {
+  const sheet = providerPage(page);
+  if (bank) await sheet.getByRole("tab", { name: "Bank account" }).click();
+  for (const [name, value] of Object.entries(card ?? bank)) {
+    await sheet.getByLabel(SHEET_LABELS[name]).fill(value);
+  }
+  await sheet.getByRole("button", { name: /^(Pay \$|Save method)/ }).click();
+}
+
+/** On Payment Setup: pays, and waits for the sheet to close. */
+export async function pay(page, method) {
+  await payButton(page).click();
+  await fillSheet(page, method);
+  await page.getByTitle("Payment details").waitFor({ state: "detached" });
+}
+
+/** From a successful payment on to Delivery. */
+export const goOnToDelivery = (page) =>
+  page.getByRole("button", { name: "Choose pickup or delivery" }).click();
