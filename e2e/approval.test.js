@@ -48,9 +48,8 @@ test("Acceptance check 3: an expired license is blocked at capture", async (t) =
   assert.deepEqual(await scansOf(customer), []);
   await inspectWidths(page, "expired");
 
-  await showToCamera(page, await licenseBack({ expiry: today }));
-  await button(page, "Retake the back").click();
-  await button(page, "Submit for approval").click();
+  await button(page, "Scan another license").click();
+  await scanLicense(page, { expiry: today });
   await page.getByText("You're approved").waitFor();
 });
 

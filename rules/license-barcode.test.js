@@ -60,6 +60,7 @@ for (const [elements, first, middle, last, issuer = "636035"] of [
   [["DCSRIVERA", "DACANA L", "DAD"], "ANA", "L", "RIVERA"],
   [["DCSRIVERA", "DACANA", "DADLUZ,SOL"], "ANA", "LUZ SOL", "RIVERA"],
   [["DCSRIVERA", "DACANA"], "ANA", "", "RIVERA"],
+  [["DCSII,JR", "DACKAI", "DAD"], "KAI", "", "II"],
   [["DABRIVERA", "DACANA", "DADV"], "ANA", "V", "RIVERA"],
   [["DCSRIVERA", "DCTANA LUZ SOL"], "ANA", "LUZ SOL", "RIVERA"],
   [["DCSRIVERA,", "DCTMARY ANN,L"], "MARY ANN", "L", "RIVERA"],

@@ -59,9 +59,7 @@ export function readLicenseName(elements, { issuingState, mayBeCut }) {
   const whole = splitWholeName(DAA, issuingState);
   const given = tidy(DCT) ? splitGivenNames(partsOf(DCT)) : whole;
   // Some states leave DAD empty and put the middle name or its initial in DAC.
-  const [ownFirst, ...afterFirst] = partsOf(
-    tidy(DAD) ? DAC : tidy(DAC).replace(LAST_INITIAL, ",$1"),
-  );
+  const [ownFirst, ...afterFirst] = partsOf(DAD ? DAC : tidy(DAC).replace(LAST_INITIAL, ",$1"));
   if (mayBeCut && DAD === undefined && !given.first) return null;
 
   const firstName = ownFirst || given.first;
@@ -70,7 +68,8 @@ export function readLicenseName(elements, { issuingState, mayBeCut }) {
     ? givenNames.slice(firstName.length + 1)
     : "";
   const middleName = joinNames(partsOf(DAD)) || joinNames(afterFirst) || givenMiddle;
-  const lastName = joinNames(partsOf(DCS || DAB)) || whole.last;
+  const [family, ...afterFamily] = partsOf(DCS || DAB);
+  const lastName = `${family} ${joinNames(afterFamily)}`.trim() || whole.last;
   const fullName = [firstName, middleName, lastName].filter(Boolean).join(" ");
   return firstName && lastName && NAME.test(fullName) ? { firstName, lastName, fullName } : null;
 }

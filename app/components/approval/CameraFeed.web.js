@@ -3,7 +3,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { drawFrame, scanFrames } from "./videoFrames.web";
 
-const WANTED = { video: { facingMode: "environment", width: 1920, height: 1080 } };
+const WANTED = {
+  video: { facingMode: "environment", width: 1920, height: 1080, resizeMode: "none" },
+};
 const FILL = { position: "absolute", width: "100%", height: "100%", objectFit: "cover" };
 
 // Async, so that a page served without HTTPS, which has no `mediaDevices`, rejects as well.

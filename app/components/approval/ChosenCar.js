@@ -10,8 +10,7 @@ import CarPhoto from "../cars/CarPhoto";
 const PHOTO_WIDTH = 104;
 
 function standing(vehicle, limitCents) {
-  if (vehicle.status !== "available")
-    return { text: "Not available right now", color: colors.danger };
+  if (vehicle.status !== "available") return { text: "On hold or taken", color: colors.danger };
   if (!limitCents) return { text: "Not held for you yet", color: colors.textMuted };
   const over = centsOverLimit(vehicle.shownMonthlyCents, limitCents);
   return over

@@ -15,7 +15,7 @@ const DECISIONS = {
   approved: {
     icon: "checkmark",
     title: "You're approved",
-    next: "You can start any car at or under your monthly limit.",
+    next: "You can start any car within your limit.",
   },
   pending: {
     icon: "time-outline",
@@ -50,6 +50,12 @@ export default function DecisionCard({ scan }) {
           {next}
         </AppText>
       </View>
+      {scan.decision === "approved" && (
+        <>
+          <DashedRule />
+          <ValueRow total label="Monthly limit" value={formatMoney(scan.limitCents)} />
+        </>
+      )}
       <Panel icon="id-card-outline" title="Your license">
         <ValueRow label="Name" value={scan.fullName} />
         <ValueRow
@@ -57,12 +63,6 @@ export default function DecisionCard({ scan }) {
           value={`${scan.issuingState} ···· ${scan.licenseNumber.slice(-4)}`}
         />
         <ValueRow label="Valid through" value={formatDay(scan.expiry)} />
-        {scan.decision === "approved" && (
-          <>
-            <DashedRule />
-            <ValueRow total label="Monthly limit" value={formatMoney(scan.limitCents)} />
-          </>
-        )}
       </Panel>
     </Card>
   );

@@ -9,7 +9,7 @@ import CameraProblem from "./CameraProblem";
 import GuideFrame from "./GuideFrame";
 
 const HINTS = {
-  front: "Fit the front in the frame, then take the photo.",
+  front: "Fit the front in the frame and tap the shutter.",
   back: "Turn the card over and hold the barcode in the frame. It scans by itself.",
   not_a_license: "That barcode is not a driver's license.",
   incomplete: "We read only part of the barcode. Hold still, or take the photo.",

@@ -26,22 +26,8 @@ export default function LicenseFields({ control, scanned, isExpired, onSubmit })
           : "Copy them from the front of the card. An agent compares them with your photos."}
       </AppText>
       <FormField {...field} {...AS_PRINTED} name="fullName" label="Full name" />
-      <View style={styles.row}>
-        <FormField
-          {...field}
-          {...AS_PRINTED}
-          name="licenseNumber"
-          label="License number"
-          style={styles.wide}
-        />
-        <FormField
-          {...field}
-          {...AS_PRINTED}
-          name="issuingState"
-          label="State"
-          style={styles.narrow}
-        />
-      </View>
+      <FormField {...field} {...AS_PRINTED} name="licenseNumber" label="License number" />
+      <FormField {...field} {...AS_PRINTED} name="issuingState" label="State" />
       <View style={styles.row}>
         <FormField
           {...field}
@@ -66,7 +52,5 @@ export default function LicenseFields({ control, scanned, isExpired, onSubmit })
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  wide: { flexGrow: 4, flexBasis: 190 },
-  narrow: { flexGrow: 1, flexBasis: 90 },
   half: { flexGrow: 1, flexBasis: 140 },
 });

@@ -5,16 +5,15 @@ import Icon from "../Icon";
 import Touchable from "../Touchable";
 import { CARD_RATIO } from "./cardShape";
 
-const SIDES = {
-  front: { title: "Front", icon: "id-card-outline" },
-  back: { title: "Back", icon: "barcode-outline" },
-};
+const ICONS = { front: "id-card-outline", back: "barcode-outline" };
 
 /** One side of the license: an empty frame that opens the camera, or the photo, to retake. */
 export default function PhotoSlot({ side, photo, disabled, onScan, onPick }) {
-  const { title, icon } = SIDES[side];
   return (
     <View style={styles.slot}>
+      <AppText variant="eyebrow" center style={styles.title}>
+        {side}
+      </AppText>
       <Touchable
         label={`${photo ? "Retake" : "Scan"} the ${side}`}
         disabled={disabled}
@@ -34,8 +33,8 @@ export default function PhotoSlot({ side, photo, disabled, onScan, onPick }) {
           </>
         ) : (
           <>
-            <Icon name={icon} size={32} color={colors.accentText} />
-            <AppText variant="strong">{title}</AppText>
+            <Icon name={ICONS[side]} size={32} color={colors.accentText} />
+            <AppText variant="strong">Scan</AppText>
           </>
         )}
       </Touchable>
@@ -55,6 +54,7 @@ export default function PhotoSlot({ side, photo, disabled, onScan, onPick }) {
 
 const styles = StyleSheet.create({
   slot: { flex: 1 },
+  title: { marginBottom: space.sm },
   frame: {
     aspectRatio: CARD_RATIO,
     alignItems: "center",

@@ -1,7 +1,7 @@
+import { formatDay } from "../../../rules/days";
 import Button from "../Button";
 import Notice from "../Notice";
 import Spinner from "../Spinner";
-import ExpiredNotice from "./ExpiredNotice";
 
 const RETAKE = "Retake the back in good light, with the whole barcode in view.";
 const UNREAD = {
@@ -14,9 +14,20 @@ const UNREAD = {
 };
 
 /** Says how reading the back went, unless it went well. Without `onType`, typing has begun. */
-export default function ReadingNotice({ reading, expired, onReadAgain, onType }) {
+export default function ReadingNotice({ reading, expired, onReadAgain, onStartOver, onType }) {
   const { busy, fields, refuse, error } = reading;
-  if (fields) return expired ? <ExpiredNotice expiry={fields.expiry} /> : null;
+  const blocked = (title, message) => (
+    <Notice tone="failed" title={title} message={message}>
+      <Button small variant="outline" label="Scan another license" onPress={onStartOver} />
+    </Notice>
+  );
+
+  if (expired)
+    return blocked(
+      "This is an expired license",
+      `It was valid through ${formatDay(fields.expiry)}. Scan a current one to continue.`,
+    );
+  if (fields) return null;
   if (busy)
     return (
       <Notice
@@ -27,13 +38,7 @@ export default function ReadingNotice({ reading, expired, onReadAgain, onType })
       />
     );
   if (refuse === "id_card") {
-    return (
-      <Notice
-        tone="failed"
-        title="This is an ID card"
-        message="A state ID card is not a license to drive. Scan your driver's license."
-      />
-    );
+    return blocked("This is an ID card", "A state ID card is not a license to drive.");
   }
   if (error) {
     return (

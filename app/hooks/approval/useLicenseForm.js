@@ -63,6 +63,11 @@ export default function useLicenseForm({ onSubmitted }) {
     blocked,
     showsDetails,
     typing,
+    startOver() {
+      license.clear();
+      details.form.reset(BLANK);
+      setTyping(false);
+    },
     startTyping: () => setTyping(true),
   };
 }

@@ -75,6 +75,10 @@ export default function useLicensePhotos({ onRead }) {
       Promise.all(
         Object.keys(MAX_SIDE).map((side) => addShot(side, { uri: sampleUrl(kind, side) })),
       ),
+    clear() {
+      setPhotos({});
+      setReading(null);
+    },
     readAgain: () => read(photos.back),
     uploadBoth: () => Promise.all([upload(photos.front), upload(photos.back)]),
   };

@@ -98,6 +98,8 @@ test("an ID card is named as such, and cannot be typed in", async () => {
   expect(await screen.findByText("This is an ID card")).toBeOnTheScreen();
   expect(screen.queryByText("Type the details instead")).toBeNull();
   expect(submitButton()).toBeDisabled();
+  await press("Scan another license");
+  expect(screen.queryByRole("button", { name: /Retake/ })).toBeNull();
 });
 
 test("an unreadable photo is typed in, and the agent's decision appears by itself", async () => {

@@ -114,6 +114,7 @@ export default function ScanStep({ lapsedOn, onSubmitted }) {
           reading={reading}
           expired={license.expired}
           onReadAgain={license.readAgain}
+          onStartOver={license.startOver}
           onType={license.typing ? undefined : license.startTyping}
         />
       )}
