@@ -88,7 +88,7 @@ test("the decision survives a reload, and no license data stays in the browser",
   const page = await open(t, `/approval?vehicleId=${car.id}`, { customer });
   await scanLicense(page, { lastName: "QUILLON", licenseNumber: "Q70012345678" });
   await page.reload();
-  await page.getByText("Within your limit").waitFor();
+  await page.getByText("Within your limit", { exact: true }).waitFor();
   await page.getByText("$500", { exact: true }).waitFor();
   await inspectWidths(page, "approved");
   const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
@@ -167,6 +167,23 @@ test("a dropped connection, or Back, loses neither the photos nor the details", 
   await button(page, "Submit for approval").click();
   await page.getByText("You're approved").waitFor();
   assert.equal((await scansOf(customer))[0].fullName, "Jordan Lee Sample");
+});
+
+test("the browser's Back button asks before it drops the photos", async (t) => {
+  const customer = await server.signUp();
+  const car = await server.cheapestCar(customer);
+  const page = await open(t, `/cars/${car.id}`, { customer });
+  await button(page, "Start").click();
+  await choosePhoto(page, "Choose photo of the front", front);
+  await button(page, "Retake the front").waitFor();
+  await page.goBack();
+  await button(page, "Stay").click();
+  await button(page, "Add the back").waitFor();
+  await page.waitForURL(/\/approval/);
+  await page.goBack();
+  await button(page, "Leave").click();
+  await button(page, "Start").waitFor();
+  await page.waitForURL(`/cars/${car.id}`);
 });
 
 test("the demo's samples show each outcome with no real license", async (t) => {
