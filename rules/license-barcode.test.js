@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import fc from "fast-check";
+import { outsideCases, WITH_OUTSIDE_CASES } from "../server/testing/outside-cases.js";
 import { parseLicenseBarcode } from "./license-barcode.js";
 import { isUsIssuer } from "./license-issuers.js";
 
@@ -165,13 +165,8 @@ test("mutated input never throws, and gives every field or a refusal", () => {
   fc.assert(property, { ...SEEDED, numRuns: 3000 });
 });
 
-const { OUTSIDE_CASES_DIR } = process.env;
-
-test("reads the outside cases", { skip: !OUTSIDE_CASES_DIR }, () => {
-  const lines = readFileSync(`${OUTSIDE_CASES_DIR}/license-barcodes.jsonl`, "utf8")
-    .trim()
-    .split("\n");
-  for (const { id, barcode, expect, mayRefuse } of lines.map((line) => JSON.parse(line))) {
+test("reads the outside cases", WITH_OUTSIDE_CASES, () => {
+  for (const { id, barcode, expect, mayRefuse } of outsideCases("license-barcodes.jsonl")) {
     const result = parseLicenseBarcode(barcode);
     if (!(mayRefuse && result.refuse)) assert.deepEqual(result, { ...result, ...expect }, id);
     assertCutsAreRefusedOrWhole(barcode);

@@ -127,6 +127,7 @@ export function createJourneys(origin, staff) {
 
   return {
     guest,
+    callerFor: (token) => createCaller(origin, token),
     staff,
     signUp,
     approved,

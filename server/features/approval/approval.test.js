@@ -1,0 +1,177 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import sharp from "sharp";
+import { drawSampleLicense } from "../../../demo/sample-license.js";
+import { clearExpired } from "../../housekeeping.js";
+import { blankPhoto, licenseScan } from "../../testing/journeys.js";
+import { startServer } from "../../testing/server.js";
+
+// 21:00 on 9 March in Chicago, and already 10 March in UTC.
+const server = await startServer({
+  DEMO_NOW: "2027-03-10T03:00:00Z",
+  APPROVAL_LIMIT_CENTS: "45000",
+});
+after(server.close);
+const { staff } = server;
+
+async function scan(license, typed, customer) {
+  customer ??= await server.signUp({ marketId: null });
+  const body = { ...(await licenseScan(customer, license)), ...typed };
+  const answer = await customer.send("POST", "/license-scans", body);
+  return {
+    ...answer.body,
+    outcome: answer.body.decision ?? answer.body.error.code,
+    customer,
+    body,
+  };
+}
+
+const OUTCOMES = [
+  ["valid through its expiry day, in Chicago's time", { expiry: "2027-03-09" }, {}, "approved"],
+  ["expired yesterday", { expiry: "2027-03-08" }, {}, "license_expired"],
+  [
+    "expired, with a later date typed over it",
+    { expiry: "2027-03-08" },
+    { expiry: "2031-01-01" },
+    "license_expired",
+  ],
+  ["expired and under 18", { expiry: "2020-01-01", dob: "2015-01-01" }, {}, "license_expired"],
+  ["18 today", { dob: "2009-03-09" }, {}, "approved"],
+  ["18 tomorrow", { dob: "2009-03-10" }, {}, "declined"],
+  [
+    "under 18, with an earlier birth typed over it",
+    { dob: "2012-01-01" },
+    { dob: "1990-01-01" },
+    "declined",
+  ],
+  [
+    "other case, spacing and a middle name",
+    { lastName: "DE LA CRUZ" },
+    { fullName: " jordan  Lee DeLaCruz", issuingState: "il" },
+    "approved",
+  ],
+  [
+    "accents that the barcode cannot hold",
+    { firstName: "JOSE" },
+    { fullName: "José Sample" },
+    "approved",
+  ],
+  ["another name", {}, { fullName: "Jordan Example" }, "pending"],
+  ["a name that only ends alike", {}, { fullName: "Jordan Exsample" }, "pending"],
+  ["another number", {}, { licenseNumber: "X1" }, "pending"],
+  ["another birth date", {}, { dob: "1990-04-18" }, "pending"],
+  ["no barcode", {}, { barcode: undefined }, "pending"],
+  ["an issuer outside the US", { issuingState: "ON" }, {}, "pending"],
+];
+
+for (const [name, license, typed, expected] of OUTCOMES) {
+  test(`${name}: ${expected}`, async () =>
+    assert.equal((await scan(license, typed)).outcome, expected));
+}
+
+test("approval is at the operator's limit, and the raw barcode is not stored", async () => {
+  const { customer, id } = await scan();
+  const user = await customer.get("/me");
+  assert.deepEqual([user.approvalStatus, user.approvedMonthlyLimitCents], ["approved", 450_00]);
+  const row = await server.ctx.db
+    .selectFrom("licenseScans")
+    .selectAll()
+    .where("id", "=", id)
+    .execute();
+  assert.doesNotMatch(JSON.stringify(row), /ANSI|DAQ/);
+});
+
+test("a state ID card is not a license", async () => {
+  const { customer, body } = await scan();
+  const barcode = body.barcode.replace(/DL(?=\d{8}|D[A-Z]{2})/g, "ID");
+  await customer.refused("422 id_card", "POST", "/license-scans", { ...body, barcode });
+});
+
+test("a license that another account holds waits for an agent, and does not say why", async () => {
+  await scan({ licenseNumber: "SHARED1" });
+  const second = await scan({ licenseNumber: "SHARED1" });
+  assert.deepEqual(
+    [second.outcome, second.reason],
+    ["pending", "An agent is checking your license."],
+  );
+});
+
+test("a declined user may scan again", async () => {
+  const { customer } = await scan({ dob: "2015-01-01" });
+  assert.equal((await scan({}, {}, customer)).outcome, "approved");
+});
+
+for (const verdict of [
+  { decision: "declined", reason: "Blurred." },
+  { decision: "approved", limitCents: 700_00 },
+]) {
+  test(`once an agent has ${verdict.decision} a user, later scans stay pending`, async () => {
+    const { customer, id } = await scan({}, { barcode: undefined });
+    await staff.post(`/staff/license-scans/${id}/decision`, verdict);
+    const user = await customer.get("/me");
+    assert.deepEqual(
+      [user.approvalStatus, user.approvedMonthlyLimitCents],
+      [verdict.decision, verdict.limitCents ?? null],
+    );
+    assert.equal((await scan({}, {}, customer)).outcome, "pending");
+    await staff.refused("409 wrong_state", "POST", `/staff/license-scans/${id}/decision`, verdict);
+  });
+}
+
+test("the server reads the barcode from a photo", async () => {
+  const customer = await server.signUp();
+  const { ref } = (
+    await customer.upload(await drawSampleLicense("back", { licenseNumber: "P4455" }))
+  ).body;
+  const fields = await customer.post("/license-scans/read", { imageRef: ref });
+  assert.equal(fields.licenseNumber, "P4455");
+  const { decision } = await customer.post("/license-scans", {
+    ...fields,
+    frontImageRef: ref,
+    backImageRef: ref,
+  });
+  assert.equal(decision, "approved");
+  const blank = (await customer.upload(await blankPhoto())).body;
+  await customer.refused("422 unreadable", "POST", "/license-scans/read", { imageRef: blank.ref });
+});
+
+test("photos lose their metadata, and only their owner and staff see them", async () => {
+  const [owner, other] = [await server.signUp(), await server.signUp()];
+  const tagged = sharp(await blankPhoto(64, 40))
+    .withExif({ IFD0: { Artist: "Ana" } })
+    .withMetadata({ orientation: 6 });
+  const { ref } = (await owner.upload(await tagged.toBuffer())).body;
+  const { exif, width } = await sharp(await owner.get(`/uploads/${ref}`)).metadata();
+  assert.deepEqual([exif, width], [undefined, 40]);
+  await staff.get(`/uploads/${ref}`);
+  await other.refused("404 not_found", "GET", `/uploads/${ref}`);
+  await other.refused("404 not_found", "POST", "/license-scans", {
+    ...(await licenseScan(other)),
+    frontImageRef: ref,
+  });
+});
+
+test("expiry is checked again at Start, signing and handover", async () => {
+  const expiring = () => server.approved({}, { expiry: "2027-03-09" });
+  await server.moveClock("2027-03-10T05:50:00Z");
+  const starter = await expiring();
+  const signer = await server.reach("draft", { customer: await expiring() });
+  const collector = await server.reach("scheduled", { customer: await expiring() });
+  await server.advance({ minutes: 15 });
+  await assert.rejects(server.draft(starter), /409.*license_expired/);
+  await assert.rejects(server.sign(signer.customer, signer.subscription), /409.*license_expired/);
+  await staff.refused(
+    "409 license_expired",
+    "POST",
+    `/staff/subscriptions/${collector.subscription.id}/handover`,
+  );
+});
+
+test("a photo that was never used is cleared after a week", async () => {
+  const { customer, frontImageRef } = await scan();
+  const { ref } = (await customer.upload(await blankPhoto())).body;
+  await server.advance({ days: 8 });
+  await clearExpired(server.ctx);
+  await customer.refused("404 not_found", "GET", `/uploads/${ref}`);
+  await customer.get(`/uploads/${frontImageRef}`);
+});

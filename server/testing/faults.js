@@ -1,0 +1,30 @@
+/** Makes some of a provider adapter's calls fail for the rest of a test, or until undone. */
+export function breakProvider(
+  t,
+  provider,
+  calls = ["createIntent", "charge", "get", "cancel", "refund"],
+) {
+  const mocks = calls.map((call) =>
+    t.mock.method(provider, call, () => Promise.reject(new Error("down"))),
+  );
+  return () => mocks.forEach(({ mock }) => mock.restore());
+}
+
+/** Drops the payment provider's webhooks for the rest of a test. */
+export const dropWebhooks = (t, { ctx }) =>
+  t.mock.method(ctx.providers.payments, "readWebhook", () => ({ key: "none" }));
+
+/** Has the customer's bank take a payment back. */
+export async function reversePayment({ ctx: { config } }, { providerRef }) {
+  const response = await fetch(`${config.paymentsUrl}/v1/intents/${providerRef}/reverse`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${config.paymentsApiKey}` },
+  });
+  return response.json();
+}
+
+/** The provider's own status for a payment. */
+export async function providerStatus({ staff }, { providerRef }) {
+  const charges = await staff.all("/demo/provider-charges");
+  return charges.find((charge) => charge.providerRef === providerRef).status;
+}
