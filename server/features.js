@@ -13,6 +13,7 @@ import { checkoutJobs } from "./features/checkout/due.js";
 import { checkoutRoutes } from "./features/checkout/routes.js";
 import { checkoutStaffRoutes } from "./features/checkout/staff-routes.js";
 import { contractRoutes } from "./features/contracts/routes.js";
+import { deskRoutes } from "./features/desk/routes.js";
 import { fleetStaffRoutes } from "./features/fleet/staff-routes.js";
 import { handoverJobs } from "./features/handover/due.js";
 import { returnRoutes } from "./features/handover/routes.js";
@@ -48,6 +49,7 @@ export const ROUTES = [
   fleetStaffRoutes,
   returnRoutes,
   handoverStaffRoutes,
+  deskRoutes,
 ];
 
 /** Timed work; see sweep.js. */

@@ -1,16 +1,38 @@
-import { formatMoney } from "../../../rules/money.js";
+import { driverPriceMessage, STAFF_STATUSES } from "../../../rules/fleet.js";
 import { isValidDriverPrice } from "../../../rules/price.js";
-import { updateRow } from "../../db/rows.js";
-import { transaction } from "../../db/transaction.js";
-import { found, invalid, wrongState } from "../../errors.js";
+import { mapPage, pageOf } from "../../db/paging.js";
+import { findRow, insertRow, updateRow } from "../../db/rows.js";
+import { matching, searchVehicles } from "../../db/search.js";
+import { isDuplicate, transaction } from "../../db/transaction.js";
+import { conflict, found, invalid, wrongState } from "../../errors.js";
 import { recordAudit } from "../audit/audit.js";
-import { findVehicle, presentToStaff } from "../catalog/vehicles.js";
+import { findVehicle, presentToStaff, withDetails } from "../catalog/vehicles.js";
 
-/** The statuses that staff set. The other two follow from a subscription. */
-export const STAFF_STATUSES = ["available", "in_service"];
+const NEW_CAR = { status: "available", driverMonthlyCents: null };
+const VIN_TAKEN = "Another car has this VIN.";
 
-function requireValidChange(vehicle, changes) {
-  const { status, monthlyCents, driverMonthlyCents } = { ...vehicle, ...changes };
+export const fleetVehicles = (db, { q, driverOffer, vehicleId, marketId, status, bodyType }) =>
+  db
+    .selectFrom("vehicles")
+    .$call(matching({ id: vehicleId, marketId, status, bodyType }))
+    .$call(searchVehicles(q))
+    .$if(driverOffer !== undefined, (cars) =>
+      cars.where("driverMonthlyCents", driverOffer ? "is not" : "is", null),
+    );
+
+export const listFleet = async (db, { vehicleId, ...query }) =>
+  mapPage(await pageOf(withDetails(fleetVehicles(db, query)), query), presentToStaff);
+
+/** The entries of `wanted` that differ from the record's. */
+export const changesTo = (record, wanted) =>
+  Object.fromEntries(
+    Object.entries(wanted).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(record[name]),
+    ),
+  );
+
+async function checkedValues(trx, vehicle, given) {
+  const { status, monthlyCents, driverMonthlyCents } = { ...vehicle, ...given };
   if (status !== vehicle.status) {
     if (!STAFF_STATUSES.includes(status))
       throw invalid("status", "Choose available or in_service.");
@@ -19,20 +41,40 @@ function requireValidChange(vehicle, changes) {
     }
   }
   if (driverMonthlyCents !== null && !isValidDriverPrice(driverMonthlyCents, monthlyCents)) {
-    throw invalid(
-      "driverMonthlyCents",
-      `The driver price must be above zero and below the standard ${formatMoney(monthlyCents)}.`,
-    );
+    throw invalid("driverMonthlyCents", driverPriceMessage(monthlyCents));
   }
+  const lot = given.lotId && (await findRow(trx, "lots", given.lotId));
+  if (given.lotId && !lot) throw invalid("lotId", "There is no such lot.");
+  return {
+    ...given,
+    ...(given.vin && { vin: given.vin.toUpperCase() }),
+    ...(lot && { marketId: lot.marketId }),
+  };
 }
 
-export const changeVehicle = (ctx, staff, id, changes) =>
-  transaction(ctx.db, async (trx) => {
+const saveVehicle = (ctx, write) =>
+  transaction(ctx.db, async (trx) =>
+    presentToStaff(await findVehicle(trx, await write(trx))),
+  ).catch((error) => {
+    if (!isDuplicate(error, "vehicles_vin_key")) throw error;
+    throw conflict("vin_taken", VIN_TAKEN, { fields: { vin: VIN_TAKEN } });
+  });
+
+export const addVehicle = (ctx, staff, given) =>
+  saveVehicle(ctx, async (trx) => {
+    const { id } = await insertRow(trx, "vehicles", await checkedValues(trx, NEW_CAR, given));
+    await recordAudit(ctx, trx, staff, "vehicle_added", ["vehicle", id]);
+    return id;
+  });
+
+export const changeVehicle = (ctx, staff, id, given) =>
+  saveVehicle(ctx, async (trx) => {
     const locked = trx.selectFrom("vehicles").selectAll().where("id", "=", id).forNoKeyUpdate();
-    requireValidChange(found(await locked.executeTakeFirst(), "car"), changes);
+    const vehicle = found(await locked.executeTakeFirst(), "car");
+    const changes = changesTo(vehicle, await checkedValues(trx, vehicle, given));
     if (Object.keys(changes).length > 0) {
       await updateRow(trx, "vehicles", id, changes);
       await recordAudit(ctx, trx, staff, "vehicle_changed", ["vehicle", id], changes);
     }
-    return presentToStaff(await findVehicle(trx, id));
+    return id;
   });

@@ -1,0 +1,96 @@
+import { pageOf } from "../../db/paging.js";
+import { findRow } from "../../db/rows.js";
+import { searchUsers } from "../../db/search.js";
+import { found } from "../../errors.js";
+import * as s from "../../http/schema.js";
+import { User } from "../accounts/schemas.js";
+import { LicenseScan } from "../approval/schemas.js";
+import { balanceOf } from "../billing/balance.js";
+import { CUSTOMER, searchQuery, withCustomer } from "./records.js";
+
+const review = { reviewCause: s.nullable(s.string), superseded: s.boolean };
+const { id, issuingState, decision, createdAt } = LicenseScan.properties;
+
+// Lists leave out license numbers and birth dates.
+export const ScanSummary = withCustomer(
+  s.record({ id, issuingState, decision, createdAt, ...review }),
+);
+
+const { frontImageRef, fullName, expiry } = LicenseScan.properties;
+
+const Customer = s.record({
+  ...User.properties,
+  deletedAt: s.nullable(s.instant),
+  methodLabel: s.nullable(s.string),
+  balanceDueCents: s.integer,
+  chatWaitingSince: s.nullable(s.instant),
+  latestScanId: s.nullable(s.id),
+  license: s.nullable(s.record({ id, frontImageRef, fullName, expiry, issuingState })),
+});
+
+export async function customerRoutes(app, { ctx }) {
+  const { db } = ctx;
+  const lastScan = (userId) =>
+    db
+      .selectFrom("licenseScans")
+      .selectAll()
+      .where("userId", "=", userId)
+      .orderBy("seq", "desc")
+      .limit(1);
+
+  app.get(
+    "/staff/customers",
+    s.route("Customers, newest first. `q` searches names and emails", {
+      querystring: searchQuery(),
+      reply: s.listOf(User),
+    }),
+    ({ query }) => {
+      const customers = db
+        .selectFrom("users")
+        .selectAll()
+        .where("role", "=", "customer")
+        .where("deletedAt", "is", null)
+        .$call(searchUsers(query.q));
+      return pageOf(customers, query);
+    },
+  );
+
+  app.get(
+    "/staff/customers/:id",
+    s.route("One customer. `license` is the last one approved", {
+      params: s.idParams,
+      reply: Customer,
+    }),
+    async ({ params }) => {
+      const user = found(await findRow(db, "users", params.id), "customer");
+      const [balance, latest, license, thread] = await Promise.all([
+        balanceOf(db, user),
+        lastScan(user.id).executeTakeFirst(),
+        lastScan(user.id).where("decision", "=", "approved").executeTakeFirst(),
+        db.selectFrom("chatThreads").selectAll().where("userId", "=", user.id).executeTakeFirst(),
+      ]);
+      return {
+        ...user,
+        ...balance,
+        chatWaitingSince: thread?.waitingSince ?? null,
+        latestScanId: latest?.id ?? null,
+        license: license ?? null,
+      };
+    },
+  );
+
+  app.get(
+    "/staff/license-scans/:id",
+    s.route("A scan with the cause of its review. Its photos are at /uploads/:ref", {
+      params: s.idParams,
+      reply: withCustomer(LicenseScan, { ...review, defaultLimitCents: s.integer }),
+    }),
+    async ({ params }) => {
+      const scans = db.selectFrom("licenseScans").selectAll().select(CUSTOMER);
+      const scan = found(await scans.where("id", "=", params.id).executeTakeFirst(), "scan");
+      const limited = lastScan(scan.userId).where("limitCents", "is not", null);
+      const earlier = await limited.executeTakeFirst();
+      return { ...scan, defaultLimitCents: earlier?.limitCents ?? ctx.config.approvalLimitCents };
+    },
+  );
+}

@@ -1,0 +1,65 @@
+import { findRow, updateRow } from "../../db/rows.js";
+import { found, wrongState } from "../../errors.js";
+import * as s from "../../http/schema.js";
+import { RoadsideRequest } from "../roadside/routes.js";
+import { Appointment } from "../subscriptions/schemas.js";
+import { withStaffAction } from "../subscriptions/subscriptions.js";
+import { COUNT_CAP, countQueues, listQueue, QUEUES } from "./queues.js";
+import { searchQuery } from "./records.js";
+
+const Counts = s.record(Object.fromEntries(Object.keys(QUEUES).map((name) => [name, s.integer])));
+
+export async function queueRoutes(app, { ctx }) {
+  const { db } = ctx;
+
+  // `changesFor` sees the item as it is under its customer's lock.
+  async function close(staff, action, table, id, changesFor) {
+    const find = async (source) => found(await findRow(source, table, id), "record");
+    const { subscriptionId } = await find(db);
+    return withStaffAction(ctx, staff, subscriptionId, action, {}, async (trx) =>
+      updateRow(trx, table, id, changesFor(await find(trx))),
+    );
+  }
+
+  app.get(
+    "/staff/queues",
+    s.route(`How much waits in each queue, counted up to ${COUNT_CAP}`, { reply: Counts }),
+    () => countQueues(db),
+  );
+
+  for (const [name, queue] of Object.entries(QUEUES)) {
+    app.get(
+      `/staff/queues/${name}`,
+      s.route(`The queue of ${name}, most urgent first. \`q\` searches the customer`, {
+        querystring: searchQuery(),
+        reply: s.listOf(queue.item),
+      }),
+      ({ query }) => listQueue(db, queue, query),
+    );
+  }
+
+  app.post(
+    "/staff/roadside/:id/close",
+    s.route("Close a roadside request", { params: s.idParams, reply: RoadsideRequest }),
+    ({ user, params }) =>
+      close(user, "roadside_closed", "roadsideRequests", params.id, ({ closedAt }) => {
+        if (closedAt) throw wrongState("This request is already closed.");
+        return { closedAt: ctx.clock.now() };
+      }),
+  );
+
+  app.post(
+    "/staff/maintenance/:id/close",
+    s.route("Close a maintenance appointment, as done or as cancelled", {
+      params: s.idParams,
+      body: s.input({ status: s.oneOf(["done", "cancelled"]) }),
+      reply: Appointment,
+    }),
+    ({ user, params, body }) =>
+      close(user, `maintenance_${body.status}`, "appointments", params.id, ({ kind, status }) => {
+        found(kind === "maintenance", "maintenance appointment");
+        if (status !== "booked") throw wrongState(`This appointment is already ${status}.`);
+        return body;
+      }),
+  );
+}

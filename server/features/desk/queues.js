@@ -1,0 +1,82 @@
+// The work that waits for an agent. Each queue's condition and order are those of an index.
+import { sql } from "kysely";
+import { pageOf } from "../../db/paging.js";
+import { countUpTo, searchByCustomer } from "../../db/search.js";
+import * as s from "../../http/schema.js";
+import { RoadsideRequest } from "../roadside/routes.js";
+import { Appointment } from "../subscriptions/schemas.js";
+import { Thread, THREAD_DETAILS } from "./chat-routes.js";
+import { ScanSummary } from "./customer-routes.js";
+import { aboutSubscription, CUSTOMER, withCustomer } from "./records.js";
+import { SubscriptionSummary } from "./subscription-routes.js";
+
+export const COUNT_CAP = 100;
+
+const ofSubscription = (rows) =>
+  rows
+    .innerJoin("subscriptions", "subscriptions.id", "subscriptionId")
+    .select(["userId", "vehicle", "timeZone", "readyAt"]);
+
+const booked = (kinds) => ({
+  table: "appointments",
+  waiting: sql`status = 'booked' and ${kinds}`,
+  rank: sql`epoch_seconds(slot_start)`,
+  join: ofSubscription,
+  details: [sql`(select name from lots where lots.id = lot_id)`.as("lotName")],
+  item: withCustomer(Appointment, { ...aboutSubscription, readyAt: s.nullable(s.instant) }),
+});
+
+export const QUEUES = {
+  chats: {
+    table: "chatThreads",
+    waiting: sql`waiting_since is not null`,
+    rank: sql`epoch_seconds(waiting_since)`,
+    seq: "lastSeq",
+    details: THREAD_DETAILS,
+    item: Thread,
+  },
+  licenses: {
+    table: "licenseScans",
+    waiting: sql`decision = 'pending' and not superseded`,
+    item: ScanSummary,
+  },
+  handovers: booked(sql`kind in ('pickup', 'delivery')`),
+  returns: {
+    table: "subscriptions",
+    waiting: sql`state = 'returning'`,
+    rank: sql`(return_date - date '1970-01-01')`,
+    item: SubscriptionSummary,
+  },
+  maintenance: booked(sql`kind = 'maintenance'`),
+  roadside: {
+    table: "roadsideRequests",
+    waiting: sql`closed_at is null`,
+    join: ofSubscription,
+    item: withCustomer(RoadsideRequest, aboutSubscription),
+  },
+  flagged: { table: "subscriptions", waiting: sql`flags <> '{}'`, item: SubscriptionSummary },
+};
+
+const waitingIn = (db, { table, waiting }) => db.selectFrom(table).where(waiting);
+
+export const countQueues = (db) =>
+  db
+    .selectNoFrom(
+      Object.entries(QUEUES).map(([name, queue]) =>
+        countUpTo(COUNT_CAP, waitingIn(db, queue)).as(name),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+
+/** One page of a queue, with what has waited longest or is due soonest first. */
+export function listQueue(db, queue, query) {
+  const { table, rank, seq = "seq", details = [], join = (rows) => rows } = queue;
+  const rows = join(waitingIn(db, queue).selectAll(table))
+    .$if(Boolean(rank), (unranked) => unranked.select(rank.as("rank")))
+    .$call(searchByCustomer(query.q));
+  const page = db
+    .selectFrom(rows.as("queue"))
+    .selectAll()
+    .select([CUSTOMER, ...details]);
+  return pageOf(page, query, { by: rank ? ["rank", seq] : [seq], direction: "asc" });
+}

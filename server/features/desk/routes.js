@@ -1,0 +1,56 @@
+import { sql } from "kysely";
+import { mapPage, pageOf } from "../../db/paging.js";
+import { matching } from "../../db/search.js";
+import * as s from "../../http/schema.js";
+import { deskChatRoutes } from "./chat-routes.js";
+import { customerRoutes } from "./customer-routes.js";
+import { queueRoutes } from "./queue-routes.js";
+import { deskSubscriptionRoutes } from "./subscription-routes.js";
+
+const AuditEvent = s.record({
+  id: s.id,
+  action: s.string,
+  subjectType: s.string,
+  subjectId: s.string,
+  detail: { type: "object", additionalProperties: true },
+  staffEmail: s.string,
+  createdAt: s.instant,
+});
+
+const Terms = s.record({ termsVersion: s.string, text: s.string, publishedAt: s.instant });
+
+/** What the console reads. Most of what it does lives with the feature that it acts on. */
+export async function deskRoutes(app, { ctx }) {
+  const { db } = ctx;
+  for (const routes of [queueRoutes, deskChatRoutes, customerRoutes, deskSubscriptionRoutes]) {
+    await app.register(routes, { ctx });
+  }
+
+  app.get(
+    "/staff/audit-events",
+    s.route("What staff did, newest first: to one record, or to any", {
+      querystring: s.listQuery({}, { subjectType: s.text(40), subjectId: s.text(300) }),
+      reply: s.listOf(AuditEvent),
+    }),
+    ({ query }) => {
+      const events = db
+        .selectFrom("auditEvents")
+        .selectAll()
+        .select(sql`(select email from users where users.id = staff_id)`.as("staffEmail"))
+        .$call(matching({ subjectType: query.subjectType, subjectId: query.subjectId }));
+      return pageOf(events, query);
+    },
+  );
+
+  app.get(
+    "/staff/terms",
+    s.route("Every version of the terms, the current one first", {
+      querystring: s.listQuery(),
+      reply: s.listOf(Terms),
+    }),
+    async ({ query }) => {
+      const page = await pageOf(db.selectFrom("terms").selectAll(), query, { by: ["version"] });
+      return mapPage(page, (terms) => ({ ...terms, termsVersion: String(terms.version) }));
+    },
+  );
+}

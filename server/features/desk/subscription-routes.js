@@ -1,0 +1,95 @@
+import { STATES } from "../../../rules/subscription-states.js";
+import { pageOf } from "../../db/paging.js";
+import { findRow } from "../../db/rows.js";
+import { matching, searchByCustomer } from "../../db/search.js";
+import { found } from "../../errors.js";
+import * as s from "../../http/schema.js";
+import { contractOf, sendPdf, signedPdf } from "../contracts/contracts.js";
+import { Contract } from "../contracts/routes.js";
+import { Payment, paymentRecords } from "../payments/records.js";
+import { presentSubscription, subscriptionRecords } from "../subscriptions/present.js";
+import { Subscription } from "../subscriptions/schemas.js";
+import { aboutSubscription, CUSTOMER, searchQuery, withCustomer } from "./records.js";
+
+const flags = s.arrayOf(s.oneOf(["unpaid", "reversed", "slow_debit", "overdue"]));
+const { id, state, monthlyCents, priceBasis, returnDate, createdAt } = Subscription.properties;
+
+export const SubscriptionSummary = withCustomer(
+  s.record({ id, state, monthlyCents, priceBasis, returnDate, createdAt }),
+  { ...aboutSubscription, flags },
+);
+
+export async function deskSubscriptionRoutes(app, { ctx }) {
+  const { db } = ctx;
+  const named = async ({ params }) =>
+    found(await findRow(db, "subscriptions", params.id), "subscription");
+
+  app.get(
+    "/staff/subscriptions",
+    s.route("Subscriptions, newest first. `q` searches the customer", {
+      querystring: searchQuery({ state: s.oneOf(STATES), userId: s.id, vehicleId: s.id }),
+      reply: s.listOf(SubscriptionSummary),
+    }),
+    ({ query }) => {
+      const subscriptions = db
+        .selectFrom("subscriptions")
+        .selectAll()
+        .select(CUSTOMER)
+        .$call(matching({ state: query.state, userId: query.userId, vehicleId: query.vehicleId }))
+        .$call(searchByCustomer(query.q));
+      return pageOf(subscriptions, query);
+    },
+  );
+
+  app.get(
+    "/staff/subscriptions/:id",
+    s.route("One subscription, with its flags and every state that it has been in", {
+      params: s.idParams,
+      reply: withCustomer(Subscription, {
+        flags,
+        timeline: s.arrayOf(s.record({ state, createdAt })),
+      }),
+    }),
+    async ({ params }) => {
+      const record = subscriptionRecords(db).select(CUSTOMER).where("id", "=", params.id);
+      const subscription = found(await record.executeTakeFirst(), "subscription");
+      const timeline = await db
+        .selectFrom("subscriptionEvents")
+        .selectAll()
+        .where("subscriptionId", "=", params.id)
+        .orderBy("seq")
+        .execute();
+      return { ...presentSubscription(ctx, subscription), timeline };
+    },
+  );
+
+  app.get(
+    "/staff/subscriptions/:id/contract",
+    s.route("A customer's contract", { params: s.idParams, reply: Contract }),
+    async (request) => {
+      const subscription = await named(request);
+      return contractOf(ctx, subscription, await findRow(db, "users", subscription.userId));
+    },
+  );
+
+  app.get(
+    "/staff/subscriptions/:id/contract.pdf",
+    s.route("A customer's signed copy", { params: s.idParams, file: "application/pdf" }),
+    async (request, reply) => sendPdf(reply, await signedPdf(ctx, await named(request))),
+  );
+
+  app.get(
+    "/staff/payments",
+    s.route("Payments, newest first", {
+      querystring: s.listQuery({}, { userId: s.id, subscriptionId: s.id }),
+      reply: s.listOf(Payment),
+    }),
+    ({ query }) => {
+      const filters = {
+        "payments.userId": query.userId,
+        "payments.subscriptionId": query.subscriptionId,
+      };
+      return pageOf(paymentRecords(db).$call(matching(filters)), query, { by: ["payments.seq"] });
+    },
+  );
+}

@@ -1,0 +1,37 @@
+import { FLEET_FIELDS, MAX_CAR_PHOTOS } from "../../../rules/fleet.js";
+import { BODY_TYPES, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
+import * as s from "../../http/schema.js";
+
+function fleetField(name) {
+  const { message, ...rule } = FLEET_FIELDS[name];
+  return { ...rule, description: message };
+}
+
+const fieldsNamed = (names, wrap = (schema) => schema) =>
+  Object.fromEntries(names.map((name) => [name, wrap(fleetField(name))]));
+
+export const carEssentials = {
+  lotId: { ...s.id, description: "Choose a lot." },
+  ...fieldsNamed(["vin", "make", "model", "year", "mileage", "bodyType"]),
+  ...fieldsNamed(["upfrontCents", "monthlyCents"]),
+};
+
+export const carExtras = {
+  ...fieldsNamed(["driverMonthlyCents", "color", "transmission", "fuel", "seats"], s.nullable),
+  photos: s.arrayOf(fleetField("photo"), { maxItems: MAX_CAR_PHOTOS }),
+  status: s.oneOf(VEHICLE_STATUSES),
+};
+
+export const lotFields = fieldsNamed(["name", "address", "lat", "lng", "opensHour", "closesHour"]);
+
+export const fleetFilters = {
+  q: s.text(200),
+  marketId: s.marketId,
+  status: s.oneOf(VEHICLE_STATUSES),
+  bodyType: s.oneOf(BODY_TYPES),
+  driverOffer: s.boolean,
+};
+
+export const dryRunQuery = s.query({}, { dryRun: s.oneOf(["true", "1", "false", "0", ""]) });
+
+export const isDryRun = ({ dryRun }) => ["true", "1"].includes(dryRun);
