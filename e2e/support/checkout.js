@@ -8,19 +8,23 @@ const SHEET_LABELS = {
   accountNumber: "Account number",
 };
 
-export const acceptButton = (page) => page.getByRole("button", { name: "Accept and sign" });
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+export const acceptButton = (page) => button(page, "Accept and sign");
 
 export const payButton = (page) => page.getByRole("button", { name: /^(Pay now|Try again)$/ });
 
 export const signaturePad = (page) => page.getByRole("img", { name: /^Signature pad/ });
 
+export const termsBox = (page) => page.getByRole("region", { name: "Contract terms" });
+
 export const providerPage = (page) => page.getByTitle("Payment details").contentFrame();
 
 /** On Review & Sign: scrolls through the terms, which unlocks the pad, and gives consent. */
 export async function readAndAgree(page) {
-  const consent = page.getByRole("checkbox", { name: /^I agree to sign electronically/ });
-  await consent.scrollIntoViewIfNeeded();
-  await consent.check();
+  await termsBox(page).evaluate((box) => (box.scrollTop = box.scrollHeight));
+  await page.getByText("You've reached the end").waitFor();
+  await page.getByRole("checkbox", { name: /^I agree to sign electronically/ }).check();
 }
 
 /** Draws one looping stroke of exactly this many points with the mouse. */
@@ -66,3 +70,13 @@ export async function pay(page, method) {
 /** From a successful payment on to Delivery. */
 export const goOnToDelivery = (page) =>
   page.getByRole("button", { name: "Choose pickup or delivery" }).click();
+
+/** Makes `openAt(t, state, options)`: a new customer's checkout in that state, on a new device. */
+export const checkoutOpener =
+  (server, open) =>
+  async (t, state, { customer: given, ...options } = {}) => {
+    const { customer, subscription } = await server.reach(state, { customer: given });
+    const page = await open(t, `/checkout/${subscription.id}`, { customer, ...options });
+    const read = () => customer.get(`/subscriptions/${subscription.id}`);
+    return { page, customer, subscription, read, state: async () => (await read()).state };
+  };

@@ -1,21 +1,16 @@
-import { api } from "../../api";
 import { goTo } from "../../navigation/navigate";
 import { currentUser } from "../../stores/user";
 import useWithAccount from "../account/useWithAccount";
-import useAction from "../useAction";
+import useHoldCar from "./useHoldCar";
 
+/** A car page's Start: sign in, then get approved, then hold the car. */
 export default function useStartCar() {
-  const hold = useAction(
-    ({ id, upfrontCents, shownMonthlyCents }) =>
-      api.startSubscription({ vehicleId: id, upfrontCents, monthlyCents: shownMonthlyCents }),
-    { onSuccess: ({ id }) => goTo("Checkout", { subscriptionId: id }) },
-  );
-  const start = useWithAccount(
-    (vehicle) =>
-      currentUser()?.approvalStatus === "approved"
-        ? hold.run(vehicle)
-        : goTo("Approval", { vehicleId: vehicle.id }),
-    "start",
-  );
+  const hold = useHoldCar(goTo);
+  const start = useWithAccount(({ id: vehicleId, upfrontCents, shownMonthlyCents }) => {
+    const user = currentUser();
+    return user && user.approvalStatus !== "approved"
+      ? goTo("Approval", { vehicleId })
+      : hold.run({ vehicleId, upfrontCents, monthlyCents: shownMonthlyCents });
+  }, "start");
   return { start, starting: hold.busy };
 }

@@ -23,7 +23,12 @@
           /></label>
           <label
             >Expiry (MM/YY)
-            <input name="expiry" inputmode="numeric" autocomplete="off" maxlength="9"
+            <input
+              name="expiry"
+              inputmode="numeric"
+              autocomplete="off"
+              maxlength="9"
+              placeholder="MM/YY"
           /></label>
           <label
             >CVC <input name="cvc" inputmode="numeric" autocomplete="off" maxlength="4"
@@ -44,10 +49,11 @@
           /></label>
           <p class="wide hint">Routing 110000000 with account 000123456789 pays after two days.</p>
         </fieldset>
-        <p id="problem" role="alert"></p>
+        <span id="problem" role="alert"></span>
         <button type="submit" name="pay">Pay</button>
       </form>
-      <p id="outcome" role="status"></p>
+      <p id="outcome" role="status">Loading…</p>
+      <button type="button" id="reload" hidden>Try again</button>
     </main>
   </body>
 </html>

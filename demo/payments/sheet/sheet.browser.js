@@ -3,7 +3,12 @@ const tabs = [...document.querySelectorAll("[role=tab]")];
 const problem = document.querySelector("#problem");
 const outcome = document.querySelector("#outcome");
 const clientSecret = location.hash.slice(1);
-const NO_CONNECTION = "We could not reach the provider. Check your connection and try again.";
+const reload = document.querySelector("#reload");
+const TIMEOUT_MS = 15_000;
+const NO_ANSWER = {
+  code: "no_answer",
+  message: "No answer yet. It is safe to try again: a payment is taken only once.",
+};
 let chosenKind;
 
 async function post(path, body) {
@@ -11,10 +16,11 @@ async function post(path, body) {
     method: "POST",
     headers: { "content-type": "application/json" },
     body: JSON.stringify({ clientSecret, ...body }),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
   };
   return fetch(`../${path}`, request)
     .then((response) => response.json())
-    .catch(() => ({ error: { message: NO_CONNECTION } }));
+    .catch(() => ({ error: NO_ANSWER }));
 }
 
 // Only a hint, with nothing private in it: the app asks its own server what happened.
@@ -26,7 +32,7 @@ function tellApp(result) {
 
 function choose(kind) {
   chosenKind = kind;
-  problem.textContent = "";
+  showProblem({ message: "" });
   for (const tab of tabs) {
     tab.setAttribute("aria-selected", tab.dataset.kind === kind);
     form.elements[tab.dataset.kind].hidden = tab.dataset.kind !== kind;
@@ -38,10 +44,14 @@ function finish(message) {
   outcome.textContent = message;
 }
 
-function showProblem({ message, fields = {} }, inputs) {
+function showProblem({ message, fields = {} }) {
+  const inputs = [...form.querySelectorAll("input")];
+  const wrong = inputs.find((input) => input.name in fields);
+  for (const input of inputs) input.setAttribute("aria-invalid", input === wrong);
+  if (wrong) wrong.after(problem);
+  else form.elements.pay.before(problem);
   problem.textContent = message;
-  for (const input of inputs) input.setAttribute("aria-invalid", input.name in fields);
-  inputs.find((input) => input.name in fields)?.focus();
+  wrong?.focus();
 }
 
 form.addEventListener("submit", async (event) => {
@@ -52,7 +62,7 @@ form.addEventListener("submit", async (event) => {
   const { error } = await post("confirm", { [chosenKind]: entered });
   form.elements.pay.disabled = false;
   if (error && !["card_declined", "wrong_state"].includes(error.code)) {
-    showProblem(error, inputs);
+    showProblem(error);
     return;
   }
   finish(error?.message ?? "Thank you. Checking your payment…");
@@ -61,6 +71,7 @@ form.addEventListener("submit", async (event) => {
 
 // A new intent's address differs only in its fragment, which loads no new page by itself.
 addEventListener("hashchange", () => location.reload());
+reload.addEventListener("click", () => location.reload());
 
 const intent = await post("describe");
 if (intent.status === "open") {
@@ -74,7 +85,9 @@ if (intent.status === "open") {
     tab.addEventListener("click", () => choose(tab.dataset.kind));
   }
   choose("card");
+  outcome.textContent = "";
   form.hidden = false;
 } else {
   finish(intent.error?.message ?? "This payment was cancelled or already made.");
+  reload.hidden = intent.error !== NO_ANSWER;
 }

@@ -71,6 +71,9 @@ label {
   font-size: 14px;
   font-weight: 600;
 }
+::placeholder {
+  color: #66666e;
+}
 input {
   width: 100%;
   margin-top: 4px;
@@ -89,7 +92,8 @@ input {
   font-size: 12px;
 }
 #problem {
-  margin: 8px 0 0;
+  display: block;
+  margin: 4px 0 0;
   color: #b91c1c;
   font-size: 14px;
   font-weight: 600;
@@ -98,7 +102,8 @@ input {
   font-weight: 600;
   text-align: center;
 }
-[type="submit"] {
+[type="submit"],
+#reload {
   width: 100%;
   min-height: 54px;
   margin-top: 8px;

@@ -1,6 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 import PDFDocument from "pdfkit";
+import { contractParagraphs } from "../../../rules/contract-text.js";
 import { signatureBounds, strokePath } from "../../../rules/signature.js";
 import { inZone } from "../../clock.js";
 
@@ -14,10 +15,8 @@ const PAD = { width: 260, height: 80 };
 const SIGNATURE_BLOCK_HEIGHT = 220;
 
 function drawText(doc, text) {
-  for (const paragraph of text.split(/\n\s*\n/)) {
-    const heading = /^# (.*)\n?/.exec(paragraph);
-    if (heading) doc.font(BOLD, 12).moveDown(0.3).text(heading[1]).moveDown(0.4);
-    const body = paragraph.slice(heading?.[0].length);
+  for (const { heading, body } of contractParagraphs(text)) {
+    if (heading) doc.font(BOLD, 12).moveDown(0.3).text(heading).moveDown(0.4);
     if (body) doc.font(REGULAR, 9.5).text(body, { lineGap: 2.5 }).moveDown(0.7);
   }
 }

@@ -26,9 +26,10 @@ export const subscriptionRecords = (db) =>
     .selectAll("subscriptions")
     .select([
       sql`(select json_build_object('id', id, 'status', status, 'failureMessage', failure_message,
-          'processing', provider_status = 'processing')
+          'processing', provider_status = 'processing', 'cancelled', provider_status = 'cancelled')
         from payments where subscription_id = subscriptions.id and kind = 'upfront'
         order by seq desc limit 1)`.as("upfrontPayment"),
+      sql`(select card_only from users where id = subscriptions.user_id)`.as("cardOnly"),
       sql`(select coalesce(sum(amount_cents), 0) from bills
         where subscription_id = subscriptions.id and status = 'owed'
           and not exists (select from payments where bill_id = bills.id and status = 'pending')

@@ -19,6 +19,7 @@ const UpfrontPayment = s.record({
   id: s.id,
   status: s.string,
   processing: s.boolean,
+  cancelled: s.boolean,
   failureMessage: s.nullable(s.string),
 });
 
@@ -41,6 +42,7 @@ export const Subscription = s.record({
   resignReason: s.nullable(s.oneOf(["terms_changed"])),
   cancelReason: s.nullable(s.oneOf(["user", "expired", "replaced", "debit_failed", "staff"])),
   upfrontPayment: s.nullable(UpfrontPayment),
+  cardOnly: s.boolean,
   readyAt: s.nullable(s.instant),
   appointments: s.arrayOf(Appointment),
   odometer: s.integer,

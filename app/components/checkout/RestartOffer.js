@@ -1,0 +1,27 @@
+import { formatMoney } from "../../../rules/money";
+import useRestartHold from "../../hooks/checkout/useRestartHold";
+import Button from "../Button";
+import Notice from "../Notice";
+
+/** Shown when this car has become cheaper since it was held, as after linking a driver account. */
+export default function RestartOffer({ subscription }) {
+  const restart = useRestartHold();
+  const { monthlyCents, restartMonthlyCents } = subscription;
+  if (!restartMonthlyCents) return null;
+  return (
+    <Notice
+      tone="live"
+      icon="pricetag"
+      title={`You can pay ${formatMoney(monthlyCents - restartMonthlyCents)} less a month`}
+      message={`This hold keeps its ${formatMoney(monthlyCents)}. Restart it to sign at today's price. The car stays yours.`}
+    >
+      <Button
+        small
+        variant="dark"
+        label={`Restart at ${formatMoney(restartMonthlyCents)}/mo`}
+        busy={restart.busy}
+        onPress={() => restart.run(subscription)}
+      />
+    </Notice>
+  );
+}

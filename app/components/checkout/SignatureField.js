@@ -1,0 +1,89 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radii, space } from "../../constants/theme";
+import AppText from "../AppText";
+import Button from "../Button";
+import Icon from "../Icon";
+import Lazy from "../Lazy";
+
+const loadPad = () => import("./SignaturePad");
+const RATIO = 2;
+
+/** The pad in its frame, with Clear. `onDrawing` says when a finger is down. */
+export default function SignatureField({ strokes, locked, busy, onChange, onDrawing }) {
+  const empty = strokes.length === 0;
+
+  function handleStroke(stroke) {
+    onDrawing(false);
+    if (stroke.length > 0) onChange([...strokes, stroke]);
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.frame, locked && styles.locked]}>
+        {locked ? (
+          <View style={styles.lock}>
+            <Icon name="lock-closed" size={24} color={colors.textMuted} />
+            <AppText variant="support" center>
+              Read the terms to the end first
+            </AppText>
+          </View>
+        ) : (
+          <View style={styles.line} />
+        )}
+        <Lazy
+          load={loadPad}
+          ratio={RATIO}
+          label={`Signature pad, ${locked ? "locked" : empty ? "empty" : "signed"}`}
+          strokes={strokes}
+          disabled={locked || busy}
+          onBegin={() => onDrawing(true)}
+          onStroke={handleStroke}
+        />
+      </View>
+      <View style={styles.foot}>
+        <AppText variant="caption" style={styles.hint}>
+          Sign above the line with a finger or mouse.
+        </AppText>
+        <Button
+          small
+          label="Clear"
+          variant="outline"
+          disabled={empty || busy}
+          onPress={() => onChange([])}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm, width: "100%", maxWidth: 480, alignSelf: "center" },
+  frame: {
+    aspectRatio: RATIO,
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: colors.card,
+    borderRadius: radii.panel,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: colors.fieldEdge,
+  },
+  locked: { backgroundColor: colors.track, borderColor: colors.lineStrong },
+  lock: {
+    position: "absolute",
+    inset: space.lg,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+  },
+  line: {
+    position: "absolute",
+    left: space.xxl,
+    right: space.xxl,
+    bottom: "24%",
+    height: 1,
+    backgroundColor: colors.lineStrong,
+  },
+  foot: { flexDirection: "row", alignItems: "center", gap: space.md },
+  hint: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { memo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { countPoints, MAX_SIGNATURE_POINTS, strokePath } from "../../../rules/signature";
+import { colors } from "../../constants/theme";
+import { serverNow } from "../../stores/connection";
+
+// Points are in the pad's own units, so a signature survives turning the phone.
+const WIDTH = 600;
+const PIECE_POINTS = 64;
+
+const always = () => true;
+const never = () => false;
+const within = (value, most) => Math.round(Math.min(Math.max(value, 0), most) * 10) / 10;
+
+const Piece = memo(function Piece({ stroke, from, until }) {
+  return (
+    <Path
+      d={strokePath(stroke.slice(from, until))}
+      fill="none"
+      stroke={colors.text}
+      strokeWidth={4}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+});
+
+// A move redraws only the last piece, so the 2,000th point costs what the first did.
+const piecesOf = (stroke, index) =>
+  Array.from({ length: Math.ceil(stroke.length / PIECE_POINTS) }, (_, piece) => {
+    const from = piece * PIECE_POINTS;
+    const until = Math.min(from + PIECE_POINTS + 1, stroke.length);
+    return <Piece key={`${index} ${piece}`} stroke={stroke} from={from} until={until} />;
+  });
+
+/** Fills its parent, whose width over height is `ratio`. `onStroke` gets each finished stroke. */
+export default function SignaturePad({ strokes, ratio, label, disabled, onBegin, onStroke }) {
+  const height = WIDTH / ratio;
+  const scale = useRef(1);
+  const pen = useRef(null);
+  const [wet, setWet] = useState(null);
+
+  function addPoint({ nativeEvent: { pageX, pageY } }) {
+    if (!pen.current) return;
+    const { left, top, stroke, room } = pen.current;
+    const x = within((pageX - left) * scale.current, WIDTH);
+    const y = within((pageY - top) * scale.current, height);
+    const last = stroke.at(-1);
+    // A resting finger reports the same place again and again, which is not signing.
+    if ((last?.x === x && last.y === y) || stroke.length >= room) return;
+    stroke.push({ x, y, t: serverNow() });
+    setWet({ stroke });
+  }
+
+  function begin(event) {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    pen.current = {
+      left: pageX - locationX,
+      top: pageY - locationY,
+      stroke: [],
+      room: MAX_SIGNATURE_POINTS - countPoints(strokes),
+    };
+    onBegin();
+    addPoint(event);
+    // On Android this keeps the page's scroll view from taking the touch.
+    return true;
+  }
+
+  function end() {
+    if (!pen.current) return;
+    onStroke(pen.current.stroke);
+    pen.current = null;
+    setWet(null);
+  }
+
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={label}
+      onLayout={({ nativeEvent }) => (scale.current = WIDTH / nativeEvent.layout.width)}
+      onStartShouldSetResponder={disabled ? never : always}
+      onResponderTerminationRequest={never}
+      onResponderGrant={begin}
+      onResponderMove={addPoint}
+      onResponderRelease={end}
+      onResponderTerminate={end}
+      style={[styles.pad, !disabled && styles.live]}
+    >
+      <View style={styles.ink}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
+          {(wet ? [...strokes, wet.stroke] : strokes).flatMap(piecesOf)}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { position: "absolute", inset: 0 },
+  live: { touchAction: "none", userSelect: "none", cursor: "pointer" },
+  ink: { flex: 1, pointerEvents: "none" },
+});

@@ -1,0 +1,78 @@
+import { formatMoney } from "../../../rules/money";
+import { vehicleName } from "../../../rules/vehicle";
+import { api } from "../../api";
+import PriceChange from "../../components/checkout/PriceChange";
+import { goTo } from "../../navigation/navigate";
+
+const NOT_NOW = { cancelLabel: "Not now" };
+
+async function offerSwap({ dialog, error, choice }) {
+  const { subscriptionId, replaceable } = error.extras;
+  if (!replaceable) {
+    const question = { title: "You already have a car", confirmLabel: "Go to My Car", ...NOT_NOW };
+    if (await dialog.confirm({ icon: "car-sport", message: error.message, ...question })) {
+      goTo("MyCar");
+    }
+    return null;
+  }
+  const held = await api.getSubscription(subscriptionId);
+  const signature = held.signedAt ? " and your signature on it" : "";
+  const agreed = await dialog.confirm({
+    icon: "swap-horizontal",
+    title: "Switch to this car?",
+    message: `You'll give up your hold on the ${vehicleName(held.vehicle)}${signature}. If this car can't be held, you keep that one.`,
+    confirmLabel: "Switch cars",
+    cancelLabel: "Keep my hold",
+  });
+  return agreed ? { ...choice, replace: true } : null;
+}
+
+async function offerNewPrice({ dialog, error, choice }) {
+  const { upfrontCents, monthlyCents, priceBasis, overLimitCents } = error.extras;
+  const news = {
+    icon: "pricetag-outline",
+    title: "The price has changed",
+    content: <PriceChange seen={choice} now={error.extras} />,
+  };
+  const price = priceBasis === "driver" ? "driver" : "standard";
+  if (overLimitCents > 0) {
+    const message = `The ${price} price is ${formatMoney(overLimitCents)} a month over your limit, so we haven't held it.`;
+    await dialog.alert({ ...news, message });
+    return null;
+  }
+  const agreed = await dialog.confirm({
+    ...news,
+    message: `This is today's ${price} price. We hold the car only if you agree to it.`,
+    confirmLabel: `Start at ${formatMoney(monthlyCents)}/mo`,
+    ...NOT_NOW,
+  });
+  return agreed ? { ...choice, upfrontCents, monthlyCents } : null;
+}
+
+/** Offers a new scan, from which the user comes back to this car. */
+export async function offerScan(dialog, { message }, vehicleId) {
+  const agreed = await dialog.confirm({
+    icon: "id-card-outline",
+    title: "We need a valid license",
+    message,
+    confirmLabel: "Scan a license",
+    ...NOT_NOW,
+  });
+  if (agreed) goTo("Approval", { vehicleId });
+}
+
+const explain =
+  (icon, title) =>
+  async ({ dialog, error }) => {
+    await dialog.alert({ icon, title, message: error.message });
+  };
+
+/** What to do about each refusal of Start. One that answers a new choice asks for another try. */
+export const START_REFUSALS = {
+  not_approved: ({ choice: { vehicleId } }) => goTo("Approval", { vehicleId }),
+  license_expired: ({ dialog, error, choice }) => offerScan(dialog, error, choice.vehicleId),
+  subscription_open: offerSwap,
+  price_changed: offerNewPrice,
+  vehicle_unavailable: explain("car-sport-outline", "This car was just taken"),
+  over_limit: explain("wallet-outline", "This car is over your limit"),
+};

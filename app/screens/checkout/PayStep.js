@@ -1,0 +1,85 @@
+import { formatMoney } from "../../../rules/money";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import CancelHold from "../../components/checkout/CancelHold";
+import CheckoutFrame from "../../components/checkout/CheckoutFrame";
+import HoldTimer from "../../components/checkout/HoldTimer";
+import OrderCard from "../../components/checkout/OrderCard";
+import RestartOffer from "../../components/checkout/RestartOffer";
+import SignedContractRow from "../../components/checkout/SignedContractRow";
+import ListRow from "../../components/ListRow";
+import Notice from "../../components/Notice";
+import PaymentSheet from "../../components/payments/PaymentSheet";
+import TotalAction from "../../components/TotalAction";
+import useScrollToNews from "../../hooks/checkout/useScrollToNews";
+import useUpfrontPayment from "../../hooks/checkout/useUpfrontPayment";
+import { useOnline } from "../../stores/connection";
+
+const METHODS = {
+  any: {
+    title: "Pay by card or bank account",
+    subtitle: "A card is instant. A bank takes a few days, and we hold the car meanwhile.",
+  },
+  card: {
+    title: "Pay by card",
+    subtitle: "A bank payment didn't go through, so this one needs a card.",
+  },
+};
+
+export default function PayStep({ subscription }) {
+  const { holdExpiresAt, upfrontCents, monthlyCents, cardOnly } = subscription;
+  const { present, opening, checking, failure, sheetProps } = useUpfrontPayment(subscription);
+  const online = useOnline();
+  const page = useScrollToNews(checking || failure);
+  const payLabel = failure ? "Try again" : "Pay now";
+
+  return (
+    <CheckoutFrame
+      title="Payment Setup"
+      step="pay"
+      heldUntil={holdExpiresAt}
+      scrollProps={{ ref: page }}
+      footer={
+        <>
+          <AppText variant="caption" role="status" aria-live="polite">
+            {online
+              ? `We save this method for your ${formatMoney(monthlyCents)} a month.`
+              : "You're offline. Paying needs a connection."}
+          </AppText>
+          <TotalAction
+            caption="Due today"
+            total={formatMoney(upfrontCents)}
+            label={checking ? "Checking…" : payLabel}
+            busy={opening || checking}
+            onPress={present}
+          />
+        </>
+      }
+    >
+      {checking && (
+        <Notice
+          icon="hourglass-outline"
+          title="Checking your payment"
+          message="The answer appears here by itself, and you can't be charged twice. It's safe to close the app."
+        >
+          {online && (
+            <Button variant="link" label="Open the payment sheet again" onPress={present} />
+          )}
+        </Notice>
+      )}
+      {failure ? (
+        <Notice
+          tone="failed"
+          title={failure}
+          message="You haven't been charged. Your signature and your hold still stand."
+        />
+      ) : null}
+      {!checking && <RestartOffer subscription={subscription} />}
+      <OrderCard subscription={subscription} />
+      <ListRow icon="card-outline" {...METHODS[cardOnly ? "card" : "any"]} />
+      <SignedContractRow subscription={subscription} />
+      {!checking && <CancelHold subscription={subscription} />}
+      <PaymentSheet title="Payment" note={<HoldTimer until={holdExpiresAt} />} {...sheetProps} />
+    </CheckoutFrame>
+  );
+}

@@ -1,0 +1,6 @@
+/** A contract's plain text as `{ heading, body }` paragraphs, for the app and the PDF alike. */
+export const contractParagraphs = (text) =>
+  text.split(/\n\s*\n/).map((paragraph) => {
+    const heading = /^# (.*)\n?/.exec(paragraph);
+    return { heading: heading?.[1], body: paragraph.slice(heading?.[0].length) };
+  });
