@@ -3,6 +3,9 @@ import { migrate } from "../server/db/migrate.js";
 import { randomToken, signText } from "../server/secrets.js";
 import { carPictureRoutes } from "./car-picture-routes.js";
 import { openDemoClock } from "./clock.js";
+import { seedPartnerAccounts } from "./partner/accounts.js";
+import { partnerControls } from "./partner/controls.js";
+import { createPartnerStandIn } from "./partner/stand-in.js";
 import { createPaymentsStandIn } from "./payments/stand-in.js";
 import { demoRoutes } from "./routes.js";
 import sampleLicenseRoutes from "./sample-license-routes.js";
@@ -36,6 +39,11 @@ function withDemoDefaults(given, origin, { secret, staffPassword }) {
     paymentsUrl: `${origin}/stand-ins/payments`,
     paymentsApiKey: signText(secret, "payments key"),
     paymentsWebhookSecret: signText(secret, "payments webhooks"),
+    partnerUrl: `${origin}/stand-ins/partner`,
+    partnerClientId: "car-subscription",
+    partnerClientSecret: signText(secret, "partner client"),
+    partnerWebhookSecret: signText(secret, "partner webhooks"),
+    standInOrigin: origin,
   };
   const filled = Object.entries(defaults).map(([name, value]) => [name, given[name] ?? value]);
   return { ...given, ...Object.fromEntries(filled) };
@@ -49,11 +57,14 @@ export async function openDemo({ db, log, origin, config: given }) {
   const config = withDemoDefaults(given, origin, await loadState(db, given));
   const clock = await openDemoClock(db, config.databaseUrl);
   await seedFleet(db);
+  await seedPartnerAccounts(db);
+  const partner = createPartnerStandIn({ db, clock, log, config, origin });
   const payments = createPaymentsStandIn({ db, clock, log, config, origin });
 
   async function pages(app) {
     await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
     await app.register(payments.routes, { prefix: "/stand-ins/payments" });
+    await app.register(partner.routes, { prefix: "/stand-ins/partner" });
     await app.register(carPictureRoutes);
     await app.register(sampleLicenseRoutes);
   }
@@ -64,7 +75,7 @@ export async function openDemo({ db, log, origin, config: given }) {
     mail: terminalMail,
     // A stand-in that runs elsewhere does its own timed work.
     jobs: given.paymentsUrl ? [] : payments.jobs,
-    apiRoutes: [demoRoutes],
+    apiRoutes: [demoRoutes, partnerControls(partner)],
     pages,
     close: clock.close,
   };

@@ -10,6 +10,11 @@ export const FIELDS = {
     message: "Enter an email address such as name@example.com.",
   },
   password: { minLength: 8, maxLength: 256, message: "Use a password of at least 8 characters." },
+  partnerPassword: {
+    minLength: 1,
+    maxLength: 256,
+    message: "Enter your driver account's password.",
+  },
   phone: {
     maxLength: 32,
     pattern: "^(\\s*|[+(\\s]*\\d([\\s().‑–-]*\\d){6,14}\\s*)$",

@@ -13,3 +13,14 @@ export const isValidDriverPrice = (driverMonthlyCents, monthlyCents) =>
 export const centsOverLimit = (monthlyCents, limitCents) => Math.max(0, monthlyCents - limitCents);
 
 export const weeklyCents = (monthlyCents) => Math.round((monthlyCents * 12) / 52);
+
+/** What a linked driver gains on a car with an offer. `limitCents` is null until approval. */
+export function offerTerms(vehicle, limitCents) {
+  const { monthlyCents, standardMonthlyCents } = priceFor(vehicle, true);
+  const fits = (cents) => limitCents != null && centsOverLimit(cents, limitCents) === 0;
+  return {
+    savingCents: standardMonthlyCents - monthlyCents,
+    weeklyCents: weeklyCents(monthlyCents),
+    unlockedByOffer: fits(monthlyCents) && !fits(standardMonthlyCents),
+  };
+}

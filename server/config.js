@@ -52,6 +52,15 @@ const SETTINGS = [
   ["PAYMENTS_TIMEOUT_MS", whole(100, 60_000), 6000],
   ["PARTNER_NAME", TEXT, "Ride Partner"],
   ["PARTNER_LINK_METHODS", someOf("password", "consent"), ["password", "consent"]],
+  ["PARTNER_URL", URL_TEXT, REQUIRED],
+  ["PARTNER_CLIENT_ID", TEXT, REQUIRED],
+  ["PARTNER_CLIENT_SECRET", TEXT, REQUIRED],
+  ["PARTNER_WEBHOOK_SECRET", TEXT, REQUIRED],
+  ["PARTNER_SCOPE", TEXT, "profile driver_status offline_access"],
+  ["PARTNER_PROFILE_URL", URL_TEXT],
+  ["PARTNER_STATUS_CLAIM", TEXT, "driver_status"],
+  ["PARTNER_TIMEOUT_MS", whole(100, 60_000), 4000],
+  ["APP_SCHEME", TEXT, "carsubscription"],
 ];
 
 const DEMO_SETTINGS = [

@@ -14,6 +14,9 @@ import { checkoutRoutes } from "./features/checkout/routes.js";
 import { checkoutStaffRoutes } from "./features/checkout/staff-routes.js";
 import { contractRoutes } from "./features/contracts/routes.js";
 import { deskRoutes } from "./features/desk/routes.js";
+import { driverLinkJobs } from "./features/driver-link/due.js";
+import { driverLinkRoutes } from "./features/driver-link/routes.js";
+import { driverLinkStaffRoutes } from "./features/driver-link/staff-routes.js";
 import { fleetStaffRoutes } from "./features/fleet/staff-routes.js";
 import { handoverJobs } from "./features/handover/due.js";
 import { returnRoutes } from "./features/handover/routes.js";
@@ -38,6 +41,8 @@ export const ROUTES = [
   approvalStaffRoutes,
   paymentRoutes,
   subscriptionRoutes,
+  driverLinkRoutes,
+  driverLinkStaffRoutes,
   contractRoutes,
   billingRoutes,
   appointmentRoutes,
@@ -58,5 +63,6 @@ export const JOBS = [
   ...paymentJobs,
   ...billingJobs,
   ...handoverJobs,
+  ...driverLinkJobs,
   ...notificationJobs,
 ];

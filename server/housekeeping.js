@@ -7,6 +7,7 @@ export async function clearExpired({ db, clock }) {
   await db.deleteFrom("sessions").where("expiresAt", "<", clock.wall()).execute();
   await db.deleteFrom("attempts").where("expiresAt", "<", now).execute();
   await db.deleteFrom("passwordResets").where("expiresAt", "<", now).execute();
+  await db.deleteFrom("driverConsents").where("expiresAt", "<", now).execute();
   // These are mostly license photos that were retaken, which we have no reason to hold.
   await db
     .deleteFrom("uploads")

@@ -1,5 +1,6 @@
 import { pathToFileURL } from "node:url";
 import { createSmtpMail } from "./mail.js";
+import { createPartnerAdapter } from "./partner.js";
 
 const BUILT_IN_PAYMENTS = new URL("payments.js", import.meta.url);
 
@@ -10,6 +11,7 @@ export async function createProviders(config, fallbackMail) {
   const { default: createPayments } = await import(adapter);
   return {
     payments: await createPayments(config),
+    partner: createPartnerAdapter(config),
     mail: config.smtpUrl ? await createSmtpMail(config) : fallbackMail,
   };
 }

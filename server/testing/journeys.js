@@ -70,6 +70,25 @@ export function createJourneys(origin, staff) {
     return customer;
   }
 
+  const setPartnerAccount = (email, changes) =>
+    staff.put(`/demo/partner-accounts/${email}`, changes);
+
+  /** The credentials of a new account at the stand-in partner. */
+  async function partnerAccount(details) {
+    const credentials = { email: `${randomUUID()}@partner.example`, password: randomUUID() };
+    const { email, password } = credentials;
+    await setPartnerAccount(email, { password, status: "active", notify: false, ...details });
+    return credentials;
+  }
+
+  /** Links a customer, new and approved unless given. Their `partner` holds the credentials. */
+  async function linked(customer) {
+    customer ??= await approved();
+    const partner = await partnerAccount({ name: customer.user.name });
+    await customer.post("/driver-link", partner);
+    return { ...customer, partner };
+  }
+
   async function confirm(clientSecret, method = METHODS.good) {
     const response = await fetch(`${origin}/stand-ins/payments/confirm`, {
       method: "POST",
@@ -131,6 +150,10 @@ export function createJourneys(origin, staff) {
     staff,
     signUp,
     approved,
+    linked,
+    partnerAccount,
+    setPartnerAccount,
+    setPartnerOutage: (outage) => staff.put("/demo/partner", { outage }),
     cheapestCar,
     draft,
     sign,

@@ -6,6 +6,7 @@ import { conflict, Refusal } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
 import { balanceOf } from "../billing/balance.js";
 import { cancelAndRefund, closeOpenPayment } from "../checkout/holds.js";
+import { eraseLink } from "../driver-link/status.js";
 import { pendingPayments } from "../payments/payments.js";
 import { findOpenSubscription } from "../subscriptions/subscriptions.js";
 
@@ -35,6 +36,7 @@ const EMPTY_PROFILE = {
   licenseExpiry: null,
   driverLinked: false,
   driverAccountId: null,
+  driverAccountName: null,
   driverLinkStatus: "none",
   methodRef: null,
   methodKind: null,
@@ -70,6 +72,7 @@ async function requireSettled(db, user) {
 }
 
 async function erase(ctx, trx, userId) {
+  await eraseLink(ctx, trx, userId);
   for (const table of PERSONAL_TABLES) {
     await trx.deleteFrom(table).where("userId", "=", userId).execute();
   }
@@ -82,7 +85,7 @@ async function erase(ctx, trx, userId) {
     .execute();
   await trx
     .updateTable("subscriptions")
-    .set({ driverAccountId: null })
+    .set({ driverAccountId: null, driverAccountName: null })
     .where("userId", "=", userId)
     .execute();
   await updateRow(trx, "users", userId, { ...EMPTY_PROFILE, deletedAt: ctx.clock.now() });

@@ -1,3 +1,4 @@
+import { LINK_STATUSES } from "../../../rules/driver-link.js";
 import * as s from "../../http/schema.js";
 
 export const User = s.record({
@@ -12,7 +13,7 @@ export const User = s.record({
   approvedMonthlyLimitCents: s.nullable(s.integer),
   driverLinked: s.boolean,
   driverAccountId: s.nullable(s.string),
-  driverLinkStatus: s.oneOf(["none", "active", "lapsed", "revoked", "unlinked"]),
+  driverLinkStatus: s.oneOf(LINK_STATUSES),
   linkRevision: s.integer,
   paymentCustomerId: s.nullable(s.string),
   notifyByEmail: s.boolean,

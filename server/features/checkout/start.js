@@ -8,6 +8,7 @@ import { conflict, found, tooOften } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
 import { requireApproval } from "../approval/scans.js";
 import { vehicleDescription } from "../catalog/schemas.js";
+import { checkBeforeStart } from "../driver-link/checks.js";
 import { pendingPayments } from "../payments/payments.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
 import { cancelAndRefund, closeOpenPayment, isHold } from "./holds.js";
@@ -106,6 +107,7 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
     standardMonthlyCents: price.standardMonthlyCents,
     priceBasis: price.basis,
     driverAccountId: price.basis === "driver" ? user.driverAccountId : null,
+    driverAccountName: price.basis === "driver" ? user.driverAccountName : null,
     mileageAllowance: ctx.config.mileageAllowance,
     holdExpiresAt,
     holdDueAt: holdExpiresAt,
@@ -116,6 +118,7 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
 
 /** Holds a car at today's price. An old hold goes only in the step that makes the new one. */
 export async function startSubscription(ctx, userId, request) {
+  await checkBeforeStart(ctx, userId, request.vehicleId);
   const attempt = (providerAsked) =>
     withAccount(ctx, userId, (trx, user) => tryStart(ctx, trx, user, request, providerAsked));
   const { draft, closeFirst } = await attempt(false);

@@ -1,9 +1,9 @@
 import { pageOf } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
-import { ownedBy, Refusal } from "../../errors.js";
-import { acceptRawText } from "../../http/bodies.js";
+import { ownedBy } from "../../errors.js";
 import { publicUrl } from "../../http/origin.js";
 import * as s from "../../http/schema.js";
+import { webhookRoute } from "../../http/webhook.js";
 import { startSetup, syncSetup } from "./method-setups.js";
 import { syncPayment } from "./payments.js";
 import { Payment, paymentRecords, Sheet } from "./records.js";
@@ -16,34 +16,19 @@ const MethodSetup = s.record({
 
 // A webhook only says which intent to look at. Its state is fetched afresh, so late, repeated and
 // reordered webhooks are harmless.
-async function webhookRoute(app, { ctx }) {
-  acceptRawText(app);
-
-  async function verified({ body, headers }) {
-    try {
-      return await ctx.providers.payments.readWebhook(body, headers);
-    } catch {
-      throw new Refusal(401, "bad_signature", "The webhook's signature does not hold.");
-    }
-  }
-
-  app.post(
-    "/webhooks/payments",
-    s.route("The payment provider's signed webhook", {
-      open: true,
-      options: { config: { webhook: true } },
-    }),
-    async (request) => {
-      const { key } = await verified(request);
-      if (!s.ID_PATTERN.test(key)) return;
-      await ((await findRow(ctx.db, "payments", key)) ? syncPayment : syncSetup)(ctx, key);
-    },
-  );
+async function hearFromProvider(ctx, { key }) {
+  if (!s.ID_PATTERN.test(key)) return;
+  await ((await findRow(ctx.db, "payments", key)) ? syncPayment : syncSetup)(ctx, key);
 }
 
 export async function paymentRoutes(app, { ctx }) {
   const { db } = ctx;
-  await app.register(webhookRoute, { ctx });
+  await app.register(webhookRoute, {
+    path: "/webhooks/payments",
+    summary: "The payment provider's signed webhook",
+    read: (body, headers) => ctx.providers.payments.readWebhook(body, headers),
+    handle: (event) => hearFromProvider(ctx, event),
+  });
 
   app.get(
     "/payments",

@@ -1,0 +1,94 @@
+import { randomUUID } from "node:crypto";
+import { FIELDS } from "../../../rules/fields.js";
+import { lockName } from "../../db/transaction.js";
+import { invalid } from "../../errors.js";
+import { countAttempt, forgetAttempts } from "../accounts/attempts.js";
+import { withAccount } from "../accounts/lock.js";
+import { IS_OPEN } from "../subscriptions/subscriptions.js";
+import { takeConsent } from "./consent.js";
+import { findLink, findLiveLinkOfAccount, verifiedColumns } from "./records.js";
+import * as refusals from "./refusals.js";
+import { seal } from "./sealing.js";
+import { changeLink } from "./status.js";
+import { giveBackTokens } from "./tokens.js";
+
+const { askPartner } = refusals;
+
+async function grantByPassword(ctx, { email, password }, userId, ip) {
+  refusals.requireMethod(ctx.config, "password", "password");
+  if (!email) throw invalid("email", FIELDS.email.message);
+  if (!password) throw invalid("password", FIELDS.partnerPassword.message);
+  // Counted three ways, so that neither many accounts nor many addresses help to guess a password.
+  const accountKey = `link to ${email.trim().toLowerCase()}`;
+  await countAttempt(ctx, `link by ${userId}`, { max: 10, minutes: 15 });
+  await countAttempt(ctx, `link from ${ip}`, { max: 100, minutes: 15 });
+  await countAttempt(ctx, accountKey, { max: 10, minutes: 15 });
+
+  const tokens = await askPartner(ctx, (p) => p.grantByPassword({ email: email.trim(), password }));
+  if (!tokens) throw refusals.wrongCredentials(ctx.config);
+  await forgetAttempts(ctx, accountKey);
+  return tokens;
+}
+
+async function grantByConsent(ctx, { code, state, email, password }, userId) {
+  refusals.requireMethod(ctx.config, "consent", "code");
+  if (!code || !state || email || password) {
+    throw invalid("code", "Send either email and password, or code and state.");
+  }
+  const consent = await takeConsent(ctx, userId, state);
+  const tokens = await askPartner(ctx, (p) => p.grantByCode({ ...consent, code }));
+  if (!tokens) throw refusals.consentExpired(ctx.config);
+  return tokens;
+}
+
+// The order matters: once no other link is live, no new driver-priced draft can appear.
+async function backsSomeoneElse(trx, accountId, userId) {
+  await lockName(trx, `partner account ${accountId}`);
+  const holder = await findLiveLinkOfAccount(trx, accountId);
+  if (holder && holder.userId !== userId) return true;
+  const subscription = await trx
+    .selectFrom("subscriptions")
+    .select("id")
+    .where("driverAccountId", "=", accountId)
+    .where("userId", "<>", userId)
+    .where(IS_OPEN)
+    .executeTakeFirst();
+  return Boolean(subscription);
+}
+
+const storeLink = (ctx, userId, columns) =>
+  withAccount(ctx, userId, async (trx, user) => {
+    if (await backsSomeoneElse(trx, columns.accountId, userId)) {
+      throw refusals.accountInUse(ctx.config);
+    }
+    return changeLink(ctx, trx, user, await findLink(trx, userId), {
+      ...columns,
+      status: "active",
+      grantId: randomUUID(),
+      refreshingUntil: null,
+      linkedAt: ctx.clock.now(),
+    });
+  });
+
+/** Links a partner account. A refusal leaves any link that the user has as it was. */
+export async function linkAccount(ctx, userId, credentials, ip) {
+  const byConsent = "code" in credentials || "state" in credentials;
+  const tokens = await (byConsent ? grantByConsent : grantByPassword)(ctx, credentials, userId, ip);
+  const askedAt = ctx.clock.now();
+  const profile = await askPartner(ctx, (partner) => partner.profile(tokens));
+  if (!profile) throw refusals.notADriver(ctx.config);
+
+  const grant = { accountId: profile.accountId, sealedTokens: seal(ctx, tokens) };
+  try {
+    if (!profile.active) throw refusals.notADriver(ctx.config);
+    return await storeLink(ctx, userId, {
+      ...grant,
+      ...verifiedColumns(ctx, askedAt),
+      accountName: profile.name,
+      cause: byConsent ? "consent" : "password",
+    });
+  } catch (error) {
+    await giveBackTokens(ctx, ctx.db, grant);
+    throw error;
+  }
+}
