@@ -14,6 +14,8 @@ export const acceptButton = (page) => button(page, "Accept and sign");
 
 export const payButton = (page) => page.getByRole("button", { name: /^(Pay now|Try again)$/ });
 
+export const paidHeading = (page) => page.getByRole("heading", { name: /is yours$/ });
+
 export const signaturePad = (page) => page.getByRole("img", { name: /^Signature pad/ });
 
 export const termsBox = (page) => page.getByRole("region", { name: "Contract terms" });
@@ -51,13 +53,17 @@ export async function sign(page) {
 }
 
 /** Enters one of METHODS in the provider's open sheet and submits it. */
-export async function fillSheet(page, { card, bank } = METHODS.good) {
+export async function fillSheet(
+  page,
+  { card, bank } = METHODS.good,
+  tap = (target) => target.click(),
+) {
   const sheet = providerPage(page);
   if (bank) await sheet.getByRole("tab", { name: "Bank account" }).click();
   for (const [name, value] of Object.entries(card ?? bank)) {
     await sheet.getByLabel(SHEET_LABELS[name]).fill(value);
   }
-  await sheet.getByRole("button", { name: /^(Pay \$|Save method)/ }).click();
+  await tap(sheet.getByRole("button", { name: /^(Pay \$|Save method)/ }));
 }
 
 /** On Payment Setup: pays, and waits for the sheet to close. */
