@@ -1,6 +1,6 @@
 import compress from "@fastify/compress";
 import { migrate } from "../server/db/migrate.js";
-import { randomToken, signText } from "../server/secrets.js";
+import { randomPassword, randomToken, signText } from "../server/secrets.js";
 import { carPictureRoutes } from "./car-picture-routes.js";
 import { openDemoClock } from "./clock.js";
 import { seedPartnerAccounts } from "./partner/accounts.js";
@@ -9,6 +9,7 @@ import { createPartnerStandIn } from "./partner/stand-in.js";
 import { createPaymentsStandIn } from "./payments/stand-in.js";
 import { demoRoutes } from "./routes.js";
 import sampleLicenseRoutes from "./sample-license-routes.js";
+import { DEMO_SCHEMA } from "./schema.js";
 import { seedFleet } from "./seed.js";
 
 const terminalMail = {
@@ -16,13 +17,13 @@ const terminalMail = {
 };
 
 async function loadState(db, { demoNow }) {
-  await migrate(db, new URL("migrations/", import.meta.url), "demo_migrations");
+  await migrate(db, DEMO_SCHEMA);
   await db
     .insertInto("demoState")
     .values({
       clockOffsetMs: demoNow ? demoNow - Date.now() : 0,
       secret: randomToken(),
-      staffPassword: randomToken().replace(/[\W_]/g, "").slice(0, 16),
+      staffPassword: randomPassword(),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();

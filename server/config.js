@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { SetupError } from "./errors.js";
 
 const kind = (expects, read) => ({ expects, read });
@@ -18,6 +19,14 @@ const someOf = (...choices) =>
     const chosen = value.split(",").map((choice) => choice.trim());
     return chosen.every((choice) => choices.includes(choice)) ? chosen : undefined;
   });
+// No default is safe: trusting too much lets callers pick their address, and trusting too little
+// makes everyone behind a proxy share one rate limit.
+const PROXIES = kind("none, loopback, or the proxies' addresses or CIDR ranges", (value) => {
+  if (value === "none") return false;
+  const proxies = value.split(",").map((proxy) => proxy.trim());
+  const known = (proxy) => proxy === "loopback" || isIP(proxy.replace(/\/\d+$/, ""));
+  return proxies.every(known) ? proxies : undefined;
+});
 
 // Production must set these; the demo fills them in itself.
 const REQUIRED = Symbol("required in production");
@@ -27,7 +36,7 @@ const SETTINGS = [
   ["PORT", whole(0, 65535), 3000],
   ["HOST", TEXT, "127.0.0.1"],
   ["PUBLIC_URL", URL_TEXT, REQUIRED],
-  ["TRUST_PROXY", TEXT],
+  ["TRUST_PROXY", PROXIES, REQUIRED],
   ["DATA_DIR", TEXT, "./data"],
   ["DATABASE_URL", TEXT],
   ["APP_SECRET", SECRET, REQUIRED],
@@ -97,3 +106,7 @@ export function readConfig(env) {
   }
   return config;
 }
+
+/** Where the data is, for commands that need no other setting. */
+export const readStorageConfig = ({ DATA_DIR, DATABASE_URL }) =>
+  readConfig({ DATA_DIR, DATABASE_URL });

@@ -2,6 +2,9 @@ import { createHash, createHmac, randomBytes, timingSafeEqual } from "node:crypt
 
 export const randomToken = () => randomBytes(32).toString("base64url");
 
+/** Letters and digits only, so that a double click selects all of it. */
+export const randomPassword = () => randomBytes(10).toString("hex");
+
 export const sha256 = (text) => createHash("sha256").update(text).digest("hex");
 
 export const signText = (secret, text) => createHmac("sha256", secret).update(text).digest("hex");

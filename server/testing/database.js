@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import pg from "pg";
 
 /** Set this to run the tests on PostgreSQL. Each server then gets a new database there. */
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL || undefined;
 
 /** Test options for what one embedded connection cannot show, such as races. */
 export const ON_POSTGRES = { skip: !POSTGRES_URL && "needs TEST_DATABASE_URL" };

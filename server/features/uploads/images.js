@@ -1,3 +1,4 @@
+import { buffer } from "node:stream/consumers";
 import { invalid, Refusal, tooLarge } from "../../errors.js";
 
 export const MAX_IMAGE_BYTES = 20 * 2 ** 20;
@@ -15,22 +16,22 @@ export const loadSharp = () =>
 
 const FORMATS = ["jpeg", "png", "webp"];
 const notAPhoto = () => invalid("file", "That file is not a JPEG, PNG or WebP photo.");
+const tooManyBytes = () =>
+  tooLarge(`That photo is too large. The limit is ${MAX_IMAGE_BYTES / 2 ** 20} MB.`);
 
 async function readFile(request) {
   const part = await request.file({ limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 10 } });
   if (part?.fieldname !== "file") throw invalid("file", "Send one image in the field “file”.");
-  return part.toBuffer();
+  const bytes = await buffer(part.file);
+  if (part.file.truncated) throw tooManyBytes();
+  return bytes;
 }
 
 /** The one image of a multipart request, as an upright JPEG with no metadata. */
 export async function receiveImage(request) {
-  const overLimit = tooLarge(
-    `That photo is too large. The limit is ${MAX_IMAGE_BYTES / 2 ** 20} MB.`,
-  );
-  if (request.headers["content-length"] > MAX_IMAGE_BYTES + 2 ** 16) throw overLimit;
+  if (request.headers["content-length"] > MAX_IMAGE_BYTES + 2 ** 16) throw tooManyBytes();
   const bytes = await readFile(request).catch((error) => {
     if (error instanceof Refusal) throw error;
-    if (error.code === "FST_REQ_FILE_TOO_LARGE") throw overLimit;
     throw invalid("file", "Send one image as multipart form data, in the field “file”.");
   });
   if (bytes.length === 0) throw notAPhoto();

@@ -1,0 +1,1 @@
+export const DEMO_SCHEMA = { name: "demo", folder: new URL("migrations/", import.meta.url) };
