@@ -7,6 +7,7 @@ import Icon from "./components/Icon";
 import paperTheme from "./constants/paperTheme";
 import { DialogProvider } from "./context/DialogContext";
 import useSessionWatch from "./hooks/account/useSessionWatch";
+import useLinkWatch from "./hooks/offers/useLinkWatch";
 import useConnectionWatch from "./hooks/useConnectionWatch";
 import useStartUp from "./hooks/useStartUp";
 import Navigation from "./navigation/Navigation";
@@ -20,6 +21,7 @@ SplashScreen.preventAutoHideAsync();
 function Watchers() {
   useConnectionWatch();
   useSessionWatch();
+  useLinkWatch();
   return null;
 }
 

@@ -1,13 +1,17 @@
 import { api } from "../api";
 import { useServerQuery } from "./useServerQuery";
 
-/** The operator's settings, or undefined until they have loaded once. */
-export default function useSettings() {
+export function useSettingsQuery() {
   return useServerQuery({
     scope: "public",
     key: ["settings"],
     queryFn: () => api.getSettings(),
     persist: true,
     staleTime: 60_000,
-  }).data;
+  });
+}
+
+/** The operator's settings, or undefined until they have loaded once. */
+export default function useSettings() {
+  return useSettingsQuery().data;
 }

@@ -66,13 +66,18 @@ for (const [bodyType, paint] of Object.entries(PAINT_OF)) {
 await svg(1024, 1024, mark(1)).toFile(asset("mark.png"));
 await svg(1024, 1024, mark(1.4)).flatten({ background: colors.accent }).toFile(asset("icon.png"));
 
-const city = `<circle cx="600" cy="350" r="290" fill="${colors.accent}"/>${SKYLINE.map(tower).join("")}
+async function drawStreet(file, sun, bodyType, paint) {
+  const city = `<circle cx="600" cy="350" r="290" fill="${sun}"/>${SKYLINE.map(tower).join("")}
   <rect y="${STREET - 14}" width="1200" height="200" fill="${colors.dark}"/>
   <path d="M40 775H1160" stroke="${colors.onDarkMuted}" stroke-opacity="0.4" stroke-width="8" stroke-dasharray="70 50" stroke-linecap="round"/>`;
-const car = await cutout("suv", "white")
-  .extract({ left: 0, top: 0, width: 1200, height: 660 })
-  .toBuffer();
-await svg(1200, 800, city)
-  .composite([{ input: car, left: 0, top: 130 }])
-  .webp({ quality: 86 })
-  .toFile(asset("welcome.webp"));
+  const car = await cutout(bodyType, paint)
+    .extract({ left: 0, top: 0, width: 1200, height: 660 })
+    .toBuffer();
+  await svg(1200, 800, city)
+    .composite([{ input: car, left: 0, top: 130 }])
+    .webp({ quality: 86 })
+    .toFile(asset(file));
+}
+
+await drawStreet("welcome.webp", colors.accent, "suv", "white");
+await drawStreet("offers.webp", colors.flag, "sedan", "silver");

@@ -28,6 +28,7 @@ jest.mock("expo-font", () => ({ loadAsync: async () => {}, isLoaded: () => true 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-linking", () => ({
   createURL: (path) => `carsubscription://${path.replace(/^\//, "")}`,
+  parse: (url) => ({ queryParams: Object.fromEntries(new URL(url).searchParams) }),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
 }));

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 // Each expression is that of an index in 006-console.sql.
 const CUSTOMER_WORDS = sql`customer_words(users.name, users.email)`;
+const PARTNER_ACCOUNT_WORDS = sql`customer_words(account_name, account_id)`;
 const VEHICLE_WORDS = sql`vehicle_words(vehicles.vin, vehicles.year, vehicles.make, vehicles.model)`;
 
 const searching = (condition) => (typed) => (query) =>
@@ -14,6 +15,12 @@ export const searchVehicles = searching((wanted) => sql`${VEHICLE_WORDS} @@ ${wa
 /** The same for any query with a `userId` column. */
 export const searchByCustomer = searching(
   (wanted) => sql`user_id in (select id from users where ${CUSTOMER_WORDS} @@ ${wanted})`,
+);
+
+/** The same for driver links, whose partner account's name and id count too. */
+export const searchByDriver = searching(
+  (wanted) => sql`user_id in (select id from users where ${CUSTOMER_WORDS} @@ ${wanted}
+    union select user_id from driver_links where ${PARTNER_ACCOUNT_WORDS} @@ ${wanted})`,
 );
 
 /** For `query.$call`: one equality for each filter that was given. */

@@ -4,8 +4,8 @@ import Button from "../Button";
 import Notice from "../Notice";
 
 /** Shown when this car has become cheaper since it was held, as after linking a driver account. */
-export default function RestartOffer({ subscription }) {
-  const restart = useRestartHold();
+export default function RestartOffer({ subscription, navigate }) {
+  const restart = useRestartHold(navigate);
   const { monthlyCents, restartMonthlyCents } = subscription;
   if (!restartMonthlyCents) return null;
   return (

@@ -1,10 +1,12 @@
 import HoldBanner from "../checkout/HoldBanner";
+import OffersBanner from "../offers/OffersBanner";
 
-/** What other features have to say at the top of Browse. Each renders nothing when it has no news. */
+/** What other features have to say at the top of Browse. */
 export default function BrowseBanners() {
   return (
     <>
       <HoldBanner />
+      <OffersBanner />
     </>
   );
 }

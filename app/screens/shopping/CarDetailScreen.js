@@ -11,6 +11,7 @@ import WideLayout from "../../components/carDetail/WideLayout";
 import SaveButton from "../../components/cars/SaveButton";
 import EmptyState from "../../components/EmptyState";
 import LastUpdated from "../../components/LastUpdated";
+import LossBanner from "../../components/offers/LossBanner";
 import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
@@ -72,6 +73,7 @@ export default function CarDetailScreen({ navigation, route }) {
         <>
           <CarTitle name={name} vehicle={vehicle} />
           <LastUpdated query={query} />
+          <LossBanner />
         </>
       }
       facts={<FactStrip vehicle={vehicle} />}

@@ -1,6 +1,7 @@
 import CarCard from "../../components/cars/CarCard";
 import CarGrid from "../../components/cars/CarGrid";
 import EmptyState from "../../components/EmptyState";
+import LossBanner from "../../components/offers/LossBanner";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 import { layout } from "../../constants/theme";
@@ -20,6 +21,7 @@ export default function SavedScreen() {
     <Screen scroll={false} header={<PageHeader title="Saved cars" maxWidth={layout.site} />}>
       <CarGrid
         query={saved}
+        header={<LossBanner />}
         renderCar={(vehicle, style) => (
           <CarCard
             saved

@@ -32,6 +32,8 @@ create function vehicle_words(vin text, year integer, make text, model text) ret
 
 create index users_search on users using gin (customer_words(name, email))
   with (gin_pending_list_limit = 256);
+create index driver_links_search on driver_links using gin (customer_words(account_name, account_id))
+  with (gin_pending_list_limit = 256);
 create index vehicles_search on vehicles using gin (vehicle_words(vin, year, make, model))
   with (gin_pending_list_limit = 256);
 

@@ -5,7 +5,12 @@ import { DAY, HOUR, later } from "../../clock.js";
 /** Written out, so that PostgreSQL uses the index that allows one live link per account. */
 export const IS_LIVE = sql`status in ('active', 'lapsed')`;
 
-const links = (db) => db.selectFrom("driverLinks").selectAll();
+export const links = (db) =>
+  db
+    .selectFrom("driverLinks")
+    .innerJoin("users", "users.id", "driverLinks.userId")
+    .selectAll("driverLinks")
+    .select("users.linkRevision");
 
 export const findLink = (db, userId) => links(db).where("userId", "=", userId).executeTakeFirst();
 
@@ -30,6 +35,7 @@ export const verifiedColumns = (ctx, verifiedAt) => ({
 
 const NO_LINK = {
   status: "none",
+  linkRevision: 0,
   cause: null,
   accountName: null,
   linkedAt: null,

@@ -1,25 +1,15 @@
-import { LINK_STATUSES } from "../../../rules/driver-link.js";
+import { LINK_CAUSES, LINK_STATUSES } from "../../../rules/driver-link.js";
 import * as s from "../../http/schema.js";
 import { Vehicle, vehicleDescription } from "../catalog/schemas.js";
 
 const status = s.oneOf(LINK_STATUSES);
-
-// Why the link has its status.
-const cause = s.oneOf([
-  "password",
-  "consent",
-  "verified",
-  "unverified",
-  "partner_revoked",
-  "ineligible",
-  "staff",
-  "user",
-]);
+const cause = s.oneOf(LINK_CAUSES);
 
 export const DriverLink = s.record({
   driverLinked: s.boolean,
   driverAccountId: s.nullable(s.string),
   status,
+  linkRevision: s.integer,
   cause: s.nullable(cause),
   accountName: s.nullable(s.string),
   linkedAt: s.nullable(s.instant),

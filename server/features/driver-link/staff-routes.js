@@ -1,14 +1,14 @@
-import { sql } from "kysely";
 import { isLive, LINK_STATUSES } from "../../../rules/driver-link.js";
 import { mapPage, pageOf } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
+import { matching, searchByDriver } from "../../db/search.js";
 import { found, wrongState } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { findOpenSubscription, amend } from "../subscriptions/subscriptions.js";
 import { checkLink } from "./checks.js";
-import { findLink, historyOf, presentLink } from "./records.js";
+import { findLink, historyOf, links, presentLink } from "./records.js";
 import { partnerUnavailable } from "./refusals.js";
 import { DriverLink, LinkEvent } from "./schemas.js";
 import { endLink } from "./status.js";
@@ -32,18 +32,11 @@ const StaffLinkDetail = s.record({
 const detailRoute = (summary) =>
   s.route(summary, { params: s.input({ userId: s.id }), reply: StaffLinkDetail });
 
-function searchLinks(db, { status, search }) {
-  const searched = sql`concat_ws(' ', users.name, users.email, account_name, account_id)`;
-  return db
-    .selectFrom("driverLinks")
-    .innerJoin("users", "users.id", "driverLinks.userId")
-    .selectAll("driverLinks")
+const searchLinks = (db, { status, q }) =>
+  links(db)
     .select(["users.name as userName", "users.email as userEmail", "users.licenseName"])
-    .$if(Boolean(status), (links) => links.where("status", "=", status))
-    .$if(Boolean(search), (links) =>
-      links.where(sql`strpos(lower(${searched}), lower(${search.trim()})) > 0`),
-    );
-}
+    .$call(matching({ status }))
+    .$call(searchByDriver(q));
 
 /** The user's open subscription, if it keeps a partner account from others. */
 async function findBackedSubscription(db, userId) {
@@ -101,8 +94,8 @@ export async function driverLinkStaffRoutes(app, { ctx }) {
 
   app.get(
     "/staff/driver-links",
-    s.route("Driver links, searched by the customer's name or email or the partner account", {
-      querystring: s.listQuery({}, { status: s.oneOf(LINK_STATUSES), search: s.text(200) }),
+    s.route("Driver links. `q` searches customers and their partner accounts", {
+      querystring: s.listQuery({}, { status: s.oneOf(LINK_STATUSES), q: s.text(200) }),
       reply: s.listOf(StaffLink),
     }),
     async ({ query }) =>

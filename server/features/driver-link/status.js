@@ -19,7 +19,7 @@ export async function changeLink(ctx, trx, user, link, changes) {
 
   const { status, cause, accountId, accountName } = changed;
   const driverLinked = status === "active";
-  await updateRow(trx, "users", user.id, {
+  const { linkRevision } = await updateRow(trx, "users", user.id, {
     driverLinked,
     driverLinkStatus: status,
     driverAccountId: isLive(status) ? accountId : null,
@@ -29,7 +29,7 @@ export async function changeLink(ctx, trx, user, link, changes) {
   const event = { userId: user.id, status, cause, accountName, createdAt: now };
   await insertRow(trx, "driverLinkEvents", event);
   await tellDriver(ctx, trx, user, changed);
-  return changed;
+  return { ...changed, linkRevision };
 }
 
 /** Ends a live link for good. Any other stays as it is. */

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants/theme";
+import useLinkLoss from "../../hooks/offers/useLinkLoss";
+import { goTo } from "../../navigation/navigate";
+import Button from "../Button";
+import { LOSSES } from "./linkStatuses";
+import LossNotice from "./LossNotice";
+
+/** For every screen with prices: says why they went up. With no such news it shows its children. */
+export default function LossBanner({ children = null }) {
+  const loss = useLinkLoss();
+  if (!loss) return children;
+  const { status, link, dismiss } = loss;
+  return (
+    <LossNotice status={status} link={link}>
+      <View style={styles.actions}>
+        <Button small variant="dark" label={LOSSES[status].action} onPress={() => goTo("Offers")} />
+        <Button small variant="outline" label="Dismiss" onPress={dismiss} />
+      </View>
+    </LossNotice>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.sm },
+});

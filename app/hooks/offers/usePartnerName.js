@@ -1,0 +1,5 @@
+import useSettings from "../useSettings";
+
+export default function usePartnerName() {
+  return useSettings()?.partnerName ?? "Your driver app";
+}

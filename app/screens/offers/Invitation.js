@@ -1,0 +1,83 @@
+import { StyleSheet, View } from "react-native";
+import { keptPriceText } from "../../../rules/driver-link";
+import Button from "../../components/Button";
+import LightHeader from "../../components/LightHeader";
+import Notice from "../../components/Notice";
+import LinkFacts from "../../components/offers/LinkFacts";
+import LinkProblem from "../../components/offers/LinkProblem";
+import OffersPitch from "../../components/offers/OffersPitch";
+import PasswordSheet from "../../components/offers/PasswordSheet";
+import Screen from "../../components/Screen";
+import { layout, space } from "../../constants/theme";
+import useWithAccount from "../../hooks/account/useWithAccount";
+import useConsentLink from "../../hooks/offers/useConsentLink";
+import usePasswordLink from "../../hooks/offers/usePasswordLink";
+import useCurrentSubscription from "../../hooks/subscriptions/useCurrentSubscription";
+import useWide from "../../hooks/useWide";
+import LinkStatus from "./LinkStatus";
+
+/** Offers for whoever gets no driver prices now: a guest, or a user whose link has this `status`. */
+export default function Invitation({ status, settings: { partnerName, linkMethods, demo } }) {
+  const consent = useConsentLink();
+  const password = usePasswordLink();
+  const startConsent = useWithAccount(consent.run, "link");
+  const startPassword = useWithAccount(password.open, "link");
+  const subscription = useCurrentSubscription().data;
+  const wide = useWide();
+  const column = [styles.column, wide && styles.half];
+  const byConsent = linkMethods.includes("consent");
+  const first = status === "none";
+
+  return (
+    <Screen
+      maxWidth={wide ? layout.site : undefined}
+      header={
+        <LightHeader
+          title="Offers"
+          subtitle="For ride-hailing drivers"
+          maxWidth={wide ? layout.site : undefined}
+        />
+      }
+    >
+      {status === "unlinked" && subscription?.priceBasis === "driver" && (
+        <Notice tone="planned" icon="lock-closed" message={keptPriceText(subscription)} />
+      )}
+      {!first && <LinkStatus status={status} partnerName={partnerName} />}
+      <View style={[styles.column, wide && styles.columns]}>
+        <View style={column}>
+          <OffersPitch
+            pictured={first}
+            title={first ? "Drive for a living? Pay less." : "Get your driver prices back"}
+            message={`Link an active ${partnerName} driver account to see the monthly prices that only drivers get.`}
+          >
+            <LinkProblem error={consent.error} partnerName={partnerName} />
+            {byConsent && (
+              <Button
+                label={`Link with ${partnerName}`}
+                busy={consent.busy}
+                onPress={startConsent}
+              />
+            )}
+            {linkMethods.includes("password") && (
+              <Button
+                variant={byConsent ? "link" : "primary"}
+                label="Link with email and password"
+                onPress={startPassword}
+              />
+            )}
+          </OffersPitch>
+        </View>
+        <View style={column}>
+          <LinkFacts partnerName={partnerName} />
+        </View>
+      </View>
+      <PasswordSheet link={password} partnerName={partnerName} demo={demo} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.lg },
+  columns: { flexDirection: "row" },
+  half: { flex: 1 },
+});

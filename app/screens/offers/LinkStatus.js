@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { isLive } from "../../../rules/driver-link";
+import Button from "../../components/Button";
+import Notice from "../../components/Notice";
+import LinkCard from "../../components/offers/LinkCard";
+import LinkHistory from "../../components/offers/LinkHistory";
+import { LINK_PILLS, LOSSES } from "../../components/offers/linkStatuses";
+import LossNotice from "../../components/offers/LossNotice";
+import Sheet from "../../components/Sheet";
+import useCheckLink from "../../hooks/offers/useCheckLink";
+import useDriverLink from "../../hooks/offers/useDriverLink";
+import useLinkHistory from "../../hooks/offers/useLinkHistory";
+import useUnlink from "../../hooks/offers/useUnlink";
+import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import { formatInstant } from "../../utils/format";
+
+const Action = (props) => <Button small variant="outline" style={styles.action} {...props} />;
+
+const History = (props) => <LinkHistory query={useLinkHistory()} {...props} />;
+
+/** The part of Offers about a link that the user has or had: its state, history and controls. */
+export default function LinkStatus({ status, partnerName }) {
+  const query = useDriverLink(Object.keys(LINK_PILLS));
+  const link = query.data;
+  const check = useCheckLink();
+  const unlink = useUnlink(partnerName);
+  const [historyOpen, setHistoryOpen] = useState(false);
+  useRefetchOnFocus(query);
+
+  return (
+    <>
+      {status in LOSSES && <LossNotice status={status} link={link} />}
+      {link?.lapsesAt && (
+        <Notice
+          title={`We can't reach ${partnerName} just now`}
+          message={`Your driver prices still apply. They pause on ${formatInstant(link.lapsesAt)} if we can't verify you by then.`}
+        />
+      )}
+      <LinkCard status={status} link={link} partnerName={partnerName}>
+        {(status === "lapsed" || link?.lapsesAt) && (
+          <Action variant="dark" label="Check now" busy={check.busy} onPress={check.run} />
+        )}
+        <Action label="History" onPress={() => setHistoryOpen(true)} />
+        {isLive(status) && <Action label="Unlink" busy={unlink.busy} onPress={unlink.run} />}
+      </LinkCard>
+      <Sheet visible={historyOpen} title="Link history" onClose={() => setHistoryOpen(false)}>
+        <History partnerName={partnerName} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

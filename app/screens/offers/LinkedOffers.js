@@ -1,0 +1,114 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { keptPriceText } from "../../../rules/driver-link";
+import AppText from "../../components/AppText";
+import CarGrid from "../../components/cars/CarGrid";
+import RestartOffer from "../../components/checkout/RestartOffer";
+import EmptyState from "../../components/EmptyState";
+import LightHeader from "../../components/LightHeader";
+import Notice from "../../components/Notice";
+import OfferCard from "../../components/offers/OfferCard";
+import Screen from "../../components/Screen";
+import { layout, space } from "../../constants/theme";
+import useCurrentMarket from "../../hooks/catalog/useCurrentMarket";
+import useSaveToggle from "../../hooks/catalog/useSaveToggle";
+import useOffers from "../../hooks/offers/useOffers";
+import useCurrentSubscription from "../../hooks/subscriptions/useCurrentSubscription";
+import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import { goTo } from "../../navigation/navigate";
+import { countOf } from "../../utils/format";
+import LinkStatus from "./LinkStatus";
+
+/** Linking reprices nothing, so a user who has a car is told where they stand. */
+function OwnCar() {
+  const query = useCurrentSubscription();
+  const subscription = query.data;
+  useRefetchOnFocus(query);
+  if (!subscription) return null;
+  return subscription.restartMonthlyCents ? (
+    <RestartOffer subscription={subscription} navigate={goTo} />
+  ) : (
+    <Notice tone="planned" icon="lock-closed" message={keptPriceText(subscription)} />
+  );
+}
+
+export default function LinkedOffers({ user, partnerName }) {
+  const { marketId, market } = useCurrentMarket();
+  const limitCents = user.approvedMonthlyLimitCents;
+  const offers = useOffers(marketId, limitCents);
+  const { savedIds, toggleSave } = useSaveToggle();
+  const grid = useRef(null);
+  useScrollToTop(grid);
+  useRefetchOnFocus(offers);
+
+  const place = market?.name ?? "your city";
+  const total = offers.data?.total;
+  const header = (
+    <LightHeader title="Offers" subtitle={`Driver prices in ${place}`} maxWidth={layout.site} />
+  );
+  const status = <LinkStatus status="active" partnerName={partnerName} />;
+
+  if (!marketId) {
+    return (
+      <Screen header={header} maxWidth={layout.site}>
+        {status}
+        <EmptyState
+          icon="location-outline"
+          title="Where do you drive?"
+          message="Offers differ from city to city."
+          action={{ label: "Choose your city", onPress: () => goTo("Market") }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} scroll={false}>
+      <CarGrid
+        ref={grid}
+        query={offers}
+        renderCar={(offer, style) => (
+          <OfferCard
+            offer={offer}
+            limitCents={limitCents}
+            saved={savedIds.has(offer.id)}
+            onToggleSave={toggleSave}
+            style={style}
+          />
+        )}
+        header={
+          <>
+            <OwnCar />
+            {status}
+            {total > 0 && (
+              <View style={styles.count}>
+                <AppText variant="heading" level={2}>
+                  {countOf(total, "offer")}
+                </AppText>
+                <AppText variant="support">Best saving first</AppText>
+              </View>
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="pricetag-outline"
+            title={`No driver offers in ${place} right now`}
+            message="Your link is working. New offers show here, and with a gold badge in Browse."
+            action={{ label: "Browse cars", variant: "quiet", onPress: () => goTo("Browse") }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    marginTop: space.sm,
+  },
+});
