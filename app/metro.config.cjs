@@ -13,6 +13,10 @@ config.watchFolders = [fromRoot("rules"), fromRoot("node_modules")];
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: fromRoot("node_modules", ".cache", "metro") }),
 ];
+// A module runs when first used, not at start-up, which a slow phone notices.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.assetExts.push("woff2", "wasm");
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -5,8 +5,6 @@ export default function Picture({ source, alt = "", fit = "cover", onError }) {
     <img
       src={source.uri ?? source}
       alt={alt}
-      loading="lazy"
-      decoding="async"
       draggable={false}
       onError={onError}
       style={{ ...FILL, objectFit: fit }}

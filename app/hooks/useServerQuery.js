@@ -1,9 +1,12 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { queryClient } from "../stores/queryCache";
 import { scopedKey } from "../stores/queryKeys";
 import { useSession } from "../stores/session";
 
-function useScopedOptions({ scope = "account", key, persist = false, enabled = true, ...options }) {
-  const session = useSession();
+function scopedOptions(
+  session,
+  { scope = "account", key, persist = false, enabled = true, ...options },
+) {
   return {
     queryKey: scopedKey(scope, session, key),
     enabled: enabled && (scope !== "account" || session.userId !== null),
@@ -20,7 +23,7 @@ function useScopedOptions({ scope = "account", key, persist = false, enabled = t
  * - `persist`: keep it on the device for reading offline. Never for license data.
  */
 export function useServerQuery(options) {
-  return useQuery(useScopedOptions(options));
+  return useQuery(scopedOptions(useSession(), options));
 }
 
 const joinPages = ({ pages }) => ({
@@ -29,13 +32,19 @@ const joinPages = ({ pages }) => ({
   total: pages[0].total,
 });
 
+const listOptions = (session, { fetchPage, ...options }) => ({
+  queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  select: joinPages,
+  ...scopedOptions(session, options),
+});
+
 /** The same for a paged list. `fetchPage(cursor)` gets a page; `data` is `{ items, total }`. */
-export function useServerList({ fetchPage, ...options }) {
-  return useInfiniteQuery({
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: joinPages,
-    ...useScopedOptions(options),
-  });
+export function useServerList(options) {
+  return useInfiniteQuery(listOptions(useSession(), options));
 }
+
+/** Starts a list's first page before the screen that shows it has rendered. */
+export const prefetchServerList = (options) =>
+  queryClient.prefetchInfiniteQuery(listOptions(useSession.getState(), options));

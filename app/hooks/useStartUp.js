@@ -3,6 +3,7 @@ import { useDeviceMarket } from "../stores/market";
 import { keepCache, restoreCache } from "../stores/queryCache";
 import { followOtherTabs, restoreSession } from "../stores/session";
 import { loadFonts } from "../utils/fonts";
+import prefetchFirstPage from "./catalog/prefetchFirstPage";
 import { followMotionSetting } from "./useReducedMotion";
 
 /** True once the fonts, the session and that viewer's cache are in place. Needs no network. */
@@ -13,7 +14,7 @@ export default function useStartUp() {
     Promise.allSettled([
       loadFonts(),
       useDeviceMarket.persist.rehydrate(),
-      restoreSession().then(restoreCache),
+      restoreSession().then(restoreCache).then(prefetchFirstPage),
     ]).then(() => setReady(true));
   }, []);
 

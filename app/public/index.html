@@ -25,6 +25,25 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: "";
+        width: 32px;
+        height: 32px;
+        margin: auto;
+        border: 4px solid #e4e4e7;
+        border-top-color: #fa6205;
+        border-radius: 50%;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #root:empty::before {
+          animation: turn 1s linear infinite;
+        }
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
       :where(:focus-visible) {
         outline: 2px solid #c2410c;
         outline-offset: 2px;

@@ -59,6 +59,12 @@ export function toQuery(
   };
 }
 
+export const toCarQuery = (marketId, filters) => ({
+  ...toQuery(marketId, filters),
+  lotId: filters.lotId,
+  sort: filters.sort,
+});
+
 export function describePriceRange({ minCents, maxCents }) {
   if (maxCents === undefined)
     return minCents === undefined ? undefined : `From ${formatMoney(minCents)}`;

@@ -24,11 +24,15 @@ function addFace(family, url, descriptors) {
   return face;
 }
 
-/** Never holds up the first paint: the page has preloaded these, and text swaps if one is late. */
+/**
+ * Never holds up the first paint. The files download while the first screen is being built, when
+ * the network is idle, and text swaps if one is late.
+ */
 export async function loadFonts() {
-  addFace("ionicons", ionicons, { display: "block" });
+  const needed = [addFace("ionicons", ionicons, { display: "block" })];
   for (const [weight, [latin, extended]] of Object.entries(FILES)) {
-    addFace(fontNames[weight], latin, { display: "swap" });
+    needed.push(addFace(fontNames[weight], latin, { display: "swap" }));
     addFace(fontNames[weight], extended, { display: "swap", unicodeRange: EXTENDED_LATIN });
   }
+  Promise.allSettled(needed.map((face) => face.load()));
 }

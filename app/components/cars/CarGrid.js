@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { layout, space } from "../../constants/theme";
 import usePullToRefresh from "../../hooks/usePullToRefresh";
 import useBottomClearance from "../../navigation/useBottomClearance";
@@ -12,7 +12,7 @@ import Spinner from "../Spinner";
 import CarCardSkeleton from "./CarCardSkeleton";
 import CarRow, { intoRows, useCarColumns } from "./CarRow";
 
-const FIRST_CARDS = 5;
+const SHORTEST_ROW = 300;
 
 const Gutter = (props) => <Column maxWidth={layout.site} style={styles.gutter} {...props} />;
 
@@ -33,6 +33,7 @@ function Skeletons({ columns }) {
  */
 export default function CarGrid({ query, renderCar, header, empty, ref }) {
   const columns = useCarColumns();
+  const { height } = useWindowDimensions();
   const cars = query.data?.items ?? query.data;
   const rows = useMemo(() => intoRows(cars ?? [], columns), [cars, columns]);
   const paddingBottom = space.sm + useBottomClearance();
@@ -83,7 +84,7 @@ export default function CarGrid({ query, renderCar, header, empty, ref }) {
       onEndReached={handleEndReached}
       onEndReachedThreshold={2}
       refreshControl={usePullToRefresh(query.refetch)}
-      initialNumToRender={Math.ceil(FIRST_CARDS / columns)}
+      initialNumToRender={Math.ceil(height / SHORTEST_ROW)}
       maxToRenderPerBatch={2}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useDeviceMarket } from "../../stores/market";
-import { readFilters, toQuery } from "../../utils/browseFilters";
+import { readFilters, toCarQuery, toQuery } from "../../utils/browseFilters";
 import useMe from "../account/useMe";
 import useRefetchOnFocus from "../useRefetchOnFocus";
 import useCurrentMarket from "./useCurrentMarket";
@@ -19,13 +19,14 @@ export default function useBrowse(params, navigation) {
 
   const asked = readFilters(params, user);
   const onMap = params.view === "map";
-  const query = toQuery(marketId, asked);
   // Cars are asked for without waiting for the markets, which saves a round trip.
   const enabled = !noMarket && market?.status !== "coming_soon";
-  const lots = useLots(query, { enabled: enabled && (onMap || Boolean(asked.lotId)) });
+  const lots = useLots(toQuery(marketId, asked), {
+    enabled: enabled && (onMap || Boolean(asked.lotId)),
+  });
   const strayLot = lots.data?.every(({ id }) => id !== asked.lotId);
   const filters = strayLot ? { ...asked, lotId: undefined } : asked;
-  const cars = useVehicles({ ...query, lotId: filters.lotId, sort: filters.sort }, { enabled });
+  const cars = useVehicles(toCarQuery(marketId, filters), { enabled });
   useRefetchOnFocus(cars);
   useRefetchOnFocus(lots);
 

@@ -1,15 +1,18 @@
 import { api } from "../../api";
-import { useServerList } from "../useServerQuery";
+import { prefetchServerList, useServerList } from "../useServerQuery";
 
 const PAGE_SIZE = 24;
 
+const listOf = (filters) => ({
+  scope: "priced",
+  key: ["vehicles", filters],
+  fetchPage: (cursor) => api.listVehicles({ ...filters, limit: PAGE_SIZE, cursor }),
+  persist: true,
+});
+
+export const prefetchVehicles = (filters) => prefetchServerList(listOf(filters));
+
 /** A market's available cars, by the filters of GET /vehicles. */
 export default function useVehicles(filters, { enabled = true } = {}) {
-  return useServerList({
-    scope: "priced",
-    key: ["vehicles", filters],
-    fetchPage: (cursor) => api.listVehicles({ ...filters, limit: PAGE_SIZE, cursor }),
-    enabled: enabled && Boolean(filters.marketId),
-    persist: true,
-  });
+  return useServerList({ ...listOf(filters), enabled: enabled && Boolean(filters.marketId) });
 }
