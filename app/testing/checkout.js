@@ -31,8 +31,8 @@ export async function readAndAgree() {
 
 export const findPad = () => screen.findByLabelText(/^Signature pad/);
 
-export const touchAt = (x) => ({
-  nativeEvent: { pageX: x + 16, pageY: 500, locationX: x, locationY: 40 },
+export const touchAt = (x, identifier = 0) => ({
+  nativeEvent: { identifier, pageX: x + 16, pageY: 500, locationX: x, locationY: 40 },
 });
 
 /** Draws one stroke that reports this many points, `step` apart. */

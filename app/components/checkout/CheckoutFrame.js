@@ -4,7 +4,7 @@ import Stepper from "../Stepper";
 import HoldTimer from "./HoldTimer";
 
 const STEPS = [
-  { key: "approval", label: "Approved", icon: "id-card-outline" },
+  { key: "approval", label: "License", icon: "id-card-outline" },
   { key: "sign", label: "Sign", icon: "create-outline" },
   { key: "pay", label: "Pay", icon: "card-outline" },
   { key: "delivery", label: "Get car", icon: "key-outline" },

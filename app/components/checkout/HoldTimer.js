@@ -5,7 +5,7 @@ import AppText from "../AppText";
 import Icon from "../Icon";
 
 const WARNING_SECONDS = 5 * 60;
-const CALM = { ...tones.finished, icon: "time-outline", words: "This car is held for you" };
+const CALM = { ...tones.finished, icon: "time-outline", words: "Held for you" };
 const URGENT = { ...tones.failed, icon: "alarm", words: "Under 5 minutes left" };
 
 /** The hold's countdown. Screen readers hear its warning, and not every second. */

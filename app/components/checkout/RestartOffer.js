@@ -13,7 +13,7 @@ export default function RestartOffer({ subscription, navigate }) {
       tone="live"
       icon="pricetag"
       title={`You can pay ${formatMoney(monthlyCents - restartMonthlyCents)} less a month`}
-      message={`This hold keeps its ${formatMoney(monthlyCents)}. Restart it to sign at today's price. The car stays yours.`}
+      message={`This hold keeps its ${formatMoney(monthlyCents)}. Restart it to sign at today's price. You keep the car.`}
     >
       <Button
         small

@@ -42,7 +42,7 @@ export default function SignatureField({ strokes, locked, busy, onChange, onDraw
       </View>
       <View style={styles.foot}>
         <AppText variant="caption" style={styles.hint}>
-          Sign above the line with a finger or mouse.
+          Sign with a finger or mouse.
         </AppText>
         <Button
           small
@@ -57,7 +57,7 @@ export default function SignatureField({ strokes, locked, busy, onChange, onDraw
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.sm, width: "100%", maxWidth: 480, alignSelf: "center" },
+  field: { gap: space.sm, width: "100%", maxWidth: 520, alignSelf: "center" },
   frame: {
     aspectRatio: RATIO,
     justifyContent: "center",

@@ -41,8 +41,9 @@ export default function SignaturePad({ strokes, ratio, label, disabled, onBegin,
   const pen = useRef(null);
   const [wet, setWet] = useState(null);
 
-  function addPoint({ nativeEvent: { pageX, pageY } }) {
-    if (!pen.current) return;
+  function addPoint({ nativeEvent: { identifier, pageX, pageY } }) {
+    // A palm or a second finger leaves no ink.
+    if (!pen.current || identifier !== pen.current.identifier) return;
     const { left, top, stroke, room } = pen.current;
     const x = within((pageX - left) * scale.current, WIDTH);
     const y = within((pageY - top) * scale.current, height);
@@ -54,8 +55,9 @@ export default function SignaturePad({ strokes, ratio, label, disabled, onBegin,
   }
 
   function begin(event) {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    const { identifier, pageX, pageY, locationX, locationY } = event.nativeEvent;
     pen.current = {
+      identifier,
       left: pageX - locationX,
       top: pageY - locationY,
       stroke: [],

@@ -7,7 +7,7 @@ import ContractText from "./ContractText";
 
 // Zoomed browsers and Android stop a fraction short of the end.
 const SLACK = 24;
-const TALLEST = 420;
+const TALLEST = 380;
 
 /** The whole contract in a box that scrolls. `onRead` fires when its end has been in view. */
 export default function TermsReader({ text, read, onRead }) {
@@ -41,7 +41,7 @@ export default function TermsReader({ text, read, onRead }) {
             content: contentSize.height,
           })
         }
-        style={{ maxHeight: Math.min(TALLEST, windowHeight * 0.45) }}
+        style={{ maxHeight: Math.min(TALLEST, windowHeight * 0.42) }}
         contentContainerStyle={styles.text}
       >
         <ContractText text={text} />

@@ -29,6 +29,6 @@ export default function PaymentSheet({ title, url, visible, unsure, onConfirmed,
 }
 
 const styles = StyleSheet.create({
-  body: { flexShrink: 1, gap: space.sm, paddingHorizontal: space.lg },
-  page: { height: PAGE_HEIGHT, flexShrink: 1 },
+  body: { flexShrink: 1, gap: space.sm, paddingHorizontal: space.xl },
+  page: { height: PAGE_HEIGHT, flexShrink: 1, marginHorizontal: -space.xs },
 });

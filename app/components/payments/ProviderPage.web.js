@@ -24,7 +24,6 @@ export default function ProviderPage({ url, onConfirmed }) {
         title="Payment details"
         src={url}
         allow="payment"
-        sandbox="allow-scripts allow-same-origin allow-forms allow-popups"
         onLoad={() => setLoaded(true)}
         style={FRAME}
       />

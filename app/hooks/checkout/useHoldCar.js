@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { api } from "../../api";
 import { useDialog } from "../../context/DialogContext";
 import { refreshMe } from "../account/useMe";
@@ -13,12 +14,14 @@ import { START_REFUSALS } from "./startRefusals";
  */
 export default function useHoldCar(navigate) {
   const dialog = useDialog();
+  const screen = useNavigation();
 
   async function hold(choice) {
     try {
       const subscription = await api.startSubscription(choice);
       await acceptSubscription(subscription);
-      navigate("Checkout", { subscriptionId: subscription.id });
+      // Whoever left meanwhile is not pulled back; Browse and My Car lead to the hold.
+      if (screen.isFocused()) navigate("Checkout", { subscriptionId: subscription.id });
     } catch (error) {
       // What the screen shows was out of date, or the hold was made and only its answer was lost.
       refreshMe();

@@ -2,6 +2,7 @@ import { formatMoney } from "../../../rules/money";
 import { HOLD_MINUTES } from "../../../rules/subscription-states";
 import { useDialog } from "../../context/DialogContext";
 import { replaceWith } from "../../navigation/navigate";
+import useAction from "../useAction";
 import useHoldCar from "./useHoldCar";
 
 /** `run(subscription)` asks, then swaps an unpaid hold for one at its `restartMonthlyCents`. */
@@ -9,7 +10,7 @@ export default function useRestartHold(navigate = replaceWith) {
   const dialog = useDialog();
   const hold = useHoldCar(navigate);
 
-  async function run({ vehicleId, upfrontCents, restartMonthlyCents: monthlyCents, signedAt }) {
+  async function restart({ vehicleId, upfrontCents, restartMonthlyCents: monthlyCents, signedAt }) {
     const agreed =
       !signedAt ||
       (await dialog.confirm({
@@ -22,5 +23,5 @@ export default function useRestartHold(navigate = replaceWith) {
     if (agreed) await hold.run({ vehicleId, upfrontCents, monthlyCents, replace: true });
   }
 
-  return { run, busy: hold.busy };
+  return useAction(restart);
 }

@@ -43,7 +43,7 @@ export default function PayStep({ subscription }) {
         <>
           <AppText variant="caption" role="status" aria-live="polite">
             {online
-              ? `We save this method for your ${formatMoney(monthlyCents)} a month.`
+              ? `Then ${formatMoney(monthlyCents)} a month, on the same method.`
               : "You're offline. Paying needs a connection."}
           </AppText>
           <TotalAction
@@ -60,7 +60,7 @@ export default function PayStep({ subscription }) {
         <Notice
           icon="hourglass-outline"
           title="Checking your payment"
-          message="The answer appears here by itself, and you can't be charged twice. It's safe to close the app."
+          message="The answer appears here by itself. If nothing went through, you can pay again: you're never charged twice."
         >
           {online && (
             <Button variant="link" label="Open the payment sheet again" onPress={present} />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { formatMoney } from "../../../rules/money";
 import AppText from "../../components/AppText";
+import Button from "../../components/Button";
 import CancelHold from "../../components/checkout/CancelHold";
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import OrderCard from "../../components/checkout/OrderCard";
@@ -13,7 +13,6 @@ import ChoiceRow from "../../components/ChoiceRow";
 import Notice from "../../components/Notice";
 import QueryState from "../../components/QueryState";
 import Section from "../../components/Section";
-import TotalAction from "../../components/TotalAction";
 import { space } from "../../constants/theme";
 import useContract from "../../hooks/checkout/useContract";
 import useScrollToNews from "../../hooks/checkout/useScrollToNews";
@@ -47,19 +46,17 @@ export default function ReviewStep({ subscription, navigation }) {
       // In a browser the pad's own touch-action holds the page still.
       scrollProps={{ ref: page, scrollEnabled: Platform.OS === "web" || !drawing }}
       footer={
-        <>
-          <AppText variant="caption" role="status" aria-live="polite">
+        <View style={[styles.accept, wide && styles.underPad]}>
+          <AppText variant="caption" center role="status" aria-live="polite">
             {hint ?? "Signing charges nothing. You pay next."}
           </AppText>
-          <TotalAction
-            caption="Due today"
-            total={formatMoney(subscription.upfrontCents)}
+          <Button
             label="Accept and sign"
             disabled={Boolean(missing)}
             busy={accept.busy}
             onPress={accept.run}
           />
-        </>
+        </View>
       }
     >
       {(changed || subscription.resignReason) && (
@@ -75,6 +72,7 @@ export default function ReviewStep({ subscription, navigation }) {
           <OrderCard subscription={subscription}>
             <Promises mileageAllowance={subscription.mileageAllowance} />
           </OrderCard>
+          {wide && <CancelHold subscription={subscription} />}
         </View>
         <View style={[styles.parts, wide && styles.signing]}>
           {contract ? (
@@ -109,7 +107,7 @@ export default function ReviewStep({ subscription, navigation }) {
           )}
         </View>
       </View>
-      <CancelHold subscription={subscription} />
+      {!wide && <CancelHold subscription={subscription} />}
     </CheckoutFrame>
   );
 }
@@ -117,6 +115,13 @@ export default function ReviewStep({ subscription, navigation }) {
 const styles = StyleSheet.create({
   parts: { gap: space.xxl },
   columns: { flexDirection: "row", gap: space.section },
-  summary: { flex: 5 },
+  summary: {
+    flex: 5,
+    gap: space.lg,
+    alignSelf: "flex-start",
+    ...Platform.select({ web: { position: "sticky", top: space.lg } }),
+  },
   signing: { flex: 6 },
+  accept: { gap: space.sm, width: "100%", maxWidth: 510, alignSelf: "center" },
+  underPad: { alignSelf: "flex-end" },
 });

@@ -71,6 +71,16 @@ test("the page holds still under a finger, and cannot be swiped back", async () 
   expect(accept()).toBeDisabled();
 });
 
+test("a second finger leaves no ink", async () => {
+  await openCheckout("draft");
+  await readAndAgree();
+  const pad = await findPad();
+  fireEvent(pad, "responderGrant", touchAt(0));
+  for (let x = 1; x < 30; x += 1) fireEvent(pad, "responderMove", touchAt(x, 1));
+  fireEvent(pad, "responderRelease");
+  expect(screen.getByText("That mark is too short. Sign in full.")).toBeOnTheScreen();
+});
+
 test("the signature outlives being offline, a timeout, and going back", async () => {
   const subscription = await fillInAll();
   await setOffline(true);
@@ -112,12 +122,12 @@ test("a license that expired since Start leads to a new scan", async () => {
 
 test("the countdown warns at five minutes, and an ended hold can be made again", async () => {
   await openCheckout("draft");
-  await screen.findByText("This car is held for you");
+  await screen.findByText("Held for you");
   fake.world.passMinutes(26);
   await screen.findByText("Under 5 minutes left");
   fake.world.passMinutes(4);
   await screen.findByText("Your hold has ended");
   await press("Hold this car again");
-  await screen.findByText("This car is held for you");
+  await screen.findByText("Held for you");
   expect(fake.world.subscriptions.map(({ state }) => state)).toEqual(["cancelled", "draft"]);
 });

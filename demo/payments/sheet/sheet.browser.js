@@ -44,13 +44,14 @@ function finish(message) {
   outcome.textContent = message;
 }
 
-function showProblem({ message, fields = {} }) {
+function showProblem({ code, message, fields = {} }) {
   const inputs = [...form.querySelectorAll("input")];
   const wrong = inputs.find((input) => input.name in fields);
   for (const input of inputs) input.setAttribute("aria-invalid", input === wrong);
   if (wrong) wrong.after(problem);
   else form.elements.pay.before(problem);
   problem.textContent = message;
+  problem.classList.toggle("unsure", code === NO_ANSWER.code);
   wrong?.focus();
 }
 

@@ -98,6 +98,9 @@ input {
   font-size: 14px;
   font-weight: 600;
 }
+#problem.unsure {
+  color: #b45309;
+}
 #outcome {
   font-weight: 600;
   text-align: center;

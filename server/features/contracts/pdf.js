@@ -13,9 +13,15 @@ const BOLD = font("DejaVuSans-Bold");
 const MARGIN = 60;
 const PAD = { width: 260, height: 80 };
 const SIGNATURE_BLOCK_HEIGHT = 220;
+const HEADING_BLOCK_HEIGHT = 55;
+
+function keepTogether(doc, height) {
+  if (doc.y > doc.page.height - MARGIN - height) doc.addPage();
+}
 
 function drawText(doc, text) {
   for (const { heading, body } of contractParagraphs(text)) {
+    if (heading) keepTogether(doc, HEADING_BLOCK_HEIGHT);
     if (heading) doc.font(BOLD, 12).moveDown(0.3).text(heading).moveDown(0.4);
     if (body) doc.font(REGULAR, 9.5).text(body, { lineGap: 2.5 }).moveDown(0.7);
   }
@@ -43,12 +49,11 @@ export function drawContract(signature, timeZone) {
   const doc = new PDFDocument({
     size: "LETTER",
     margin: MARGIN,
-    font: REGULAR,
     info: { Title: "Car subscription agreement", CreationDate: signedAt },
   });
   drawText(doc, text);
 
-  if (doc.y > doc.page.height - MARGIN - SIGNATURE_BLOCK_HEIGHT) doc.addPage();
+  keepTogether(doc, SIGNATURE_BLOCK_HEIGHT);
   doc.font(BOLD, 12).text("Signature").moveDown(0.6);
   drawStrokes(doc, strokes);
   const localTime = inZone(signedAt, timeZone).toFormat("MMMM d, yyyy 'at' h:mm a ZZZZ");
