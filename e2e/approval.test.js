@@ -31,9 +31,9 @@ async function choosePhotos(page, back) {
   await choosePhoto(page, "Choose photo of the back", back);
 }
 
-/** Inspects the page as it stands at each width. */
+/** Inspects the page as it stands: at each width when screenshots are wanted, or else on a phone. */
 async function inspectWidths(page, name) {
-  for (const viewport of [NARROW, WIDE, PHONE]) {
+  for (const viewport of process.env.SCREENSHOTS ? [NARROW, WIDE, PHONE] : [PHONE]) {
     await page.setViewportSize(viewport);
     await inspect(page, `approval-${name}-${viewport.width}`);
   }

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, describe, test } from "node:test";
+import { drawSampleLicense, sampleBarcodeText } from "../../demo/sample-license.js";
 import { blankPhoto, PASSWORD } from "../../server/testing/journeys.js";
 import { startServer } from "../../server/testing/server.js";
 import { createClient } from "./client.js";
@@ -127,11 +128,28 @@ for (const [name, create] of Object.entries(CLIENTS)) {
       );
     });
 
-    test("uploads an image", async () => {
+    test("uploads a license, reads its barcode and decides on it", async () => {
       const { api, signUp } = connect(create);
       await signUp();
-      const uri = `data:image/jpeg;base64,${(await blankPhoto()).toString("base64")}`;
-      assert.match((await api.uploadImage(uri)).ref, /\w/);
+      const upload = async (bytes, barcode) => {
+        const uri = `data:image/jpeg;base64,${bytes.toString("base64")}`;
+        if (barcode) api.fake?.world.barcodes.set(uri, barcode);
+        return (await api.uploadImage(uri)).ref;
+      };
+      const frontImageRef = await upload(await blankPhoto());
+      const backImageRef = await upload(await drawSampleLicense("back"), sampleBarcodeText());
+      await assert.rejects(api.readLicense(frontImageRef), { status: 422, code: "unreadable" });
+      const { firstName, lastName, ...fields } = await api.readLicense(backImageRef);
+      const submit = (changes) =>
+        api.submitLicenseScan({ frontImageRef, backImageRef, ...fields, ...changes });
+
+      await assert.rejects(submit({ expiry: "2020-01-01" }), { code: "license_expired" });
+      assert.equal((await submit({ dob: "2020-01-01" })).decision, "declined");
+      assert.equal((await submit({ fullName: "Someone Else" })).decision, "pending");
+      const scan = await submit();
+      assert.deepEqual([scan.decision, scan.limitCents], ["approved", 500_00]);
+      assert.deepEqual((await api.listLicenseScans({ limit: 1 })).items, [scan]);
+      assert.equal((await api.getMe()).approvedMonthlyLimitCents, 500_00);
     });
   });
 }
