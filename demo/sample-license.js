@@ -1,5 +1,6 @@
 // A made-up license for trying approval, marked SPECIMEN on both sides.
 import { createRequire } from "node:module";
+import { pdf417 } from "bwip-js";
 import sharp from "sharp";
 import { ISSUERS } from "../rules/license-issuers.js";
 
@@ -99,8 +100,6 @@ function drawFront(card) {
 }
 
 async function drawBack(card) {
-  // Loaded on first use: it is large, and most starts of the server never draw a license.
-  const { pdf417 } = await import("bwip-js");
   const text = sampleBarcodeText(card);
   const barcode = await pdf417({ text, columns: 11, eclevel: 5, scale: 4 });
   return sharp(blankCard("")).composite([

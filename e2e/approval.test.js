@@ -157,6 +157,7 @@ test("a dropped connection, or Back, loses neither the photos nor the details", 
   await page.route("**/api/uploads", (route) => route.abort());
   await captureLicense(page);
   await field(page, "Full name").fill("Jordan Lee Sample");
+  await page.context().setOffline(true);
   await button(page, "Submit for approval").click();
   await page.getByRole("alert").waitFor();
   await inspectWidths(page, "failed");
@@ -164,6 +165,10 @@ test("a dropped connection, or Back, loses neither the photos nor the details", 
   await button(page, "Stay").click();
 
   await page.unroute("**/api/uploads");
+  // The app reads afresh once it has noticed the connection, and takes no writes before that.
+  const reconnected = page.waitForResponse(/\/api\/license-scans\?/);
+  await page.context().setOffline(false);
+  await reconnected;
   await button(page, "Submit for approval").click();
   await page.getByText("You're approved").waitFor();
   assert.equal((await scansOf(customer))[0].fullName, "Jordan Lee Sample");
