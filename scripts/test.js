@@ -11,21 +11,30 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith(".test.js"))
     .map((file) => path.join(folder, file));
 
-const nodeTests = (folders, concurrency = os.availableParallelism()) =>
-  run(process.execPath, [
-    "--test",
-    "--test-reporter=spec",
-    `--test-concurrency=${concurrency}`,
-    ...folders.flatMap(testsIn),
-  ]);
+const nodeTests = (folders, { concurrency = os.availableParallelism(), env } = {}) =>
+  run(
+    process.execPath,
+    [
+      "--test",
+      "--test-reporter=spec",
+      `--test-concurrency=${concurrency}`,
+      ...folders.flatMap(testsIn),
+    ],
+    { env },
+  );
 
 const SUITES = {
   lint: () => npm(["run", "lint"]),
   server: () => nodeTests(["rules", "server", "demo", "bin", "app/api"]),
+  async postgres() {
+    const { startPostgres } = await import("../server/testing/postgres.js");
+    const { url } = await startPostgres();
+    await nodeTests(["server", "demo", "bin"], { env: { TEST_DATABASE_URL: url } });
+  },
   app: () => npm(["test", "--workspace", "app"]),
   async browser() {
     await ensureBuilt();
-    await nodeTests(["e2e"], Math.max(1, os.availableParallelism() - 1));
+    await nodeTests(["e2e"], { concurrency: Math.max(1, os.availableParallelism() - 1) });
   },
 };
 

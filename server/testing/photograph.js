@@ -1,12 +1,8 @@
 import sharp from "sharp";
 import { fromGrey, straighten, toGrey } from "../features/approval/barcode/grey-image.js";
+import { seededRandom } from "./random.js";
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
-
-export function seededRandom(seed) {
-  let state = seed * 7919 + 1;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
-}
 
 /** Where the ray through a pixel meets the card's plane, in card widths from its centre. */
 function onCard({ x, y }, { turn, tilt, tiltAxis, cardPixels, focalPixels }) {
