@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, space } from "../constants/theme";
@@ -20,12 +21,14 @@ export default function Sheet({
   style,
   children,
 }) {
+  // The browser's Back button can leave a screen while its sheet is open.
+  const shown = useIsFocused() && visible;
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay
       label={title}
-      visible={visible}
+      visible={shown}
       onClose={onClose}
       onHidden={onHidden}
       rises={!wide}
@@ -58,7 +61,7 @@ export default function Sheet({
           {footer ? <View style={styles.foot}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-      {visible && <DialogOutlet />}
+      {shown && <DialogOutlet />}
     </Overlay>
   );
 }

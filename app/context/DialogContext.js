@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from "react";
 import Dialog from "../components/Dialog";
+import { useSession } from "../stores/session";
 
 const ActionsContext = createContext(null);
 const ShownContext = createContext(null);
@@ -48,6 +49,16 @@ export function DialogProvider({ children }) {
       addOutlet: (id) => add(setOutlets, id),
     };
   }, []);
+
+  // A question put to one user must not wait on screen for the next.
+  useEffect(
+    () =>
+      useSession.subscribe(({ userId }, before) => {
+        if (before.userId && userId !== before.userId)
+          queue.forEach(({ onAnswer }) => onAnswer(false));
+      }),
+    [queue],
+  );
 
   return (
     <ActionsContext value={actions}>

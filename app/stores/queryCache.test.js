@@ -4,7 +4,7 @@ import { getItemAsync } from "expo-secure-store";
 import signOut from "../hooks/account/signOut";
 import { refreshMe } from "../hooks/account/useMe";
 import refreshCars from "../hooks/catalog/refreshCars";
-import { currentRoute, fake, renderApp, signInAs } from "../testing/renderApp";
+import { currentRoute, fake, press, renderApp, signInAs } from "../testing/renderApp";
 import { queryClient } from "./queryCache";
 import { acceptUser, currentUser } from "./user";
 
@@ -61,11 +61,19 @@ test("signing out, even offline, leaves nothing of the user", async () => {
   await waitFor(async () => expect(await stored()).not.toContain(user.id));
 });
 
-test("a dead session returns to Welcome and says why", async () => {
+test("a dead session closes its dialog, returns to Welcome and says why", async () => {
   await browseAsDriver();
+  fake.refuseNext("saveVehicle", {
+    status: 409,
+    code: "too_many",
+    message: "Dana saved too many.",
+  });
+  await press("Save 2024 Honda Fit");
+  await screen.findByText("Dana saved too many.");
   fake.world.sessions.clear();
   await act(refreshMe);
 
   await screen.findByText(/Your session has ended/);
+  expect(screen.queryByText("Dana saved too many.")).toBeNull();
   expect(await getItemAsync("session")).toBe(null);
 });
