@@ -11,7 +11,7 @@ const BUNDLES = [
     label: "console",
     workspace: "console",
     out: "dist/console",
-    sources: ["console", "rules", "app/constants"],
+    sources: ["console", "rules", "app"],
   },
 ];
 const NOT_SOURCE = /^(node_modules|ios|android|generated|testing|\..*|.*\.test\.jsx?)$/;

@@ -21,6 +21,7 @@ const { frontImageRef, fullName, expiry } = LicenseScan.properties;
 const Customer = s.record({
   ...User.properties,
   deletedAt: s.nullable(s.instant),
+  driverAccountName: s.nullable(s.string),
   methodLabel: s.nullable(s.string),
   balanceDueCents: s.integer,
   chatWaitingSince: s.nullable(s.instant),

@@ -47,6 +47,7 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
       params: s.idParams,
       reply: withCustomer(Subscription, {
         flags,
+        driverAccountName: s.nullable(s.string),
         timeline: s.arrayOf(s.record({ state, createdAt })),
       }),
     }),

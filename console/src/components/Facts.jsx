@@ -1,0 +1,20 @@
+import { Group, Stack, Text } from "@mantine/core";
+
+/** Labels and values from an object. A fact with no value is left out. */
+export default function Facts({ facts }) {
+  const known = Object.entries(facts).filter(([, value]) => value || value === 0);
+  return (
+    <Stack component="dl" gap="xs" m={0}>
+      {known.map(([label, value]) => (
+        <Group key={label} justify="space-between" align="baseline" wrap="nowrap">
+          <Text component="dt" c="dimmed" flex="none">
+            {label}
+          </Text>
+          <Text component="dd" className="as-typed" fw={600} ta="right">
+            {value}
+          </Text>
+        </Group>
+      ))}
+    </Stack>
+  );
+}

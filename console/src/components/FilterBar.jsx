@@ -1,0 +1,40 @@
+import { Group, NativeSelect, TextInput } from "@mantine/core";
+import { useDebouncedCallback } from "@mantine/hooks";
+import { useEffect, useRef } from "react";
+import Icon from "./Icon.jsx";
+
+/** A search field and a select for each of `choices`: `{ name, label, any, options }`. */
+export default function FilterBar({ filters, searchHint, choices = [] }) {
+  const search = useDebouncedCallback((typed) => filters.set("q", typed.trim()), 250);
+  const field = useRef();
+  const { q = "" } = filters.values;
+
+  // A link or Back can change the address under the field.
+  useEffect(() => {
+    if (document.activeElement !== field.current) field.current.value = q;
+  }, [q]);
+
+  return (
+    <Group gap="xs">
+      <TextInput
+        ref={field}
+        type="search"
+        aria-label="Search"
+        placeholder={searchHint}
+        leftSection={<Icon name="search" size={18} />}
+        maxLength={200}
+        flex="1 1 16rem"
+        onChange={(event) => search(event.target.value)}
+      />
+      {choices.map(({ name, label, any, options }) => (
+        <NativeSelect
+          key={name}
+          aria-label={label}
+          data={[{ value: "", label: any }, ...options]}
+          value={filters.values[name] ?? ""}
+          onChange={(event) => filters.set(name, event.target.value)}
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,21 @@
+import { Group, Stack, Text, Title } from "@mantine/core";
+
+export default function Page({ kind, title, status, note, actions, children }) {
+  return (
+    <Stack gap="lg">
+      <title>{`${title} · Console`}</title>
+      <Group justify="space-between" align="flex-end">
+        <Stack gap={4} miw={0}>
+          {kind && <Text className="eyebrow">{kind}</Text>}
+          <Group gap="sm">
+            <Title order={1}>{title}</Title>
+            {status}
+          </Group>
+          {note && <Text c="dimmed">{note}</Text>}
+        </Stack>
+        {actions && <Group gap="xs">{actions}</Group>}
+      </Group>
+      {children}
+    </Stack>
+  );
+}

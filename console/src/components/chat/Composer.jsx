@@ -1,0 +1,98 @@
+import { ActionIcon, Button, FileButton, Group, Pill, Stack, Textarea } from "@mantine/core";
+import { useForm } from "@mantine/form";
+import { randomId } from "@mantine/hooks";
+import { useRef } from "react";
+import { fieldError } from "../../../../rules/fields.js";
+import { PHOTO_TYPES, post, uploadPhoto } from "../../api/client.js";
+import useAction from "../../hooks/useAction.js";
+import Icon from "../Icon.jsx";
+import LeaveGuard from "../LeaveGuard.jsx";
+import Notice from "../Notice.jsx";
+
+export default function Composer({ userId }) {
+  // Sending the same words again after a lost answer reuses the id, so they arrive once.
+  const clientId = useRef();
+  const resetPicker = useRef();
+  const form = useForm({
+    initialValues: { body: "", photo: null },
+    validate: { body: (body) => fieldError("chatBody", body) },
+    onValuesChange: () => (clientId.current = randomId() + Date.now()),
+  });
+  const { body, photo } = form.values;
+  const isEmpty = !body.trim() && !photo;
+
+  function attach(file) {
+    form.setFieldValue("photo", file);
+    resetPicker.current();
+  }
+
+  const send = useAction(async () => {
+    const attachmentRef = photo && (await uploadPhoto("/uploads", photo)).ref;
+    await post(`/staff/chats/${userId}`, {
+      clientId: clientId.current,
+      body: body.trim(),
+      attachmentRef,
+    });
+    form.reset();
+  });
+  const handleSubmit = form.onSubmit(() => isEmpty || send.isPending || send.mutate());
+
+  function handleKey(event) {
+    if (event.key === "Enter" && !event.shiftKey && !event.nativeEvent.isComposing)
+      handleSubmit(event);
+  }
+
+  return (
+    <Stack component="form" gap="xs" onSubmit={handleSubmit}>
+      <LeaveGuard form={form} />
+      <Notice>{send.error && `Not sent. ${send.error.message}`}</Notice>
+      {photo && (
+        <Group>
+          <Pill
+            size="lg"
+            withRemoveButton
+            onRemove={() => attach(null)}
+            removeButtonProps={{
+              "aria-label": "Remove the photo",
+              "aria-hidden": false,
+              tabIndex: 0,
+            }}
+          >
+            {photo.name}
+          </Pill>
+        </Group>
+      )}
+      <Group gap="xs" align="flex-start" wrap="nowrap">
+        <FileButton accept={PHOTO_TYPES} resetRef={resetPicker} onChange={attach}>
+          {(props) => (
+            <ActionIcon
+              {...props}
+              variant="default"
+              size={44}
+              radius="lg"
+              aria-label="Attach a photo"
+            >
+              <Icon name="image-outline" />
+            </ActionIcon>
+          )}
+        </FileButton>
+        <Textarea
+          aria-label="Reply"
+          placeholder="Write a reply"
+          description="Enter sends. Shift and Enter start a new line."
+          flex={1}
+          radius="lg"
+          autosize
+          maxRows={6}
+          styles={{ input: { paddingBlock: 10 } }}
+          readOnly={send.isPending && !isEmpty}
+          {...form.getInputProps("body")}
+          onKeyDown={handleKey}
+        />
+        <Button type="submit" disabled={isEmpty} loading={send.isPending}>
+          Send
+        </Button>
+      </Group>
+    </Stack>
+  );
+}

@@ -1,0 +1,175 @@
+import { Button, CopyButton, Group, Radio, Stack, Text } from "@mantine/core";
+import { formatDay } from "../../../../rules/days.js";
+import { vehicleName } from "../../../../rules/vehicle.js";
+import { post } from "../../api/client.js";
+import { FLAG_CAUSES } from "../../constants/statuses.js";
+import { formatMoment, formatSlot, fromNow, nameOf, todayIn } from "../../utils/format.js";
+import askFirst from "../askFirst.jsx";
+import CarCell from "../CarCell.jsx";
+import CustomerCell from "../CustomerCell.jsx";
+import Icon from "../Icon.jsx";
+import Pill from "../Pill.jsx";
+import TwoLines from "../TwoLines.jsx";
+
+export const COUNT_CAP = 100;
+
+const Customer = ({ customer }, to) => <CustomerCell customer={customer} to={to} />;
+const Car = ({ vehicle }) => <CarCell vehicle={vehicle} />;
+const since = (instant) => <TwoLines under={formatMoment(instant)}>{fromNow(instant)}</TwoLines>;
+const toSubscription = ({ subscriptionId, id }) => `/subscriptions/${subscriptionId ?? id}`;
+
+const When = ({ slotStart, timeZone, lotName, address }) => (
+  <TwoLines under={lotName ? `At ${lotName}` : `Deliver to ${address}`}>
+    {formatSlot(slotStart, timeZone)}
+  </TwoLines>
+);
+
+const Position = ({ text }) => (
+  <CopyButton value={text}>
+    {({ copied, copy }) => (
+      <Button
+        variant="default"
+        title="Copy"
+        rightSection={<Icon name={copied ? "checkmark" : "copy-outline"} size={16} />}
+        onClick={copy}
+      >
+        {text}
+      </Button>
+    )}
+  </CopyButton>
+);
+
+function returnStatus({ returnDate, timeZone }) {
+  const today = todayIn(timeZone);
+  if (returnDate === today) return "today";
+  return returnDate < today ? "overdue" : "returning";
+}
+
+const closeMaintenance = ({ id, vehicle }) =>
+  askFirst({
+    title: "Close this appointment?",
+    explanation: `The ${vehicleName(vehicle)} leaves the queue, and the booking leaves the customer's app.`,
+    values: { status: "done" },
+    fields: (form) => (
+      <Radio.Group label="What happened" {...form.getInputProps("status")}>
+        <Stack gap="sm" mt="xs">
+          <Radio value="done" label="The work was done" />
+          <Radio value="cancelled" label="It did not take place" />
+        </Stack>
+      </Radio.Group>
+    ),
+    label: "Close appointment",
+    submit: (values) => post(`/staff/maintenance/${id}/close`, values),
+    done: "The appointment is closed.",
+  });
+
+const closeRoadside = ({ id, customer }) =>
+  askFirst({
+    title: "Close this request?",
+    explanation: `Close it once ${nameOf(customer)} has had help. It cannot be reopened.`,
+    label: "Close request",
+    submit: () => post(`/staff/roadside/${id}/close`),
+    done: "The request is closed.",
+  });
+
+const closeButton = (ask, item) => (
+  <Button variant="light" onClick={() => ask(item)}>
+    Close
+  </Button>
+);
+
+export const THREAD_COLUMNS = {
+  Customer,
+  "Last message": ({ excerpt }) => <Text lineClamp={2}>{excerpt || "Photo"}</Text>,
+};
+
+/** In order of urgency: the console opens on the first that is not empty. */
+export const QUEUES = {
+  roadside: {
+    label: "Roadside",
+    icon: "warning",
+    hint: "Calls for help appear here, with the driver's position if they share it.",
+    rowLink: toSubscription,
+    columns: {
+      Customer: ({ customer }, to) => (
+        <CustomerCell customer={customer} to={to} under={customer.phone || customer.email} />
+      ),
+      Problem: ({ note, vehicle }) => (
+        <TwoLines under={[vehicle.color, vehicleName(vehicle)].join(" ").trim()}>
+          {note || "No note"}
+        </TwoLines>
+      ),
+      Position: ({ lat, lng }) =>
+        lat === null ? "Not shared" : <Position text={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />,
+      Asked: ({ createdAt }) => since(createdAt),
+      Action: (request) => closeButton(closeRoadside, request),
+    },
+  },
+  chats: {
+    label: "Chats",
+    icon: "chatbubbles",
+    hint: "Every message has had an answer.",
+    rowLink: ({ customer }) => `/chats/${customer.id}`,
+    columns: { ...THREAD_COLUMNS, Waiting: ({ waitingSince }) => since(waitingSince) },
+  },
+  licenses: {
+    label: "Licenses",
+    icon: "id-card",
+    hint: "Licenses that could not be approved automatically appear here.",
+    rowLink: ({ id }) => `/licenses/${id}`,
+    columns: {
+      Customer,
+      "Why it is pending": ({ reviewCause }) => reviewCause,
+      State: ({ issuingState }) => issuingState,
+      Sent: ({ createdAt }) => since(createdAt),
+    },
+  },
+  handovers: {
+    label: "Handovers",
+    icon: "key",
+    hint: "Pickups and deliveries appear here once a customer books a time.",
+    rowLink: toSubscription,
+    columns: {
+      Customer,
+      Car,
+      When,
+      Status: ({ readyAt }) => <Pill status={readyAt ? "ready" : "scheduled"} />,
+    },
+  },
+  returns: {
+    label: "Returns",
+    icon: "return-down-back",
+    hint: "Cars appear here once their driver gives notice.",
+    rowLink: toSubscription,
+    columns: {
+      Customer,
+      Car,
+      "Return date": ({ returnDate }) => formatDay(returnDate),
+      Status: (subscription) => <Pill status={returnStatus(subscription)} />,
+    },
+  },
+  maintenance: {
+    label: "Maintenance",
+    icon: "construct",
+    hint: "Service visits appear here once a subscriber books one.",
+    rowLink: toSubscription,
+    columns: { Customer, Car, When, Action: (visit) => closeButton(closeMaintenance, visit) },
+  },
+  flagged: {
+    label: "Flagged",
+    icon: "flag",
+    hint: "Unpaid, reversed and overdue subscriptions appear here.",
+    rowLink: toSubscription,
+    columns: {
+      Customer,
+      Car,
+      Why: ({ flags }) =>
+        flags.map((flag) => (
+          <Group key={flag} gap="xs" wrap="nowrap">
+            <Pill status={flag} />
+            <Text size="sm">{FLAG_CAUSES[flag]}</Text>
+          </Group>
+        )),
+    },
+  },
+};

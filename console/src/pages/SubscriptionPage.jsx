@@ -1,0 +1,68 @@
+import { vehicleName } from "../../../rules/vehicle.js";
+import AuditTrail from "../components/AuditTrail.jsx";
+import Card from "../components/Card.jsx";
+import Columns from "../components/Columns.jsx";
+import Payments from "../components/customer/Payments.jsx";
+import History from "../components/History.jsx";
+import Notice from "../components/Notice.jsx";
+import Page from "../components/Page.jsx";
+import Pill from "../components/Pill.jsx";
+import RecordPage from "../components/RecordPage.jsx";
+import ContractCard from "../components/subscription/ContractCard.jsx";
+import Overview from "../components/subscription/Overview.jsx";
+import SubscriptionActions from "../components/subscription/SubscriptionActions.jsx";
+import { FLAG_CAUSES, STATUSES } from "../constants/statuses.js";
+import { formatMoment } from "../utils/format.js";
+
+const CANCEL_REASONS = {
+  user: "By the customer",
+  expired: "The hold ran out",
+  replaced: "For another hold",
+  debit_failed: "The bank debit failed",
+  staff: "By staff",
+};
+
+function eventsOf({ timeline, readyAt, cancelReason }) {
+  return [...timeline, ...(readyAt ? [{ state: "ready", createdAt: readyAt }] : [])]
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .map(({ state, createdAt }) => ({
+      title: STATUSES[state].label,
+      lines: [state === "cancelled" && CANCEL_REASONS[cancelReason], formatMoment(createdAt)],
+    }));
+}
+
+function Subscription({ subscription }) {
+  const { id, state, readyAt, flags } = subscription;
+  const events = eventsOf(subscription);
+  const side = (
+    <>
+      <Card title="Timeline">
+        <History events={events} current={events.length - 1} />
+      </Card>
+      <AuditTrail subjectType="subscription" subjectId={id} />
+    </>
+  );
+  return (
+    <Page
+      kind="Subscription"
+      title={vehicleName(subscription.vehicle)}
+      status={<Pill status={state === "scheduled" && readyAt ? "ready" : state} />}
+      actions={<SubscriptionActions subscription={subscription} />}
+    >
+      <Notice>{flags.map((flag) => FLAG_CAUSES[flag]).join("\n")}</Notice>
+      <Columns side={side}>
+        <Overview subscription={subscription} />
+        <Payments subscriptionId={id} balanceDueCents={subscription.balanceDueCents} />
+        <ContractCard subscription={subscription} />
+      </Columns>
+    </Page>
+  );
+}
+
+export default function SubscriptionPage() {
+  return (
+    <RecordPage path="/staff/subscriptions" kind="Subscription">
+      {(subscription) => <Subscription subscription={subscription} />}
+    </RecordPage>
+  );
+}

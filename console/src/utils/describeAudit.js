@@ -1,0 +1,57 @@
+import { formatDay } from "../../../rules/days.js";
+import { formatMoney } from "../../../rules/money.js";
+import { formatMiles } from "../../../rules/vehicle.js";
+import { countOf, formatMoment, sentence } from "./format.js";
+
+const money = (label) => (cents) => cents !== null && `${label} ${formatMoney(cents)}`;
+const words = (name) => name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+const hidden = () => false;
+
+const DETAILS = {
+  id: hidden,
+  ref: hidden,
+  scanId: hidden,
+  marketId: (id) => `market ${id}`,
+  lotId: () => "moved to another lot",
+  photos: (photos) => countOf(photos.length, "photo"),
+  limitCents: money("limit"),
+  upfrontCents: money("upfront"),
+  monthlyCents: money("monthly"),
+  amountOffCents: (cents) => `${formatMoney(cents)} off`,
+  percentOff: (percent) => `${percent}% off`,
+  driverMonthlyCents: (cents) => money("driver price")(cents) || "no driver price",
+  odometer: (miles) => `odometer ${formatMiles(miles)}`,
+  mileage: formatMiles,
+  returnDate: (day) => `to ${formatDay(day)}`,
+  returnedOn: (day) => `on ${formatDay(day)}`,
+  now: (instant) => `to ${formatMoment(instant)}`,
+  status: (status) => sentence(status).toLowerCase(),
+  cars: (count) => countOf(count, "car"),
+  answered: (answered) => !answered && "the partner did not answer",
+  outage: (outage) => (outage ? "on" : "off"),
+};
+
+/** What an audit event holds besides its action, such as "Monthly $459, no driver price". */
+export function describeDetail({ detail }) {
+  const text = Object.entries(detail)
+    .map(([name, value]) => DETAILS[name]?.(value) ?? `${words(name)} ${value ?? "cleared"}`)
+    .filter(Boolean)
+    .join(", ");
+  return text && text[0].toUpperCase() + text.slice(1);
+}
+
+const SUBJECTS = {
+  user: ["Customer", (id) => `/customers/${id}`],
+  subscription: ["Subscription", (id) => `/subscriptions/${id}`],
+  vehicle: ["Car", (id) => `/cars/${id}`],
+  lot: ["Lots", () => "/lots"],
+  market: ["Markets", () => "/markets"],
+  terms: ["Terms", () => "/terms"],
+  fleet: ["Fleet", (id) => (id === "offers" ? "/offers" : "/import")],
+  demo: ["Demo", () => "/demo"],
+};
+
+export function subjectOf({ subjectType, subjectId }) {
+  const [label, pathTo] = SUBJECTS[subjectType] ?? [];
+  return label && { label, to: pathTo(subjectId) };
+}

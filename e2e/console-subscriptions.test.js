@@ -1,0 +1,150 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { test } from "node:test";
+import { addDays } from "../rules/days.js";
+import { inspect, startWebsite } from "./support/browser.js";
+import { button } from "./support/checkout.js";
+import {
+  card,
+  confirm,
+  consoleOpener,
+  dialog,
+  field,
+  goTo,
+  link,
+  sees,
+  sendPendingLicense,
+} from "./support/console.js";
+
+const { server, open } = await startWebsite();
+const openConsole = consoleOpener(open);
+
+async function reachAs(name, state) {
+  const customer = await server.approved({ name, phone: "(312) 555-0142" });
+  const { subscription } = await server.reach(state, { customer });
+  return { customer, subscription, read: () => customer.get(`/subscriptions/${subscription.id}`) };
+}
+
+test("a handover shows the license beside the partner account's name", async (t) => {
+  const customer = await server.signUp();
+  const scan = await sendPendingLicense(customer);
+  await server.staff.post(`/staff/license-scans/${scan.id}/decision`, { decision: "approved" });
+  await customer.post("/driver-link", await server.partnerAccount({ name: "Alex Rivera" }));
+  const [vehicle] = await customer.all("/vehicles?marketId=chicago&driverOffer=true");
+  const { subscription } = await server.reach("scheduled", { customer, vehicle });
+  await customer.delete("/driver-link");
+
+  const page = await openConsole(t, "/queues/handovers");
+  await link(page, "Jordan Sample").waitFor();
+  await inspect(page, "console-queue-handovers");
+  await link(page, "Jordan Sample").click();
+  await button(page, "Mark ready").click();
+  await confirm(page, "Mark ready");
+  await sees(card(page, "Timeline"), "Ready");
+  await sees(card(page, "Contract"), "Car subscription agreement");
+  await inspect(page, "console-subscription");
+
+  const downloading = page.waitForEvent("download");
+  await button(page, "Signed copy").click();
+  const signed = await customer.get(`/subscriptions/${subscription.id}/contract.pdf`);
+  assert.deepEqual(fs.readFileSync(await (await downloading).path()), signed);
+
+  await button(page, "Hand over").click();
+  await page.getByAltText("Front of the license").waitFor();
+  await sees(dialog(page), "Alex Rivera");
+  await sees(dialog(page), "JORDAN SAMPLE");
+  await field(page, "Odometer").fill("51,200");
+  await button(page, "Confirm handover").click();
+  await sees(page, "Compare the card with the photo first.");
+  await inspect(page, "console-handover");
+  await field(page, "The card and the person match this photo").check();
+  await confirm(page, "Confirm handover");
+  const { state, odometer } = await customer.get(`/subscriptions/${subscription.id}`);
+  assert.deepEqual({ state, odometer }, { state: "active", odometer: 51_200 });
+});
+
+test("a paid subscription is cancelled only after a question, and refunded", async (t) => {
+  const { read } = await reachAs("Priya Raman", "paid");
+  const page = await openConsole(t, "/subscriptions");
+  await link(page, "Priya Raman").waitFor();
+  await inspect(page, "console-subscriptions");
+  await link(page, "Priya Raman").click();
+  await button(page, "Cancel and refund").click();
+  await confirm(page, "Go back");
+  assert.equal((await read()).state, "paid");
+  await button(page, "Cancel and refund").click();
+  await confirm(page, /^Refund \$/);
+  await sees(card(page, "Payments"), "Refunded");
+});
+
+test("roadside requests and maintenance visits are closed from their queues", async (t) => {
+  const { customer, subscription, read } = await reachAs("Sam Whitfield", "active");
+  const about = { subscriptionId: subscription.id };
+  await customer.post("/roadside", {
+    ...about,
+    lat: 41.88,
+    lng: -87.63,
+    note: "Flat tire on I-90",
+  });
+  const [slot] = await customer.all(`/slots?subscriptionId=${subscription.id}&kind=maintenance`);
+  await customer.post("/appointments", {
+    ...about,
+    kind: "maintenance",
+    slotStart: slot.slotStart,
+    lotId: slot.lotId,
+  });
+
+  const page = await openConsole(t);
+  await sees(page, "Flat tire on I-90");
+  await inspect(page, "console-queue-roadside");
+  await button(page, "Close").click();
+  await confirm(page, "Close request");
+  await sees(page, "Nothing is waiting");
+
+  await link(page, "Maintenance").click();
+  await button(page, "Close").waitFor();
+  await inspect(page, "console-queue-maintenance");
+  await button(page, "Close").click();
+  await inspect(page, "console-close-maintenance");
+  await confirm(page, "Close appointment");
+  assert.deepEqual((await read()).appointments, []);
+});
+
+test("an overdue car is flagged, extended and taken back", async (t) => {
+  const { read } = await reachAs("Dana Kowalski", "returning");
+  const page = await openConsole(t, "/demo");
+  for (const step of ["+ 5 days", "+ 1 day"]) {
+    await button(page, step).click();
+    await confirm(page, "Move the clock");
+  }
+  await server.advance({ minutes: 61 });
+  await goTo(page, "Queues");
+  await sees(page, /^Overdue$/);
+  await inspect(page, "console-queue-returns");
+  await link(page, "Flagged").click();
+  await sees(page, "The car was not back by its return date.");
+  await inspect(page, "console-queue-flagged");
+
+  await link(page, "Dana Kowalski").click();
+  await button(page, "Clear flag").waitFor();
+  await inspect(page, "console-subscription-flagged");
+  await button(page, "Clear flag").click();
+  await confirm(page, "Clear flag");
+  const { flagged, today, odometer } = await read();
+  assert.equal(flagged, false);
+
+  await button(page, "Extend return date").click();
+  await field(page, "New return date").fill(addDays(today, 3));
+  await confirm(page, "Extend");
+  assert.equal((await read()).returnDate, addDays(today, 3));
+
+  await button(page, "Take back").click();
+  await field(page, "Odometer").fill("5");
+  await button(page, "Confirm return").click();
+  await sees(dialog(page), /The odometer read .* at handover/);
+  await inspect(page, "console-return");
+  await field(page, "Odometer").fill(String(odometer + 900));
+  await confirm(page, "Confirm return");
+  assert.equal((await read()).odometer, odometer + 900);
+  await sees(card(page, "Staff activity"), /^Returned$/);
+});
