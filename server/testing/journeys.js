@@ -77,7 +77,13 @@ export function createJourneys(origin, staff) {
   async function partnerAccount(details) {
     const credentials = { email: `${randomUUID()}@partner.example`, password: randomUUID() };
     const { email, password } = credentials;
-    await setPartnerAccount(email, { password, status: "active", notify: false, ...details });
+    await setPartnerAccount(email, {
+      password,
+      name: "Jordan Sample",
+      status: "active",
+      notify: false,
+      ...details,
+    });
     return credentials;
   }
 

@@ -13,19 +13,19 @@ import { findOpenSubscription } from "../subscriptions/subscriptions.js";
 // The expression of the index offers_by_saving.
 const SAVING = sql`monthly_cents - driver_monthly_cents`;
 
-const offersIn = (marketId) => ({ marketId, driverOffer: true });
+const withOffer = ({ marketId, maxCents }) => ({ marketId, maxCents, driverOffer: true });
 
 const presentOffer = (vehicle, user) => ({
   ...presentVehicle(vehicle, true),
   ...offerTerms(vehicle, user.approvedMonthlyLimitCents),
 });
 
-export const countOffers = (db, marketId, driverLinked) =>
-  countVehicles(db, offersIn(marketId), driverLinked);
+export const countOffers = (db, filters, driverLinked) =>
+  countVehicles(db, withOffer(filters), driverLinked);
 
 /** A page of a market's offers, best saving first. Whoever is not linked gets none. */
 export async function listOffers(db, { id, driverLinked }, query) {
-  const offers = withDetails(availableVehicles(db, offersIn(query.marketId), driverLinked))
+  const offers = withDetails(availableVehicles(db, withOffer(query), driverLinked))
     .select(SAVING.as("saving"))
     .as("offers");
   const [user, page] = await Promise.all([
@@ -49,7 +49,7 @@ export async function previewUnlink(db, userId) {
   const user = await findRow(db, "users", userId);
   const saved = user.driverLinked ? await savedOffers(db, userId) : [];
   return {
-    offerCount: await countOffers(db, user.marketId, user.driverLinked),
+    offerCount: await countOffers(db, { marketId: user.marketId }, user.driverLinked),
     savedOffers: saved.map((vehicle) => presentOffer(vehicle, user)),
     subscription: (await findOpenSubscription(db, userId)) ?? null,
   };

@@ -4,6 +4,7 @@ import * as s from "../../http/schema.js";
 import { webhookRoute } from "../../http/webhook.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { createCatalogCache } from "../catalog/cache.js";
+import { vehicleFilters } from "../catalog/schemas.js";
 import { checkLink, hearFromPartner } from "./checks.js";
 import { CALLBACK_PATH, returnAddress, startConsent } from "./consent.js";
 import { linkAccount } from "./linking.js";
@@ -97,14 +98,16 @@ export async function driverLinkRoutes(app, { ctx }) {
   app.get(
     "/driver-offers",
     s.route("A market's driver offers, best saving first. Empty unless linked", {
-      querystring: s.listQuery({ marketId: s.marketId }),
+      querystring: s.listQuery({ marketId: s.marketId }, { maxCents: vehicleFilters.maxCents }),
       reply: s.listOf(Offer, { total: s.integer }),
     }),
     async (request) => {
-      const { marketId } = request.query;
+      const { user, query } = request;
       const [page, total] = await Promise.all([
-        listOffers(db, request.user, request.query),
-        remember(request, marketId, (driverLinked) => countOffers(db, marketId, driverLinked)),
+        listOffers(db, user, query),
+        remember(request, `${query.maxCents} ${query.marketId}`, (driverLinked) =>
+          countOffers(db, query, driverLinked),
+        ),
       ]);
       return { ...page, total };
     },
