@@ -27,10 +27,13 @@ test("Offers lists savings best first, and every screen with a price shows the b
   await shown(page, "This offer brings it within your $500 limit").waitFor();
   const first = page.getByRole("link", { name: /Driver offer/ }).first();
   assert.match(await first.getAttribute("href"), new RegExp(listed[0].id));
-  await first.getByText(`Save ${savingOf(listed[0])} a month`).waitFor();
-  await first.getByText(`${formatMoney(listed[0].weeklyCents)} a week`).waitFor();
+  await first.getByText(`Saves ${savingOf(listed[0])} a month`).waitFor();
+  await first.getByText(`Costs ${formatMoney(listed[0].weeklyCents)} a week`).waitFor();
   await shown(page, /Last verified/).waitFor();
   await inspectWidths(page, "offers-linked");
+  await page.getByRole("checkbox", { name: "Within my limit" }).click();
+  const affordable = listed.filter((offer) => offer.driverMonthlyCents <= 500_00);
+  await page.getByRole("heading", { name: `${affordable.length} offers` }).waitFor();
 
   for (const [name, url, car] of [
     ["browse", "/cars?market=chicago&offers=1", cars[0]],
@@ -68,7 +71,7 @@ test("the dialog before unlinking says what goes up and what stays", async (t) =
   await shown(page, kept).waitFor();
   await inspectWidths(page, "offers-unlinked");
   await button(page, "History").click();
-  await shown(page, "Linked with the Ride Partner email and password.").waitFor();
+  await shown(page, "Signed in with the Ride Partner email and password.").waitFor();
   await inspect(page, "link-history");
   await button(page, "Close").click();
 

@@ -12,14 +12,14 @@ export const LAPSE_DAYS = 7;
 
 // Why a link has its status, worded for the driver and for agents alike.
 const CAUSES = {
-  password: (partner) => `Linked with the ${partner} email and password.`,
-  consent: (partner) => `Linked on the ${partner} consent page.`,
+  password: (partner) => `Signed in with the ${partner} email and password.`,
+  consent: (partner) => `Allowed on the ${partner} consent page.`,
   verified: (partner) => `${partner} confirmed the account again.`,
   unverified: (partner) => `${partner} could not confirm the account for ${LAPSE_DAYS} days.`,
   partner_revoked: (partner) => `${partner} withdrew our access to the account.`,
   ineligible: (partner) => `${partner} no longer lists the account as an active driver.`,
   staff: () => "Our support team ended the link.",
-  user: () => "Unlinked in the app.",
+  user: () => "Ended from the Offers screen.",
 };
 
 export const LINK_CAUSES = Object.keys(CAUSES);

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/theme";
-import useWide from "../../hooks/useWide";
 import { formatInstant } from "../../utils/format";
 import AppText from "../AppText";
 import Card from "../Card";
@@ -8,11 +7,11 @@ import IconBox from "../IconBox";
 import StatusPill from "../StatusPill";
 import { LINK_PILLS } from "./linkStatuses";
 
-/** The link's status and whose account it is. `link` is missing while it loads. Children are its buttons. */
-export default function LinkCard({ status, link, partnerName, children }) {
+/** The link's status and account, over its buttons. `link` is missing while it loads. */
+export default function LinkCard({ status, link, partnerName, oneRow, children }) {
   const active = status === "active";
   return (
-    <Card style={useWide() && active && styles.oneRow}>
+    <Card style={oneRow && styles.oneRow}>
       <View style={styles.account}>
         <IconBox
           name={active ? "link" : "unlink-outline"}

@@ -10,9 +10,9 @@ import LossNotice from "./LossNotice";
 export default function LossBanner({ children = null }) {
   const loss = useLinkLoss();
   if (!loss) return children;
-  const { status, link, dismiss } = loss;
+  const { status, dismiss } = loss;
   return (
-    <LossNotice status={status} link={link}>
+    <LossNotice status={status}>
       <View style={styles.actions}>
         <Button small variant="dark" label={LOSSES[status].action} onPress={() => goTo("Offers")} />
         <Button small variant="outline" label="Dismiss" onPress={dismiss} />

@@ -31,9 +31,9 @@ function OfferCard({ offer, limitCents, ...card }) {
         </View>
       )}
       <View style={styles.figures}>
-        <AppText variant="strong">Save {formatMoney(offer.savingCents)} a month</AppText>
-        <AppText variant="support" color={colors.text}>
-          {formatMoney(offer.weeklyCents)} a week
+        <AppText variant="strong">Saves {formatMoney(offer.savingCents)} a month</AppText>
+        <AppText variant="caption" color={colors.text}>
+          Costs {formatMoney(offer.weeklyCents)} a week
         </AppText>
       </View>
     </CarCard>
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
     backgroundColor: colors.promo,
     borderRadius: radii.input,

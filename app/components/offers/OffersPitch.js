@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import picture from "../../assets/offers.webp";
 import { colors, radii, space } from "../../constants/theme";
+import useWide from "../../hooks/useWide";
 import AppText from "../AppText";
 import Card from "../Card";
 import DriverBadge from "../cars/DriverBadge";
@@ -12,6 +13,7 @@ const PICTURE_FROM_HEIGHT = 720;
 /** The invitation to link, over the buttons that do it. It names no price: those are for drivers. */
 export default function OffersPitch({ title, message, pictured, children }) {
   const roomy = useWindowDimensions().height >= PICTURE_FROM_HEIGHT;
+  const wide = useWide();
   return (
     <Card style={styles.card}>
       <View style={styles.stage}>
@@ -21,7 +23,7 @@ export default function OffersPitch({ title, message, pictured, children }) {
         </AppText>
         <AppText color={colors.onDark}>{message}</AppText>
         {pictured && roomy && (
-          <View style={styles.picture}>
+          <View style={wide ? styles.largePicture : styles.picture}>
             <Picture source={picture} fit="contain" />
           </View>
         )}
@@ -40,5 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
   },
   picture: { height: 180 },
+  largePicture: { height: 280 },
   actions: { gap: space.sm, padding: 6, paddingTop: 0 },
 });

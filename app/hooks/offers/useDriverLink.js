@@ -19,15 +19,15 @@ export async function withLinkAnswer(call) {
   return link;
 }
 
-/** The query for the details of the user's link. It is idle unless the link has one of `statuses`. */
-export default function useDriverLink(statuses) {
+/** The query for the details of the user's link. */
+export default function useDriverLink() {
   const status = useMe().data?.driverLinkStatus;
   return useServerQuery({
     // Keyed like this, the details never contradict the User beside them.
     scope: "priced",
     key: ["driver-link", status],
     queryFn: () => withLinkAnswer(api.getDriverLink),
-    enabled: statuses.includes(status),
+    enabled: Boolean(status),
     persist: true,
   });
 }

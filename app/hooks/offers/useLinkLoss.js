@@ -2,7 +2,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import useMe from "../account/useMe";
-import useDriverLink from "./useDriverLink";
 
 const LOST = ["revoked", "lapsed"];
 
@@ -16,9 +15,8 @@ const useDismissed = create(
 /** Driver prices that the user lost without asking, until they dismiss the news; otherwise null. */
 export default function useLinkLoss() {
   const { id, driverLinkStatus: status, linkRevision } = useMe().data ?? {};
-  const link = useDriverLink(LOST).data;
   const lossId = `${id} ${status} ${linkRevision}`;
   const dismissed = useDismissed((state) => state.lossId === lossId);
   if (!LOST.includes(status) || dismissed) return null;
-  return { status, link, dismiss: () => useDismissed.setState({ lossId }) };
+  return { status, dismiss: () => useDismissed.setState({ lossId }) };
 }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import useServerForm from "../useServerForm";
 import { LINK_OFFLINE, linkAccount } from "./linkAccount";
 
@@ -9,6 +10,8 @@ export default function usePasswordLink() {
     defaultValues: { email: "", password: "" },
     send: linkAccount,
     offlineMessage: LINK_OFFLINE,
+    // On a small phone the keyboard would hide the reason.
+    onError: ({ code }) => code !== "invalid" && Keyboard.dismiss(),
   });
 
   function open() {

@@ -5,6 +5,8 @@ import LightHeader from "../../components/LightHeader";
 import Notice from "../../components/Notice";
 import LinkFacts from "../../components/offers/LinkFacts";
 import LinkProblem from "../../components/offers/LinkProblem";
+import { LOSSES } from "../../components/offers/linkStatuses";
+import LossNotice from "../../components/offers/LossNotice";
 import OffersPitch from "../../components/offers/OffersPitch";
 import PasswordSheet from "../../components/offers/PasswordSheet";
 import Screen from "../../components/Screen";
@@ -27,6 +29,7 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
   const column = [styles.column, wide && styles.half];
   const byConsent = linkMethods.includes("consent");
   const first = status === "none";
+  const linkStatus = <LinkStatus status={status} partnerName={partnerName} />;
 
   return (
     <Screen
@@ -42,13 +45,14 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
       {status === "unlinked" && subscription?.priceBasis === "driver" && (
         <Notice tone="planned" icon="lock-closed" message={keptPriceText(subscription)} />
       )}
-      {!first && <LinkStatus status={status} partnerName={partnerName} />}
+      {status in LOSSES && <LossNotice status={status} />}
+      {status === "lapsed" && linkStatus}
       <View style={[styles.column, wide && styles.columns]}>
         <View style={column}>
           <OffersPitch
             pictured={first}
-            title={first ? "Drive for a living? Pay less." : "Get your driver prices back"}
-            message={`Link an active ${partnerName} driver account to see the monthly prices that only drivers get.`}
+            title={first ? "Drive for a living?\nPay less." : "Get your driver\nprices back"}
+            message={`Link your ${partnerName} account for lower monthly prices.`}
           >
             <LinkProblem error={consent.error} partnerName={partnerName} />
             {byConsent && (
@@ -68,6 +72,7 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
           </OffersPitch>
         </View>
         <View style={column}>
+          {!first && status !== "lapsed" && linkStatus}
           <LinkFacts partnerName={partnerName} />
         </View>
       </View>

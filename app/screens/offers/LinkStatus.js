@@ -5,14 +5,13 @@ import Button from "../../components/Button";
 import Notice from "../../components/Notice";
 import LinkCard from "../../components/offers/LinkCard";
 import LinkHistory from "../../components/offers/LinkHistory";
-import { LINK_PILLS, LOSSES } from "../../components/offers/linkStatuses";
-import LossNotice from "../../components/offers/LossNotice";
 import Sheet from "../../components/Sheet";
 import useCheckLink from "../../hooks/offers/useCheckLink";
 import useDriverLink from "../../hooks/offers/useDriverLink";
 import useLinkHistory from "../../hooks/offers/useLinkHistory";
 import useUnlink from "../../hooks/offers/useUnlink";
 import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import useWide from "../../hooks/useWide";
 import { formatInstant } from "../../utils/format";
 
 const Action = (props) => <Button small variant="outline" style={styles.action} {...props} />;
@@ -21,23 +20,28 @@ const History = (props) => <LinkHistory query={useLinkHistory()} {...props} />;
 
 /** The part of Offers about a link that the user has or had: its state, history and controls. */
 export default function LinkStatus({ status, partnerName }) {
-  const query = useDriverLink(Object.keys(LINK_PILLS));
+  const query = useDriverLink();
   const link = query.data;
   const check = useCheckLink();
   const unlink = useUnlink(partnerName);
   const [historyOpen, setHistoryOpen] = useState(false);
+  const wide = useWide();
   useRefetchOnFocus(query);
 
   return (
     <>
-      {status in LOSSES && <LossNotice status={status} link={link} />}
       {link?.lapsesAt && (
         <Notice
           title={`We can't reach ${partnerName} just now`}
           message={`Your driver prices still apply. They pause on ${formatInstant(link.lapsesAt)} if we can't verify you by then.`}
         />
       )}
-      <LinkCard status={status} link={link} partnerName={partnerName}>
+      <LinkCard
+        oneRow={wide && isLive(status)}
+        status={status}
+        link={link}
+        partnerName={partnerName}
+      >
         {(status === "lapsed" || link?.lapsesAt) && (
           <Action variant="dark" label="Check now" busy={check.busy} onPress={check.run} />
         )}

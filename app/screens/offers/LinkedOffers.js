@@ -1,10 +1,11 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { keptPriceText } from "../../../rules/driver-link";
 import AppText from "../../components/AppText";
 import CarGrid from "../../components/cars/CarGrid";
 import RestartOffer from "../../components/checkout/RestartOffer";
+import Chip from "../../components/Chip";
 import EmptyState from "../../components/EmptyState";
 import LightHeader from "../../components/LightHeader";
 import Notice from "../../components/Notice";
@@ -33,10 +34,21 @@ function OwnCar() {
   );
 }
 
+const NoOffers = ({ where }) => (
+  <EmptyState
+    icon="pricetag-outline"
+    title={`No driver offers ${where} right now`}
+    message="Your link is working. New offers show here, and with a gold badge in Browse."
+    action={{ label: "Browse cars", variant: "quiet", onPress: () => goTo("Browse") }}
+  />
+);
+
 export default function LinkedOffers({ user, partnerName }) {
   const { marketId, market } = useCurrentMarket();
   const limitCents = user.approvedMonthlyLimitCents;
-  const offers = useOffers(marketId, limitCents);
+  const [within, setWithin] = useState(false);
+  const maxCents = within ? limitCents : null;
+  const offers = useOffers({ marketId, maxCents }, limitCents);
   const { savedIds, toggleSave } = useSaveToggle();
   const grid = useRef(null);
   useScrollToTop(grid);
@@ -80,24 +92,24 @@ export default function LinkedOffers({ user, partnerName }) {
           <>
             <OwnCar />
             {status}
-            {total > 0 && (
-              <View style={styles.count}>
+            <View style={styles.count}>
+              <View>
                 <AppText variant="heading" level={2}>
-                  {countOf(total, "offer")}
+                  {total === undefined ? "Your offers" : countOf(total, "offer")}
                 </AppText>
-                <AppText variant="support">Best saving first</AppText>
+                <AppText variant="caption">Best saving first</AppText>
               </View>
-            )}
+              {limitCents !== null && (
+                <Chip
+                  label="Within my limit"
+                  selected={within}
+                  onPress={() => setWithin(!within)}
+                />
+              )}
+            </View>
           </>
         }
-        empty={
-          <EmptyState
-            icon="pricetag-outline"
-            title={`No driver offers in ${place} right now`}
-            message="Your link is working. New offers show here, and with a gold badge in Browse."
-            action={{ label: "Browse cars", variant: "quiet", onPress: () => goTo("Browse") }}
-          />
-        }
+        empty={<NoOffers where={maxCents ? "within your limit" : `in ${place}`} />}
       />
     </Screen>
   );
@@ -107,8 +119,8 @@ const styles = StyleSheet.create({
   count: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
+    alignItems: "center",
     justifyContent: "space-between",
-    marginTop: space.sm,
+    columnGap: space.sm,
   },
 });

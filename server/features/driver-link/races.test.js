@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { setTimeout } from "node:timers/promises";
-import { createCaller } from "../../testing/caller.js";
 import { ON_POSTGRES } from "../../testing/database.js";
 import { linkNotices, linkStatus, offeredCar } from "../../testing/partner.js";
 import { startServer } from "../../testing/server.js";
@@ -19,7 +18,7 @@ describe("two servers on one PostgreSQL", ON_POSTGRES, () => {
     await second.close();
     await first.close();
   });
-  const onSecond = ({ token }) => createCaller(second.origin, token);
+  const onSecond = ({ token }) => second.callerFor(token);
 
   test("a revocation racing Start gives a whole driver-priced hold or none", async () => {
     for (let round = 0; round < ROUNDS; round += 1) {

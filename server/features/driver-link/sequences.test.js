@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
+import { linkStatus } from "../../testing/partner.js";
 import { startServer } from "../../testing/server.js";
 
 const server = await startServer();
@@ -41,15 +42,13 @@ async function setOutage(model, outage) {
   model.outage = outage;
 }
 
-// Checks fall on the hour, so the last one is up to a day old when an outage begins. Asking first
-// makes the seven days exact.
 async function passDays(model, days) {
-  await model.customer.send("POST", "/driver-link/check");
-  modelCheck(model);
   await server.advance({ days });
   model.daysUnverified += days;
   modelCheck(model);
-  if (!model.outage) await model.customer.send("POST", "/driver-link/check");
+  assert.equal(await linkStatus(model.customer), model.status);
+  // The daily check fell at some hour of the last day. One more makes the model's days exact.
+  await model.customer.send("POST", "/driver-link/check");
   if (HOLD_STATES.includes(model.state)) model.state = undefined;
   model.holdsToday = 0;
 }
@@ -100,6 +99,7 @@ const STEPS = {
     await server.pay(model.customer, model.subscription);
     model.state = "paid";
   }),
+  goOn: (model) => STEPS[{ draft: "sign", signed: "pay" }[model.state] ?? "start"](model),
   cancel: inState([...HOLD_STATES, "paid"], async (model) => {
     const path = `/subscriptions/${model.subscription.id}/cancel`;
     await (model.state === "paid" ? server.staff.post(`/staff${path}`) : model.customer.post(path));
@@ -151,7 +151,7 @@ async function freshModel() {
 
 test("no sequence moves a drafted price, or shows a driver price without a link", async () => {
   // Without the extra weight, few sequences would get as far as paying at a driver price.
-  const often = ["link", "link", "link", "start", "start", "sign", "sign", "pay", "pay", "outage"];
+  const often = ["link", "link", "link", "outage", ...Array(8).fill("goOn")];
   const step = fc.noBias(fc.constantFrom(...Object.keys(STEPS), ...often));
   const reached = new Set();
 
