@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from "react";
 import Dialog from "../components/Dialog";
-import { useSession } from "../stores/session";
+import { watchUserLeaving } from "../stores/session";
 
 const ActionsContext = createContext(null);
 const ShownContext = createContext(null);
@@ -52,11 +52,7 @@ export function DialogProvider({ children }) {
 
   // A question put to one user must not wait on screen for the next.
   useEffect(
-    () =>
-      useSession.subscribe(({ userId }, before) => {
-        if (before.userId && userId !== before.userId)
-          queue.forEach(({ onAnswer }) => onAnswer(false));
-      }),
+    () => watchUserLeaving(() => queue.forEach(({ onAnswer }) => onAnswer(false))),
     [queue],
   );
 

@@ -13,17 +13,10 @@ export default function SiteBar({ tabs, insets }) {
       <Column maxWidth={layout.site} style={styles.row}>
         <Brand />
         <View role="tablist" style={styles.tabs}>
-          {tabs.map(({ title, icon, current, onPress }) => {
+          {tabs.map(({ title, icon, current, control }) => {
             const color = current ? colors.accentText : colors.textMuted;
             return (
-              <Touchable
-                key={title}
-                role="tab"
-                label={title}
-                aria-selected={current}
-                onPress={onPress}
-                style={[styles.tab, current && styles.current]}
-              >
+              <Touchable key={title} {...control} style={[styles.tab, current && styles.current]}>
                 <Icon name={icon} size={18} color={color} />
                 <AppText variant="strong" color={color}>
                   {title}

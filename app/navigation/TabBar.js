@@ -18,17 +18,10 @@ export default function TabBar({ tabs, insets }) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.row}>
-        {tabs.map(({ title, icon, raised, current, onPress }) => {
+        {tabs.map(({ title, icon, raised, current, control }) => {
           const color = current ? colors.accentText : colors.textMuted;
           return (
-            <Touchable
-              key={title}
-              role="tab"
-              label={title}
-              aria-selected={current}
-              onPress={onPress}
-              style={styles.slot}
-            >
+            <Touchable key={title} {...control} style={styles.slot}>
               {raised ? (
                 <IconBox
                   round

@@ -17,7 +17,8 @@ const describeTabs = ({ state, navigation }) =>
       navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
       if (!current) navigation.navigate(name, params);
     }
-    return { title, icon: tab[Number(current)], raised, current, onPress };
+    const control = { role: "tab", label: title, "aria-selected": current, onPress };
+    return { title, icon: tab[Number(current)], raised, current, control };
   });
 
 export default function Tabs() {

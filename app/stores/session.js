@@ -9,6 +9,12 @@ export const useSession = create(() => ({ ...GUEST, expired: false }));
 
 export const useSignedIn = () => useSession((session) => session.userId !== null);
 
+/** Calls back, with the next user's id or null, whenever a signed-in user stops being the viewer. */
+export const watchUserLeaving = (onLeft) =>
+  useSession.subscribe(({ userId }, before) => {
+    if (before.userId && userId !== before.userId) onLeft(userId);
+  });
+
 export async function restoreSession() {
   // A keychain entry that cannot be read, as after a restore to a new phone, means signing in again.
   const stored = await readSecret(KEY).catch(() => null);

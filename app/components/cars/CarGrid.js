@@ -14,7 +14,7 @@ import CarRow, { intoRows, useCarColumns } from "./CarRow";
 
 const SHORTEST_ROW = 300;
 
-const Gutter = (props) => <Column maxWidth={layout.site} style={styles.gutter} {...props} />;
+const Gutter = (props) => <Column maxWidth={layout.site} {...props} style={styles.gutter} />;
 
 function Skeletons({ columns }) {
   const row = <CarRow columns={columns} renderCell={() => <CarCardSkeleton />} />;

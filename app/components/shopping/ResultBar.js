@@ -23,9 +23,9 @@ export default function ResultBar({ total, sort, onMap, onChangeView, onClear })
           <AppText variant="tiny">{SORTS.find(({ value }) => value === sort).label}</AppText>
         </View>
         {onClear && total > 0 && (
-          <Touchable label="Clear filters" onPress={onClear} style={styles.clear}>
+          <Touchable onPress={onClear} style={styles.clear}>
             <AppText variant="support" color={colors.accentText}>
-              Clear
+              Clear filters
             </AppText>
           </Touchable>
         )}
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    rowGap: space.xs,
   },
   count: { flexDirection: "row", alignItems: "center", gap: space.sm },
   clear: { justifyContent: "center" },

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { resetTo } from "../../navigation/navigate";
-import { useSession } from "../../stores/session";
+import { watchUserLeaving } from "../../stores/session";
 import useMe from "./useMe";
 
 const POLL_MS = 15_000;
@@ -9,11 +9,5 @@ const POLL_MS = 15_000;
 export default function useSessionWatch() {
   useMe({ refetchInterval: POLL_MS });
 
-  useEffect(
-    () =>
-      useSession.subscribe(({ userId }, before) => {
-        if (before.userId && userId !== before.userId) resetTo(userId ? "Browse" : "Welcome");
-      }),
-    [],
-  );
+  useEffect(() => watchUserLeaving((nextId) => resetTo(nextId ? "Browse" : "Welcome")), []);
 }
