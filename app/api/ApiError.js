@@ -15,3 +15,6 @@ export const timeoutError = () =>
 
 /** A wrong password is a 401 too, but says nothing about the session. */
 export const endsSession = (error) => error.status === 401 && error.code !== "wrong_credentials";
+
+/** A malformed id is refused as invalid, which to a visitor is the same as not found. */
+export const isNotFound = (error) => [400, 404].includes(error?.status);

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, space } from "../../constants/theme";
+import useLazyComponent from "../../hooks/useLazyComponent";
 import AppText from "../AppText";
 import Button from "../Button";
 import Icon from "../Icon";
-import Lazy from "../Lazy";
+import LoadingState from "../LoadingState";
 
 const loadPad = () => import("./SignaturePad");
 const RATIO = 2;
 
 /** The pad in its frame, with Clear. `onDrawing` says when a finger is down. */
 export default function SignatureField({ strokes, locked, busy, onChange, onDrawing }) {
+  const { Component: Pad, error, retry } = useLazyComponent(loadPad);
   const empty = strokes.length === 0;
 
   function handleStroke(stroke) {
@@ -30,15 +32,23 @@ export default function SignatureField({ strokes, locked, busy, onChange, onDraw
         ) : (
           <View style={styles.line} />
         )}
-        <Lazy
-          load={loadPad}
-          ratio={RATIO}
-          label={`Signature pad, ${locked ? "locked" : empty ? "empty" : "signed"}`}
-          strokes={strokes}
-          disabled={locked || busy}
-          onBegin={() => onDrawing(true)}
-          onStroke={handleStroke}
-        />
+        {Pad && (
+          <Pad
+            ratio={RATIO}
+            label={`Signature pad, ${locked ? "locked" : empty ? "empty" : "signed"}`}
+            strokes={strokes}
+            disabled={locked || busy}
+            onBegin={() => onDrawing(true)}
+            onStroke={handleStroke}
+          />
+        )}
+        {!Pad &&
+          !locked &&
+          (error ? (
+            <Button variant="link" label="The pad didn't load. Try again" onPress={retry} />
+          ) : (
+            <LoadingState />
+          ))}
       </View>
       <View style={styles.foot}>
         <AppText variant="caption" style={styles.hint}>

@@ -1,3 +1,4 @@
+import { isNotFound } from "../../api/ApiError";
 import { startStatus } from "../../utils/startStatus";
 import useMe from "../account/useMe";
 import useCurrentSubscription from "../subscriptions/useCurrentSubscription";
@@ -13,8 +14,7 @@ export default function useCarDetail(vehicleId) {
   useRefetchOnFocus(query);
   useRefetchOnFocus(current);
 
-  // A malformed id is refused as invalid, which to a visitor is the same as not found.
-  const missing = [400, 404].includes(query.error?.status);
+  const missing = isNotFound(query.error);
   const vehicle = missing ? undefined : query.data;
   const subscription = current.data;
   const status = vehicle && startStatus({ vehicle, user, subscription });

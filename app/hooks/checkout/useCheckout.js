@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { HOLD_STATES } from "../../../rules/subscription-states";
 import { api } from "../../api";
+import { isNotFound } from "../../api/ApiError";
 import { checkoutStep } from "../../utils/checkoutStep";
 import refreshCars from "../catalog/refreshCars";
 import useCurrentSubscription from "../subscriptions/useCurrentSubscription";
@@ -31,12 +32,11 @@ export default function useCheckout(id) {
 
   const refetchCurrent = current.refetch;
   useEffect(() => {
-    if (!step) return;
-    refetchCurrent();
-    refreshCars();
+    if (step) refetchCurrent();
   }, [step, refetchCurrent]);
+  // Lists of cars wait until the user leaves, so that checkout has a poor connection to itself.
+  useEffect(() => () => void refreshCars(), []);
 
-  // A malformed id is refused as invalid, which to a visitor is the same as not found.
-  const missing = [400, 404].includes(query.error?.status);
+  const missing = isNotFound(query.error);
   return { query, subscription, step, missing, current: current.data };
 }
