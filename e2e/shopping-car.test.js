@@ -52,6 +52,28 @@ test("a held car says so to others, and lets its holder continue", async (t) => 
   await holder.waitForURL(`/checkout/${subscription.id}`);
 });
 
+test("a thumb on the photo turns it sideways and still scrolls the page", async (t) => {
+  const page = await open(t, `/cars/${cars[0].id}`, { hasTouch: true, isMobile: true });
+  await page.locator('img[alt$="photo 3 of 3"]').waitFor({ state: "attached" });
+  await inspect(page, "car");
+  const devtools = await page.context().newCDPSession(page);
+  async function swipe(right, down) {
+    const touch = (type, touchPoints) =>
+      devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+    await touch("touchStart", [{ x: 330, y: 200 }]);
+    for (let step = 1; step <= 10; step += 1) {
+      await touch("touchMove", [{ x: 330 + (right * step) / 10, y: 200 + (down * step) / 10 }]);
+    }
+    await touch("touchEnd", []);
+  }
+
+  await swipe(-290, 0);
+  await page.getByRole("status", { name: "Photo 2 of 3" }).waitFor();
+  await swipe(0, -150);
+  const title = await page.getByRole("heading", { level: 1 }).elementHandle();
+  await page.waitForFunction((element) => element.getBoundingClientRect().top < 220, title);
+});
+
 test("a car's page has its own title, and photos that turn by arrow and by drag", async (t) => {
   const page = await open(t, `/cars/${cars[0].id}`, { viewport: WIDE });
   await page.getByText(/First charged one month after you get the car, around/).waitFor();

@@ -28,6 +28,9 @@ export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
         data={photos}
         defaultIndex={firstIndex}
         loop={false}
+        // Paging springs back from a drag that ends at rest, however far it went.
+        snapMode="nearest"
+        snapMomentum={0.15}
         renderItem={({ index: position }) => renderPhoto(position)}
         onScrollStart={() => setDragged(true)}
         onSnapToItem={onIndexChange}
