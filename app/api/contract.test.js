@@ -6,6 +6,7 @@ import { drawSampleLicense, sampleBarcodeText } from "../../demo/sample-license.
 import { blankPhoto, PASSWORD } from "../../server/testing/journeys.js";
 import { startServer } from "../../server/testing/server.js";
 import { createClient } from "./client.js";
+import { DRIVER } from "./fake/driverLink.js";
 import { createFakeClient } from "./fake/index.js";
 
 const server = await startServer();
@@ -104,6 +105,38 @@ for (const [name, create] of Object.entries(CLIENTS)) {
       );
     });
 
+    test("links a driver account, lists its offers, and unlinks", async () => {
+      const { api, signUp } = connect(create);
+      await signUp();
+      for (const [code, credentials] of Object.entries({
+        partner_rejected: { ...DRIVER, password: "wrong" },
+        driver_ineligible: { ...DRIVER, email: "ineligible@partner.example" },
+      })) {
+        await assert.rejects(api.linkDriver(credentials), { status: 422, code });
+      }
+      await assert.rejects(api.linkDriver({ code: "made up", state: "made up" }), {
+        extras: { reason: "consent_expired" },
+      });
+      assert.ok(new URL((await api.startDriverConsent()).url).searchParams.has("state"));
+
+      const link = await api.linkDriver(DRIVER);
+      assert.deepEqual([link.status, link.linkRevision], ["active", 1]);
+      assert.equal((await api.checkDriverLink()).status, "active");
+      const { items, total } = await api.listDriverOffers(CHICAGO);
+      assert.ok(items[0].savingCents > items.at(-1).savingCents);
+      await api.saveVehicle(items[0].id);
+      const preview = { offerCount: total, savedOffers: [items[0]], subscription: null };
+      assert.deepEqual(await api.previewUnlink(), preview);
+
+      assert.equal((await api.unlinkDriver()).linkRevision, 2);
+      assert.deepEqual((await api.listDriverOffers(CHICAGO)).items, []);
+      const history = (await api.listDriverLinkHistory()).items;
+      assert.deepEqual(
+        history.map(({ cause }) => cause),
+        ["user", "password"],
+      );
+    });
+
     test("saves a car and joins a waitlist once, however often asked", async () => {
       const { api, signUp } = connect(create);
       const [{ id }] = (await api.listVehicles(CHICAGO)).items;
@@ -166,6 +199,9 @@ test("the fake's records have the server's fields", async () => {
       settings: await api.getSettings(),
       market: (await api.listMarkets()).items[0],
       lot: (await api.listLots(CHICAGO)).items[0],
+      link: await api.linkDriver(DRIVER),
+      offer: (await api.listDriverOffers(CHICAGO)).items[0],
+      linkEvent: (await api.listDriverLinkHistory()).items[0],
       entry: await api.joinWaitlist({ marketId: "austin" }),
     };
     return Object.entries(records)
