@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { Appearance, Platform } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Icon from "./components/Icon";
@@ -16,6 +17,8 @@ import { queryClient } from "./stores/queryCache";
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
 SplashScreen.preventAutoHideAsync();
+// Android takes no notice of the config's userInterfaceStyle, and would darken its own dialogs.
+if (Platform.OS === "android") Appearance.setColorScheme("light");
 
 /** What runs for as long as the app does, whichever screen is open. */
 function Watchers() {

@@ -28,7 +28,7 @@ export default {
       "expo-splash-screen",
       { image: "./assets/mark.png", imageWidth: 240, backgroundColor: colors.accent },
     ],
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-notifications",
     "expo-web-browser",
     [
@@ -44,6 +44,7 @@ export default {
       {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
