@@ -170,7 +170,7 @@ test("no sequence moves a drafted price, or shows a driver price without a link"
       }
     },
   );
-  const { SEED = 4, RUNS = 6 } = process.env;
+  const { SEED = 4, RUNS = 12 } = process.env;
   await fc.assert(holds, { seed: Number(SEED), numRuns: Number(RUNS) });
 
   for (const wanted of ["lapsed", "revoked", "unlinked", "paid driver", "paid standard"]) {
