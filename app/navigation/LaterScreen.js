@@ -15,6 +15,7 @@ const SCREENS = {
   Profile: () => require("../screens/profile/ProfileScreen"),
   ProfileDetails: () => require("../screens/profile/ProfileDetailsScreen"),
   Notifications: () => require("../screens/profile/NotificationsScreen"),
+  AccountWatchers: () => require("./AccountWatchers"),
 };
 
 export default function LaterScreen(props) {

@@ -1,11 +1,12 @@
 import { CommonActions } from "@react-navigation/native";
+import { isDriving } from "../hooks/subscriptions/useCurrentSubscription";
 import { useDeviceMarket } from "../stores/market";
 import { navigationRef, resetTo } from "./navigate";
 
 const SIGN_IN_PAGES = ["Welcome", "SignIn", "PasswordReset"];
 
-/** Returns to whatever asked for an account. From Welcome it goes on to a city, then to Browse. */
-export default function leaveSignIn(user) {
+/** Returns to whatever asked for an account. From Welcome it goes home, or first to a city. */
+export default async function leaveSignIn(user) {
   const { routes } = navigationRef.getRootState();
   const first = routes.findIndex(({ name }) => SIGN_IN_PAGES.includes(name));
   if (first === -1) return;
@@ -14,6 +15,8 @@ export default function leaveSignIn(user) {
     navigationRef.dispatch((state) =>
       CommonActions.reset({ ...state, index, routes: state.routes.slice(0, first) }),
     );
+  } else if (await isDriving()) {
+    resetTo("MyCar");
   } else {
     resetTo((user.marketId ?? useDeviceMarket.getState().marketId) ? "Browse" : "Market");
   }

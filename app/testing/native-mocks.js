@@ -69,6 +69,28 @@ jest.mock("expo-image-manipulator", () => ({
     },
   },
 }));
+jest.mock("expo-file-system", () => {
+  const files = new Set();
+  class File {
+    constructor(...parts) {
+      this.uri = parts.join("/");
+      this.exists = files.has(this.uri);
+    }
+    copy = async ({ uri }) => files.add(uri);
+    delete = () => files.delete(this.uri);
+  }
+  return { File, Paths: { document: "documents" } };
+});
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => "alert"),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
 jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));

@@ -18,7 +18,7 @@ export default function usePasswordReset({ onSignedIn }) {
       }
       const session = await api.confirmPasswordReset({ email: sentTo, code, password });
       await openSession(session);
-      onSignedIn(session.user);
+      await onSignedIn(session.user);
     },
   });
 

@@ -21,7 +21,7 @@ export default function useSignIn({ signingUp, onSignedIn }) {
         : api.signIn({ email: email.trim(), password }),
     async onSuccess(session) {
       await openSession(session);
-      onSignedIn(session.user);
+      await onSignedIn(session.user);
     },
   });
 }

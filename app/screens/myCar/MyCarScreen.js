@@ -1,6 +1,67 @@
+import { formatDay } from "../../../rules/days";
+import { formatMoney } from "../../../rules/money";
 import DarkHeader from "../../components/DarkHeader";
+import { COLUMNS_WIDTH } from "../../components/myCar/Columns";
+import PromoBanner from "../../components/PromoBanner";
+import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
+import StatusPill from "../../components/StatusPill";
+import useMyCar from "../../hooks/myCar/useMyCar";
+import { goTo } from "../../navigation/navigate";
+import { statusOf } from "../../utils/appointments";
+import Awaiting from "./Awaiting";
+import Driving from "./Driving";
+import Held from "./Held";
+import NoCar from "./NoCar";
+
+const VIEWS = {
+  draft: Held,
+  signed: Held,
+  paid: Awaiting,
+  scheduled: Awaiting,
+  active: Driving,
+  returning: Driving,
+};
+
+function subtitleOf({ startDate, returnDate, returnedOn }) {
+  if (returnedOn) return `Returned ${formatDay(returnedOn)}`;
+  if (returnDate) return `Due back ${formatDay(returnDate)}`;
+  return startDate ? `Since ${formatDay(startDate)}` : "Almost yours";
+}
 
 export default function MyCarScreen() {
-  return <Screen header={<DarkHeader title="My Car" />} />;
+  const { query, returned, overdueCents, refresh } = useMyCar();
+  const shown = query.data || returned;
+
+  function renderCar(subscription) {
+    if (!subscription) return <NoCar returned={returned} />;
+    const Car = VIEWS[subscription.state];
+    return <Car subscription={subscription} />;
+  }
+
+  return (
+    <Screen
+      maxWidth={COLUMNS_WIDTH}
+      onRefresh={refresh}
+      header={
+        <DarkHeader
+          title="My Car"
+          subtitle={shown && subtitleOf(shown)}
+          right={shown && <StatusPill status={statusOf(shown)} />}
+          maxWidth={COLUMNS_WIDTH}
+        />
+      }
+    >
+      {overdueCents > 0 && (
+        <PromoBanner
+          look="dark"
+          icon="alert"
+          title={`${formatMoney(overdueCents)} is unpaid`}
+          message="Pay now, or change your payment method."
+          onPress={() => goTo("Payments")}
+        />
+      )}
+      <QueryState query={query}>{renderCar}</QueryState>
+    </Screen>
+  );
 }

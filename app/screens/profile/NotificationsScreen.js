@@ -1,6 +1,80 @@
+import EmptyState from "../../components/EmptyState";
+import ListRow from "../../components/ListRow";
 import PageHeader from "../../components/PageHeader";
+import AlertPermission from "../../components/profile/AlertPermission";
+import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
+import Section from "../../components/Section";
+import ShowMore from "../../components/ShowMore";
+import StatusPill from "../../components/StatusPill";
+import SwitchRow from "../../components/SwitchRow";
+import { topicOf } from "../../constants/notificationTopics";
+import useMe from "../../hooks/account/useMe";
+import useNotificationSettings from "../../hooks/account/useNotificationSettings";
+import useCurrentMarket from "../../hooks/catalog/useCurrentMarket";
+import useAlertPermission from "../../hooks/notifications/useAlertPermission";
+import useInbox from "../../hooks/notifications/useInbox";
+import { goTo } from "../../navigation/navigate";
+import { formatInstant } from "../../utils/format";
+
+function Settings({ user }) {
+  const save = useNotificationSettings();
+  const permission = useAlertPermission();
+  return (
+    <Section small title="Tell me">
+      <SwitchRow
+        icon="phone-portrait-outline"
+        title="On my devices"
+        value={user.notifyOnDevice}
+        onChange={(on) => save.run("notifyOnDevice", on)}
+      />
+      {user.notifyOnDevice && <AlertPermission permission={permission} />}
+      <SwitchRow
+        icon="mail-outline"
+        title="By email"
+        subtitle={user.email}
+        value={user.notifyByEmail}
+        onChange={(on) => save.run("notifyByEmail", on)}
+      />
+    </Section>
+  );
+}
 
 export default function NotificationsScreen() {
-  return <Screen header={<PageHeader title="Notifications" />} />;
+  const user = useMe().data;
+  const { query, newIds } = useInbox();
+  const timeZone = useCurrentMarket().market?.timeZone;
+
+  const renderRow = ({ id, kind, title, body, createdAt }) => (
+    <ListRow
+      key={id}
+      icon={topicOf(kind).icon}
+      title={title}
+      subtitle={`${body}\n${formatInstant(createdAt, timeZone)}`}
+      right={newIds.includes(id) && <StatusPill tone="accepted" label="New" />}
+      onPress={() => goTo(topicOf(kind).screen)}
+    />
+  );
+
+  return (
+    <Screen header={<PageHeader title="Notifications" />} onRefresh={query.refetch}>
+      {user && <Settings user={user} />}
+      <QueryState query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="notifications-outline"
+              title="Nothing yet"
+              message="News of your license, car and payments will show here."
+            />
+          ) : (
+            <Section small title="Latest">
+              {items.map(renderRow)}
+              <ShowMore query={query} />
+            </Section>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
 }

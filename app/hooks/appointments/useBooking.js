@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { api } from "../../api";
+import useLots from "../catalog/useLots";
+import { refreshSubscriptions } from "../subscriptions/useCurrentSubscription";
+import useServerForm from "../useServerForm";
+import { useServerQuery } from "../useServerQuery";
+
+async function fetchSlots(query, cursor) {
+  const { items, nextCursor } = await api.listSlots({ ...query, cursor, limit: 100 });
+  return nextCursor ? [...items, ...(await fetchSlots(query, nextCursor))] : items;
+}
+
+/** The wanted slot, or else the same time on the wanted day, that day's first, or the soonest. */
+function closestSlot(slots, { day, time }) {
+  const onDay = slots.filter((slot) => slot.day === day);
+  return onDay.find((slot) => slot.time === time) ?? onDay[0] ?? slots[0];
+}
+
+/** Choosing a place and a time for one `kind` of appointment, starting from an `earlier` one. */
+export default function useBooking({ subscription, kind, earlier, onBooked }) {
+  const { id: subscriptionId, vehicle, returnDate } = subscription;
+  const delivered = kind === "delivery";
+  const [chosenLotId, chooseLot] = useState(earlier?.lotId ?? vehicle.lotId);
+  const [wanted, setWanted] = useState({});
+  const lotId = delivered ? null : chosenLotId;
+
+  const lots = useLots({ marketId: vehicle.marketId });
+  const slots = useServerQuery({
+    key: ["slots", subscriptionId, kind, lotId, returnDate],
+    queryFn: () => fetchSlots({ subscriptionId, kind, lotId }),
+    gcTime: 0,
+  });
+  const slot = slots.data && closestSlot(slots.data, wanted);
+
+  const form = useServerForm({
+    defaultValues: { address: earlier?.kind === "delivery" ? earlier.address : "" },
+    offlineMessage: "Booking needs a connection. Reconnect and try again.",
+    send: ({ address }) =>
+      api.bookAppointment({
+        subscriptionId,
+        kind,
+        lotId,
+        slotStart: slot.slotStart,
+        address: delivered ? address : null,
+      }),
+    async onSuccess() {
+      await refreshSubscriptions();
+      onBooked();
+    },
+    onError: () => void slots.refetch(),
+  });
+
+  function chooseSlot(choice) {
+    form.clearError();
+    setWanted({ ...slot, ...choice });
+  }
+
+  return { ...form, lots, lotId, chooseLot, slots, slot, chooseSlot };
+}

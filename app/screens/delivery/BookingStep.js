@@ -1,0 +1,43 @@
+import { useState } from "react";
+import BookAction from "../../components/appointments/BookAction";
+import LotPicker from "../../components/appointments/LotPicker";
+import SlotPicker from "../../components/appointments/SlotPicker";
+import FormField from "../../components/FormField";
+import PageHeader from "../../components/PageHeader";
+import Screen from "../../components/Screen";
+import SegmentedTabs from "../../components/SegmentedTabs";
+import useBooking from "../../hooks/appointments/useBooking";
+import { APPOINTMENT_KINDS, handoverOf } from "../../utils/appointments";
+
+const WAYS = ["pickup", "delivery"].map((value) => {
+  const { title, icon } = APPOINTMENT_KINDS[value];
+  return { value, label: title, icon };
+});
+
+export default function BookingStep({ title, subscription, onBooked, onBack }) {
+  const earlier = handoverOf(subscription);
+  const [kind, setKind] = useState(earlier?.kind ?? "pickup");
+  const booking = useBooking({ subscription, kind, earlier, onBooked });
+  return (
+    <Screen
+      header={<PageHeader title={title} onBack={onBack} />}
+      footer={<BookAction kind={kind} booking={booking} />}
+    >
+      <SegmentedTabs label="How you get the car" options={WAYS} value={kind} onChange={setKind} />
+      <SlotPicker booking={booking} />
+      {kind === "pickup" ? (
+        <LotPicker withMap booking={booking} />
+      ) : (
+        <FormField
+          control={booking.control}
+          name="address"
+          label="Delivery address"
+          icon="home-outline"
+          autoComplete="street-address"
+          hint="Street, number and city. Be there with your driver's license."
+          onSubmitEditing={booking.slot && booking.submit}
+        />
+      )}
+    </Screen>
+  );
+}
