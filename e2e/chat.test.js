@@ -105,7 +105,8 @@ test("a reply arrives unasked and is marked read, and markup stays text", async 
 
 test("a long thread opens at its end, and keeps its place as earlier messages load", async (t) => {
   const customer = await server.signUp();
-  for (let n = 1; n <= 45; n += 1) await customer.post("/chat", { clientId: `${n}`, body: `#${n}.` });
+  for (let n = 1; n <= 45; n += 1)
+    await customer.post("/chat", { clientId: `${n}`, body: `#${n}.` });
   const { page } = await openChat(t, customer);
   const inSight = async (text) =>
     page.waitForFunction(

@@ -71,7 +71,7 @@ test("My Car is home once active, with the locked driver price and the contract"
 
   const [pdf] = await Promise.all([
     page.context().waitForEvent("response", (answer) => answer.url().includes("/contract-links/")),
-    tile(page, "Contract").click(),
+    tile(page, "Your signed contract").click(),
   ]);
   assert.equal(pdf.headers()["content-type"], "application/pdf");
 

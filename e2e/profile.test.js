@@ -37,7 +37,10 @@ test("a deleted account is gone from the server and the device", async (t) => {
   await tryDeleting(page);
   await seen(page, "Your account is deleted");
   assert.equal((await customer.send("GET", "/me")).status, 401);
-  await page.waitForFunction((id) => !JSON.stringify({ ...localStorage }).includes(id), customer.id);
+  await page.waitForFunction(
+    (id) => !JSON.stringify({ ...localStorage }).includes(id),
+    customer.id,
+  );
 });
 
 test("details are checked and saved", async (t) => {

@@ -43,7 +43,10 @@ test("notice shows the last bill first, takes a drop-off, and can be cancelled",
   await button(page, "Change drop-off").waitFor();
   await seen(page, /until Sat, Apr 10, 12:00\sAM CDT/);
   const { state, returnDate, appointments } = await reread();
-  assert.deepEqual([state, returnDate, appointments[0].kind], ["returning", "2027-04-11", "return"]);
+  assert.deepEqual(
+    [state, returnDate, appointments[0].kind],
+    ["returning", "2027-04-11", "return"],
+  );
   await review(page, "return-given");
 
   await button(page, "Cancel notice").click();
@@ -67,7 +70,7 @@ test("a returned car keeps its contract, and Pay now settles its last bill", asy
   await seen(page, "Last bill");
   await review(page, "my-car-returned");
   await tile(page, "Payments").click();
-  await tile(page, `${subscription.vehicle.year} .*Signed Mar 1, 2027`).waitFor();
+  await tile(page, `${subscription.vehicle.year} .*signed Mar 1, 2027`).waitFor();
   await button(page, "Pay now").click();
   await seen(page, "You're all paid up");
   await seen(page, "For Mar 1 to Mar 5, 2027");

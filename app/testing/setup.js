@@ -4,6 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import { api } from "../api";
 import { noteContact } from "../stores/connection";
 import { useDeviceMarket } from "../stores/market";
+import { useOutbox } from "../stores/outbox";
 import { queryClient } from "../stores/queryCache";
 import { clearSession } from "../stores/session";
 
@@ -23,6 +24,7 @@ beforeEach(async () => {
   api.fake.reset();
   await clearSession();
   noteContact({ reached: true });
+  useOutbox.setState({ messages: [] });
   useDeviceMarket.setState({ marketId: null });
   queryClient.clear();
   await AsyncStorage.clear();

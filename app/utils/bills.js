@@ -1,4 +1,4 @@
-import { addDays, formatDay } from "../../rules/days";
+import { addDays, formatDay } from "../../rules/days.js";
 
 /** "Feb 28 to Mar 3, 2027": the days billed. `untilDate` is the first that is not. */
 export function formatBilledDays({ fromDate, untilDate }) {

@@ -2,19 +2,19 @@ import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { formatMiles, vehicleName } from "../../../rules/vehicle";
-import { colors, radii, space } from "../../constants/theme";
+import { space } from "../../constants/theme";
 import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../cars/CarPhoto";
-import DriverBadge from "../cars/DriverBadge";
+import LockedDriverPrice from "../cars/LockedDriverPrice";
 import PriceSummary from "../PriceSummary";
 
 const PHOTO_WIDTH = 104;
 
 /** The car and its amounts as frozen in a subscription. `due` labels the upfront amount. */
 export default function OrderCard({ subscription, due = "Due today", children }) {
-  const { vehicle, upfrontCents, monthlyCents, standardMonthlyCents } = subscription;
-  const { firstChargeDate, firstChargeIsEstimate, priceBasis } = subscription;
+  const { vehicle, upfrontCents, monthlyCents } = subscription;
+  const { firstChargeDate, firstChargeIsEstimate } = subscription;
   const rows = [
     { label: "Every month", value: formatMoney(monthlyCents) },
     {
@@ -41,14 +41,7 @@ export default function OrderCard({ subscription, due = "Due today", children })
           </AppText>
         </View>
       </View>
-      {priceBasis === "driver" && (
-        <View style={styles.driver}>
-          <DriverBadge label="Driver price locked" />
-          <AppText variant="support" color={colors.text}>
-            {`Your driver price is locked and saves ${formatMoney(standardMonthlyCents - monthlyCents)} a month on the standard ${formatMoney(standardMonthlyCents)}, even if your driver link ends.`}
-          </AppText>
-        </View>
-      )}
+      <LockedDriverPrice subscription={subscription} />
       <PriceSummary rows={rows} total={total} />
       {children}
     </Card>
@@ -59,10 +52,4 @@ const styles = StyleSheet.create({
   car: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.md },
   photo: { width: PHOTO_WIDTH },
   names: { flexGrow: 1, flexBasis: 120, gap: 2 },
-  driver: {
-    gap: space.sm,
-    padding: space.md,
-    backgroundColor: colors.promo,
-    borderRadius: radii.panel,
-  },
 });

@@ -1,15 +1,16 @@
 import useOpenContract from "../../hooks/checkout/useOpenContract";
-import { formatInstant } from "../../utils/format";
+import { formatDayOf } from "../../utils/times";
 import ListRow from "../ListRow";
 import Spinner from "../Spinner";
 
-export default function SignedContractRow({ subscription: { id, signedAt, timeZone } }) {
+export default function SignedContractRow({ title = "Your signed contract", subscription }) {
+  const { id, signedAt, timeZone } = subscription;
   const open = useOpenContract();
   return (
     <ListRow
       icon="document-text-outline"
-      title="Your signed contract"
-      subtitle={`PDF, signed ${formatInstant(signedAt, timeZone)}`}
+      title={title}
+      subtitle={`PDF, signed ${formatDayOf(signedAt, timeZone)}`}
       right={open.busy && <Spinner />}
       onPress={() => open.run(id)}
     />

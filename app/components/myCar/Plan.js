@@ -2,13 +2,13 @@ import { formatMoney } from "../../../rules/money";
 import { formatMiles } from "../../../rules/vehicle";
 import AppText from "../AppText";
 import Card from "../Card";
-import DriverBadge from "../cars/DriverBadge";
+import LockedDriverPrice from "../cars/LockedDriverPrice";
 import DashedRule from "../DashedRule";
 import ValueRow from "../ValueRow";
 
 /** What the contract fixed. */
 export default function Plan({ subscription }) {
-  const { vehicle, monthlyCents, standardMonthlyCents, priceBasis } = subscription;
+  const { vehicle, monthlyCents } = subscription;
   return (
     <Card>
       <AppText variant="eyebrow" level={2}>
@@ -18,14 +18,7 @@ export default function Plan({ subscription }) {
       <ValueRow label="VIN" value={vehicle.vin} />
       <DashedRule />
       <ValueRow total label="Monthly" value={formatMoney(monthlyCents)} />
-      {priceBasis === "driver" && (
-        <>
-          <DriverBadge label="Driver price locked" />
-          <AppText variant="support">
-            {`Your driver price is locked and saves ${formatMoney(standardMonthlyCents - monthlyCents)} a month on the standard ${formatMoney(standardMonthlyCents)}, even if your driver link ends.`}
-          </AppText>
-        </>
-      )}
+      <LockedDriverPrice subscription={subscription} />
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { api } from "../../api";
 import useAction from "../useAction";
-import { useServerList } from "../useServerQuery";
 import useBilling, { refreshBilling } from "./useBilling";
+import usePaymentHistory from "./usePaymentHistory";
 import usePaymentSheet from "./usePaymentSheet";
 
 const PENDING_POLL_MS = 5000;
@@ -18,10 +18,7 @@ export default function usePayments() {
   const billing = useBilling({
     refetchInterval: ({ state }) => Boolean(state.data?.paymentPending) && PENDING_POLL_MS,
   });
-  const history = useServerList({
-    key: ["billing", "payments"],
-    fetchPage: (cursor) => api.listPayments({ cursor }),
-    persist: true,
+  const history = usePaymentHistory({
     refetchInterval: ({ state }) =>
       Boolean(state.data?.pages[0].items.some(({ status }) => status === "pending")) &&
       PENDING_POLL_MS,

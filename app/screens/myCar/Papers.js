@@ -1,7 +1,7 @@
+import SignedContractRow from "../../components/checkout/SignedContractRow";
 import ListRow from "../../components/ListRow";
 import Section from "../../components/Section";
 import { goTo } from "../../navigation/navigate";
-import ContractRow from "../payments/ContractRow";
 
 export default function Papers({ subscription }) {
   return (
@@ -12,7 +12,7 @@ export default function Papers({ subscription }) {
         subtitle="History and payment method"
         onPress={() => goTo("Payments")}
       />
-      <ContractRow title="Contract" subscription={subscription} />
+      <SignedContractRow subscription={subscription} />
     </Section>
   );
 }

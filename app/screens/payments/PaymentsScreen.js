@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { vehicleName } from "../../../rules/vehicle";
+import SignedContractRow from "../../components/checkout/SignedContractRow";
 import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import LoadingState from "../../components/LoadingState";
@@ -17,7 +18,6 @@ import useCurrentMarket from "../../hooks/catalog/useCurrentMarket";
 import { refreshBilling } from "../../hooks/payments/useBilling";
 import usePayments from "../../hooks/payments/usePayments";
 import useSubscriptionHistory from "../../hooks/subscriptions/useSubscriptionHistory";
-import ContractRow from "./ContractRow";
 
 const Unloaded = ({ query }) =>
   query.isError ? <ErrorState error={query.error} onRetry={refreshBilling} /> : <LoadingState />;
@@ -55,7 +55,7 @@ function Contracts({ query }) {
   return (
     <Section small title="Signed contracts">
       {signed.map((subscription) => (
-        <ContractRow
+        <SignedContractRow
           key={subscription.id}
           title={vehicleName(subscription.vehicle)}
           subscription={subscription}

@@ -1,0 +1,42 @@
+import { screen } from "@testing-library/react-native";
+import { expectText, reach } from "../../testing/living";
+import { fake, fillIn, press, renderApp } from "../../testing/renderApp";
+
+test("a delivery needs an address, and then starts the timeline", async () => {
+  const subscription = await reach("paid");
+  await renderApp(`/delivery/${subscription.id}`);
+  await press("Delivery", "tab");
+  await expectText("9:00 AM");
+  await press("Book delivery");
+  await expectText("Enter the delivery address.");
+  await fillIn("Delivery address", "1 Main St");
+  await press("Book delivery");
+  await screen.findByLabelText("Scheduled: current");
+  expect(subscription.appointments).toMatchObject([{ kind: "delivery", address: "1 Main St" }]);
+});
+
+test("a slot that was just taken is refused, and the next one offered", async () => {
+  const subscription = await reach("paid");
+  await renderApp(`/delivery/${subscription.id}`);
+  await expectText("9:00 AM");
+  fake.world.fullSlots.add("2027-03-02T15:00:00.000Z");
+  await press("Book pickup");
+  await expectText(/Someone has just booked that time/);
+  await expectText("11:00 AM");
+  expect(subscription.state).toBe("paid");
+  await press("Book pickup");
+  await expectText(/Tue, Mar 2.*11:00.AM CST/);
+});
+
+test("an agent's mark moves the timeline to ready", async () => {
+  const subscription = await reach("scheduled");
+  subscription.readyAt = fake.world.now;
+  await renderApp(`/delivery/${subscription.id}`);
+  expect(await screen.findByLabelText("Ready: current")).toBeOnTheScreen();
+});
+
+test("an unpaid car has nothing to arrange", async () => {
+  const { id } = await reach("draft");
+  await renderApp(`/delivery/${id}`);
+  await expectText("Nothing to arrange");
+});

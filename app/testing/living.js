@@ -1,0 +1,34 @@
+import { screen } from "@testing-library/react-native";
+import { api } from "../api";
+import { APPROVED, fake, signInAs } from "./renderApp";
+
+const STEPS = {
+  async paid({ id }) {
+    const strokes = [Array(20).fill({ x: 0, y: 0, t: 0 })];
+    await api.signContract(id, { strokes, termsVersion: "1", consent: true });
+    await api.createPaymentIntent(id);
+    fake.world.settleUpfront("succeeded");
+  },
+  async scheduled({ id: subscriptionId }) {
+    const choice = { subscriptionId, kind: "pickup" };
+    const [{ slotStart }] = (await api.listSlots(choice)).items;
+    await api.bookAppointment({ ...choice, slotStart });
+  },
+  active: (subscription) => fake.world.handOver(subscription),
+  returning: ({ id, earliestReturnDate }) => api.giveNotice(id, earliestReturnDate),
+  returned: (subscription) => fake.world.takeBack(subscription),
+};
+
+/** Signs in a new user whose Corolla is in `state` on 1 March 2027. Answers the live record. */
+export async function reach(state, user) {
+  await signInAs({ ...APPROVED, ...user });
+  await api.startSubscription({ vehicleId: "corolla" });
+  const subscription = fake.world.subscriptions.at(-1);
+  for (const step of Object.values(STEPS)) {
+    if (subscription.state !== state) await step(subscription);
+  }
+  return subscription;
+}
+
+export const expectText = async (text) =>
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
