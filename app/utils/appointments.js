@@ -2,7 +2,7 @@ export const APPOINTMENT_KINDS = {
   pickup: { title: "Pickup", icon: "location-outline", action: "Book pickup" },
   delivery: { title: "Delivery", icon: "home-outline", action: "Book delivery" },
   maintenance: { title: "Maintenance", icon: "construct-outline", action: "Book service" },
-  return: { title: "Drop-off", icon: "return-down-back-outline", action: "Book drop-off" },
+  return: { title: "Drop-off", icon: "arrow-undo-outline", action: "Book drop-off" },
 };
 
 export const appointmentOf = ({ appointments }, ...kinds) =>

@@ -3,9 +3,11 @@ import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { formatMiles, vehicleName } from "../../../rules/vehicle";
 import { space } from "../../constants/theme";
+import { statusOf } from "../../utils/appointments";
 import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../cars/CarPhoto";
+import StatusPill from "../StatusPill";
 
 function Figure({ label, value, note }) {
   return (
@@ -41,7 +43,9 @@ export default function CarSummary({ subscription }) {
   const { vehicle, odometer } = subscription;
   return (
     <Card>
-      <CarPhoto photo={vehicle.photos[0]} width={600} style={styles.photo} />
+      <CarPhoto photo={vehicle.photos[0]} width={600} style={styles.photo}>
+        <StatusPill status={statusOf(subscription)} style={styles.status} />
+      </CarPhoto>
       <AppText variant="heading" level={2}>
         {vehicleName(vehicle)}
       </AppText>
@@ -55,6 +59,7 @@ export default function CarSummary({ subscription }) {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 1.9 },
+  status: { position: "absolute", top: space.sm, left: space.sm },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   figure: { flexGrow: 1, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radii, space } from "../../constants/theme";
 import AppText from "../AppText";
 import IconBox from "../IconBox";
@@ -14,14 +14,19 @@ const LOOKS = {
   plain: { fill: colors.card, disc: colors.accentWash, mark: colors.accentText },
 };
 
-/** Tiles in two columns. `shortcuts` are `{ icon, title, caption, look?, onPress }`. */
+/** Tiles in two columns, or one with large text. `shortcuts` are `{ icon, title, caption, look?, onPress }`. */
 export default function Shortcuts({ shortcuts }) {
+  const flexBasis = useWindowDimensions().fontScale > 1.2 ? "100%" : "40%";
   return (
     <View style={styles.grid}>
       {shortcuts.map(({ icon, title, caption, look = "plain", onPress }) => {
         const { fill, disc, mark, note } = LOOKS[look];
         return (
-          <Touchable key={title} onPress={onPress} style={[styles.tile, { backgroundColor: fill }]}>
+          <Touchable
+            key={title}
+            onPress={onPress}
+            style={[styles.tile, { flexBasis, backgroundColor: fill }]}
+          >
             <IconBox round size={44} name={icon} fill={disc} color={mark} style={styles.icon} />
             <AppText variant="strong">{title}</AppText>
             <AppText variant="caption" color={note}>
@@ -38,7 +43,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   tile: {
     flexGrow: 1,
-    flexBasis: "40%",
     minWidth: "auto",
     padding: 14,
     borderRadius: radii.dialog,

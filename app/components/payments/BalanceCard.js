@@ -37,6 +37,10 @@ export default function BalanceCard({ billing, next, paying, opening, onPay, onC
         <ValueRow
           label={`Next charge, ${formatDay(next.nextChargeDate)}`}
           value={formatExactMoney(next.nextChargeCents)}
+          note={
+            next.state === "returned" &&
+            "Your last bill. It counts in what is left to pay, so you can settle it early."
+          }
         />
       )}
       {owing && (

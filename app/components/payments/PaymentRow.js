@@ -19,11 +19,10 @@ export default function PaymentRow({ payment, timeZone }) {
         <AppText variant="cardTitle">{formatExactMoney(amountCents)}</AppText>
       </View>
       <View style={styles.line}>
-        <AppText variant="caption" style={styles.when}>
-          {methodLabel ? `${when} · ${methodLabel}` : when}
-        </AppText>
+        <AppText variant="caption">{when}</AppText>
         <StatusPill status={status} label={processing ? "Processing" : undefined} />
       </View>
+      {methodLabel && <AppText variant="caption">{methodLabel}</AppText>}
       {payment.fromDate && <AppText variant="caption">For {formatBilledDays(payment)}</AppText>}
       {status === "failed" && failureMessage ? (
         <AppText variant="caption" color={colors.danger}>
@@ -44,5 +43,4 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  when: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { api } from "../../api";
 import { acceptUser } from "../../stores/user";
 import useServerForm from "../useServerForm";
@@ -6,6 +7,7 @@ const detailsOf = ({ name, phone }) => ({ name, phone });
 
 /** The form for the user's name and phone. `saved` is true from a save until the next edit. */
 export default function useDetailsForm(user) {
+  const [saved, setSaved] = useState(false);
   const details = useServerForm({
     defaultValues: detailsOf(user),
     send: (values) => api.updateMe(values),
@@ -13,8 +15,9 @@ export default function useDetailsForm(user) {
     onSuccess(changed) {
       acceptUser(changed);
       details.form.reset(detailsOf(changed));
+      setSaved(true);
     },
   });
-  const { isDirty, isSubmitSuccessful } = details.form.formState;
-  return { ...details, unsaved: isDirty, saved: isSubmitSuccessful && !isDirty && !details.error };
+  const { isDirty } = details.form.formState;
+  return { ...details, unsaved: isDirty, saved: saved && !isDirty && !details.error };
 }

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { OPEN_STATES } from "../../../rules/subscription-states";
 import useBilling, { refreshBilling } from "../payments/useBilling";
 import usePaymentHistory from "../payments/usePaymentHistory";
 import useLiveSubscription from "../subscriptions/useLiveSubscription";
@@ -20,14 +21,13 @@ export default function useMyCar() {
     refreshBilling();
   }, [state, balanceDueCents]);
 
-  const returned =
-    current.data === null && history.data?.items.find((past) => past.state === "returned");
+  const past = current.data === null ? history.data?.items : [];
+  // Just after a return, the history still calls that subscription open.
+  const settling =
+    history.isFetching && (!past || past.some((it) => OPEN_STATES.includes(it.state)));
+  const returned = past?.find((it) => it.state === "returned");
   // A returned car's last days count as owed, though their charge has not fallen due.
-  const notDueYet = (returned && returned.nextChargeCents) || 0;
-  return {
-    query: current.data === null && history.isLoading ? history : current,
-    returned,
-    overdueCents: (billing.data?.balanceDueCents ?? 0) - notDueYet,
-    refresh: refreshBilling,
-  };
+  const notDueYet = returned?.nextChargeCents ?? 0;
+  const overdueCents = settling ? 0 : (billing.data?.balanceDueCents ?? 0) - notDueYet;
+  return { query: current, returned, settling, overdueCents, refresh: refreshBilling };
 }

@@ -30,5 +30,14 @@ export default function useRoadside(subscriptionId, hotline) {
       }),
     );
 
-  return { ...request, call, locationProblem, sent };
+  const mayClose = async () =>
+    Boolean(sent) ||
+    !request.form.getValues("note").trim() ||
+    dialog.confirm({
+      title: "Close without sending?",
+      confirmLabel: "Close it",
+      cancelLabel: "Stay",
+    });
+
+  return { ...request, call, mayClose, locationProblem, sent };
 }

@@ -24,7 +24,7 @@ export default function ChatScreen() {
   const [photo, setPhoto] = useState(null);
   const subtitle = useOnline()
     ? "A person from our team answers."
-    : "You're offline. Messages are sent when you reconnect.";
+    : "Messages go once you reconnect.";
 
   return (
     <Screen

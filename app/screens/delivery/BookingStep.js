@@ -7,6 +7,7 @@ import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 import SegmentedTabs from "../../components/SegmentedTabs";
 import useBooking from "../../hooks/appointments/useBooking";
+import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { APPOINTMENT_KINDS, handoverOf } from "../../utils/appointments";
 
 const WAYS = ["pickup", "delivery"].map((value) => {
@@ -18,6 +19,10 @@ export default function BookingStep({ title, subscription, onBooked, onBack }) {
   const earlier = handoverOf(subscription);
   const [kind, setKind] = useState(earlier?.kind ?? "pickup");
   const booking = useBooking({ subscription, kind, earlier, onBooked });
+  useLeaveGuard(booking.form.formState.isDirty, {
+    title: "Leave without booking?",
+    message: "The address you typed will be lost.",
+  });
   return (
     <Screen
       header={<PageHeader title={title} onBack={onBack} />}

@@ -32,7 +32,7 @@ export default function Driving({ subscription }) {
       onPress: () => setSheet("maintenance"),
     },
     {
-      icon: "return-down-back",
+      icon: "arrow-undo",
       title: "Return Car",
       caption: returnDate ? `Due ${formatDay(returnDate)}` : `${NOTICE_DAYS} days' notice`,
       onPress: () => goTo("Return"),

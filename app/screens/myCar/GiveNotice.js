@@ -29,7 +29,7 @@ export default function GiveNotice({ header, query }) {
 
   const confirmed = () =>
     dialog.confirm({
-      icon: "return-down-back-outline",
+      icon: "arrow-undo-outline",
       title: `Return on ${formatDay(returnDate)}?`,
       message: `${total} is still to be billed for the ${vehicleName(vehicle)}. You can cancel the notice until ${NOTICE_CANCEL_HOURS} hours before that day starts.`,
       confirmLabel: "Confirm return",

@@ -1,14 +1,13 @@
 import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import DarkHeader from "../../components/DarkHeader";
+import LoadingState from "../../components/LoadingState";
 import { COLUMNS_WIDTH } from "../../components/myCar/Columns";
 import PromoBanner from "../../components/PromoBanner";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
-import StatusPill from "../../components/StatusPill";
 import useMyCar from "../../hooks/myCar/useMyCar";
 import { goTo } from "../../navigation/navigate";
-import { statusOf } from "../../utils/appointments";
 import Awaiting from "./Awaiting";
 import Driving from "./Driving";
 import Held from "./Held";
@@ -30,10 +29,11 @@ function subtitleOf({ startDate, returnDate, returnedOn }) {
 }
 
 export default function MyCarScreen() {
-  const { query, returned, overdueCents, refresh } = useMyCar();
+  const { query, returned, settling, overdueCents, refresh } = useMyCar();
   const shown = query.data || returned;
 
   function renderCar(subscription) {
+    if (settling) return <LoadingState />;
     if (!subscription) return <NoCar returned={returned} />;
     const Car = VIEWS[subscription.state];
     return <Car subscription={subscription} />;
@@ -44,18 +44,13 @@ export default function MyCarScreen() {
       maxWidth={COLUMNS_WIDTH}
       onRefresh={refresh}
       header={
-        <DarkHeader
-          title="My Car"
-          subtitle={shown && subtitleOf(shown)}
-          right={shown && <StatusPill status={statusOf(shown)} />}
-          maxWidth={COLUMNS_WIDTH}
-        />
+        <DarkHeader title="My Car" subtitle={shown && subtitleOf(shown)} maxWidth={COLUMNS_WIDTH} />
       }
     >
       {overdueCents > 0 && (
         <PromoBanner
           look="dark"
-          icon="alert"
+          icon="card"
           title={`${formatMoney(overdueCents)} is unpaid`}
           message="Pay now, or change your payment method."
           onPress={() => goTo("Payments")}

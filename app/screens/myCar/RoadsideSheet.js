@@ -42,9 +42,10 @@ function Request({ roadside: { control, submit, busy, error, locationProblem } }
 export default function RoadsideSheet({ subscription, onClose }) {
   const hotline = useSettings()?.hotline;
   const roadside = useRoadside(subscription.id, hotline);
-  const { sent } = roadside;
+  const { sent, mayClose } = roadside;
+  const handleClose = async () => (await mayClose()) && onClose();
   return (
-    <Sheet visible title="Roadside Help" onClose={onClose}>
+    <Sheet visible title="Roadside Help" onClose={handleClose}>
       <AppText>We answer day and night. If anyone is hurt or in danger, call 911 first.</AppText>
       {hotline && <Button icon="call" label={`Call ${hotline}`} onPress={roadside.call} />}
       <DashedRule />

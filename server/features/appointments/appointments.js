@@ -53,7 +53,12 @@ export const book = (ctx, userId, { subscriptionId, kind, slotStart, lotId, addr
     if (subscription.state === "paid") await moveTo(ctx, trx, subscription, "scheduled");
     // The car was made ready for another time or place.
     else if (forHandover) await amend(trx, subscription, { readyAt: null });
-    return appointment;
+    const lot = slot.lotId && (await findRow(trx, "lots", slot.lotId));
+    return {
+      ...appointment,
+      lotName: lot?.name ?? null,
+      address: appointment.address ?? lot.address,
+    };
   });
 
 export async function cancelAppointment(ctx, userId, id) {
