@@ -47,6 +47,7 @@ test("a pickup is booked in the market's time, moved to a delivery, and handed o
   await page.getByLabel("Delivery address").fill("233 S Wacker Dr, Chicago");
   await button(page, "Book delivery").click();
   await button(page, "Change delivery").waitFor();
+  await seen(page, /Wed, Mar 3, 11:00\sAM CST/);
   await seen(page, "233 S Wacker Dr, Chicago");
 
   await server.staff.post(`/staff/subscriptions/${subscription.id}/ready`);

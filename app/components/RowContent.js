@@ -3,15 +3,25 @@ import { colors, radii, space } from "../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
-/** The icon, title and subtitle that list, choice and switch rows share. */
-export default function RowContent({ icon, iconColor = colors.textMuted, title, subtitle, color }) {
+/** The icon, title and subtitle that list, choice and switch rows share. A `pill` follows the title. */
+export default function RowContent({
+  icon,
+  iconColor = colors.textMuted,
+  title,
+  subtitle,
+  color,
+  pill,
+}) {
   return (
     <>
       {icon && <Icon name={icon} color={color ?? iconColor} />}
       <View style={styles.texts}>
-        <AppText variant="label" color={color}>
-          {title}
-        </AppText>
+        <View style={styles.head}>
+          <AppText variant="label" color={color} style={styles.title}>
+            {title}
+          </AppText>
+          {pill}
+        </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </View>
     </>
@@ -30,5 +40,7 @@ export const rowStyle = {
 };
 
 const styles = StyleSheet.create({
+  head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  title: { flexShrink: 1 },
   texts: { flex: 1, gap: 2 },
 });

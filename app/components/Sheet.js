@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.xs },
   foot: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.lg },
 });

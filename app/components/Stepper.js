@@ -39,7 +39,7 @@ export default function Stepper({ label = "Progress", steps, current }) {
               />
               <View style={line(index < steps.length - 1, index < current)} />
             </View>
-            <AppText variant="tiny" color={text} center>
+            <AppText variant="tiny" color={text} center style={styles.label}>
               {step.label}
             </AppText>
           </View>
@@ -52,6 +52,8 @@ export default function Stepper({ label = "Progress", steps, current }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   step: { flex: 1, gap: space.xs },
+  // With large text a long word borrows from its neighbours rather than break.
+  label: { marginHorizontal: -space.sm },
   track: { flexDirection: "row", alignItems: "center" },
   line: { flex: 1, height: 2 },
   reached: { backgroundColor: colors.accent },

@@ -13,12 +13,7 @@ export default function LotPicker({ booking: { lots, lotId, chooseLot }, withMap
         {(all) => (
           <>
             {withMap && (
-              <LotMap
-                lots={all}
-                selectedId={lotId}
-                onSelect={({ id }) => chooseLot(id)}
-                style={styles.map}
-              />
+              <LotMap lots={all} selectedId={lotId} onSelect={({ id }) => chooseLot(id)} />
             )}
             <View role="radiogroup" aria-label="Lots" style={styles.list}>
               {all.map(({ id, name, address, hours }) => (
@@ -39,6 +34,5 @@ export default function LotPicker({ booking: { lots, lotId, chooseLot }, withMap
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220 },
   list: { gap: space.sm },
 });

@@ -22,8 +22,8 @@ function Figure({ label, value, note }) {
 function paymentFigure(subscription) {
   const { startDate, returnDate, nextChargeDate, nextChargeCents } = subscription;
   if (!startDate) {
-    const note = `around ${formatDay(subscription.firstChargeDate)}`;
-    return { label: "First payment", value: formatMoney(subscription.monthlyCents), note };
+    const note = `billed around ${formatDay(subscription.firstChargeDate)}`;
+    return { label: "First month", value: formatMoney(subscription.monthlyCents), note };
   }
   if (!nextChargeDate) return { label: "Next payment", value: "None", note: "Every day is billed" };
   return {

@@ -16,6 +16,7 @@ export default function Plan({ subscription }) {
       </AppText>
       <ValueRow label="Allowance" value={`${formatMiles(subscription.mileageAllowance)} a month`} />
       <ValueRow label="VIN" value={vehicle.vin} />
+      <ValueRow label="Upfront, once" value={formatMoney(subscription.upfrontCents)} />
       <DashedRule />
       <ValueRow total label="Monthly" value={formatMoney(monthlyCents)} />
       <LockedDriverPrice subscription={subscription} />

@@ -10,8 +10,8 @@ async function fetchSlots(query, cursor) {
   return nextCursor ? [...items, ...(await fetchSlots(query, nextCursor))] : items;
 }
 
-/** The wanted slot, or else the same time on the wanted day, that day's first, or the soonest. */
-function closestSlot(slots, { day, time }) {
+/** The wanted slot, or else that day's first, or else the soonest. */
+function closestSlot(slots, { day, time } = {}) {
   const onDay = slots.filter((slot) => slot.day === day);
   return onDay.find((slot) => slot.time === time) ?? onDay[0] ?? slots[0];
 }
@@ -21,7 +21,7 @@ export default function useBooking({ subscription, kind, earlier, onBooked }) {
   const { id: subscriptionId, vehicle, returnDate } = subscription;
   const delivered = kind === "delivery";
   const [chosenLotId, chooseLot] = useState(earlier?.lotId ?? vehicle.lotId);
-  const [wanted, setWanted] = useState({});
+  const [wanted, setWanted] = useState(null);
   const lotId = delivered ? null : chosenLotId;
 
   const lots = useLots({ marketId: vehicle.marketId });
@@ -30,7 +30,12 @@ export default function useBooking({ subscription, kind, earlier, onBooked }) {
     queryFn: () => fetchSlots({ subscriptionId, kind, lotId }),
     gcTime: 0,
   });
-  const slot = slots.data && closestSlot(slots.data, wanted);
+  const slot =
+    slots.data &&
+    closestSlot(
+      slots.data,
+      wanted ?? slots.data.find(({ slotStart }) => slotStart === earlier?.slotStart),
+    );
 
   const form = useServerForm({
     defaultValues: { address: earlier?.kind === "delivery" ? earlier.address : "" },

@@ -51,7 +51,7 @@ export default function NotificationsScreen() {
       icon={topicOf(kind).icon}
       title={title}
       subtitle={`${body}\n${formatInstant(createdAt, timeZone)}`}
-      right={newIds.includes(id) && <StatusPill tone="accepted" label="New" />}
+      pill={newIds.includes(id) && <StatusPill tone="accepted" label="New" />}
       onPress={() => goTo(topicOf(kind).screen)}
     />
   );

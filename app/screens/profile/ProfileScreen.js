@@ -34,7 +34,7 @@ function Account({ user }) {
           icon="id-card-outline"
           title="License"
           subtitle={approved && `Up to ${formatMoney(user.approvedMonthlyLimitCents)} a month`}
-          right={<StatusPill status={user.approvalStatus} />}
+          pill={<StatusPill status={user.approvalStatus} />}
         />
         <LinkRow
           to="Market"
@@ -56,7 +56,7 @@ function Account({ user }) {
           to="Notifications"
           icon="notifications-outline"
           title="Notifications"
-          right={unread > 0 && <StatusPill tone="accepted" label={`${unread} new`} />}
+          pill={unread > 0 && <StatusPill tone="accepted" label={`${unread} new`} />}
         />
       </Section>
     </>
