@@ -4,7 +4,7 @@ import path from "node:path";
 import { after, test } from "node:test";
 import { runCommand, scratchFolder } from "../server/testing/command.js";
 import { contentsOf } from "../server/testing/contents.js";
-import { freshDatabase, POSTGRES_URL } from "../server/testing/database.js";
+import { lastingDatabase } from "../server/testing/database.js";
 import { startServer } from "../server/testing/server.js";
 
 const folder = scratchFolder();
@@ -12,9 +12,8 @@ const source = { DATA_DIR: path.join(folder, "source") };
 const file = path.join(folder, "all.backup");
 
 // The embedded database's backup goes into PostgreSQL when the tests run there.
-const database = await freshDatabase();
-const target = POSTGRES_URL ? database.env : { DATA_DIR: path.join(folder, "target") };
-after(database.drop);
+const { env: target, drop } = await lastingDatabase();
+after(drop);
 
 async function fails(args, env, message) {
   const { code, output } = await runCommand(args, env);

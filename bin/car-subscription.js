@@ -21,6 +21,12 @@ program
   .action(async (email, { name }) => (await tools()).addStaffAccount(email, name));
 
 program
+  .command("remove-staff")
+  .description("take an account's console access away")
+  .argument("<email>")
+  .action(async (email) => (await tools()).removeStaffAccount(email));
+
+program
   .command("backup")
   .description("write all data to one file (stop the server first if the database is embedded)")
   .argument("<file>")

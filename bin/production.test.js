@@ -4,22 +4,15 @@ import http from "node:http";
 import { after, test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { createCaller } from "../server/testing/caller.js";
-import { runCommand, scratchFolder, startCommand } from "../server/testing/command.js";
-import { freshDatabase, POSTGRES_URL } from "../server/testing/database.js";
+import { runCommand, startCommand } from "../server/testing/command.js";
+import { lastingDatabase } from "../server/testing/database.js";
 import { createJourneys, PASSWORD } from "../server/testing/journeys.js";
 import { journeysAt, STAFF, startServer, TEST_ENV } from "../server/testing/server.js";
 
-async function lastingDatabase() {
-  if (!POSTGRES_URL) return { DATA_DIR: scratchFolder() };
-  const { env, drop } = await freshDatabase();
-  after(drop);
-  return env;
-}
-
 // A demo server plays the operator's provider and partner.
 const demoDatabase = await lastingDatabase();
-const provider = await startServer(demoDatabase);
-after(provider.close);
+const provider = await startServer(demoDatabase.env);
+after(() => provider.close().then(demoDatabase.drop));
 const theirs = provider.ctx.config;
 
 const SETTINGS = {
@@ -37,7 +30,8 @@ const SETTINGS = {
   PARTNER_WEBHOOK_SECRET: theirs.partnerWebhookSecret,
 };
 const database = await lastingDatabase();
-const env = { ...TEST_ENV, LOG_LEVEL: "", ...SETTINGS, ...database };
+after(database.drop);
+const env = { ...TEST_ENV, LOG_LEVEL: "", ...SETTINGS, ...database.env };
 
 const asModule = (source) => `data:text/javascript,${encodeURIComponent(source)}`;
 const FORBID_DEMO = asModule(`
@@ -159,7 +153,10 @@ test("production, behind a proxy and with nothing of the demo", async (t) => {
 });
 
 test("the demo refuses a production database, and production a demo one", async () => {
-  await assert.rejects(startCommand({ ...TEST_ENV, ...database }), /This is a production database/);
+  await assert.rejects(
+    startCommand({ ...TEST_ENV, ...database.env }),
+    /This is a production database/,
+  );
   await provider.close();
-  await assert.rejects(startCommand({ ...env, ...demoDatabase }), /This is a demo database/);
+  await assert.rejects(startCommand({ ...env, ...demoDatabase.env }), /This is a demo database/);
 });

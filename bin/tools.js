@@ -8,7 +8,7 @@ import { migrate, SERVER_SCHEMA } from "../server/db/migrate.js";
 import { restoreBackup } from "../server/db/restore.js";
 import { listTables } from "../server/db/tables.js";
 import { SetupError } from "../server/errors.js";
-import { addStaff } from "../server/features/accounts/staff.js";
+import { addStaff, removeStaff } from "../server/features/accounts/staff.js";
 import { createLog } from "../server/log.js";
 import { randomPassword } from "../server/secrets.js";
 
@@ -26,6 +26,13 @@ export const addStaffAccount = (email, name) =>
       throw new SetupError(`${email} already has a staff account.`);
     }
     console.log(`Staff     ${email}\nPassword  ${password}`);
+  });
+
+export const removeStaffAccount = (email) =>
+  withDatabase(async (db) => {
+    await migrate(db);
+    await removeStaff({ db }, email);
+    console.log(`${email} is no longer staff.`);
   });
 
 export function backUp(file) {

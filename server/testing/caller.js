@@ -60,10 +60,10 @@ export function createCaller(origin, token) {
       return items;
     },
 
-    upload(bytes, name = "photo.jpg") {
+    upload(bytes, path = "/uploads") {
       const form = new FormData();
-      form.set("file", new Blob([bytes]), name);
-      return send("POST", "/uploads", form);
+      form.set("file", new Blob([bytes]), "photo.jpg");
+      return send("POST", path, form);
     },
   };
   return caller;

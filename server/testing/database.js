@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import pg from "pg";
+import { scratchFolder } from "./command.js";
 
 /** Set this to run the tests on PostgreSQL. Each server then gets a new database there. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || undefined;
@@ -25,3 +26,7 @@ export async function freshDatabase() {
     drop: () => administer(`drop database ${name} with (force)`),
   };
 }
+
+/** The same for one that outlasts its server. */
+export const lastingDatabase = async () =>
+  POSTGRES_URL ? freshDatabase() : { env: { DATA_DIR: scratchFolder() }, drop: async () => {} };

@@ -4,6 +4,7 @@ import { DAY } from "../../clock.js";
 import { createCaller } from "../../testing/caller.js";
 import { PASSWORD } from "../../testing/journeys.js";
 import { startServer } from "../../testing/server.js";
+import { addStaff, removeStaff } from "./staff.js";
 
 const server = await startServer();
 after(server.close);
@@ -110,4 +111,15 @@ test("a reset code dies after five guesses or fifteen minutes", async (t) => {
 
 test("a reset for an unknown email answers alike and mails nothing", async (t) => {
   assert.equal(await mailedCode(t, "nobody@example.com"), undefined);
+});
+
+test("a customer is never made staff, and removed staff lose the console at once", async () => {
+  const customer = await server.signUp();
+  await assert.rejects(addStaff(ctx, { email: customer.email, password: PASSWORD }), /customer/);
+  const account = { email: "leaver@example.com", password: PASSWORD };
+  await addStaff(ctx, account);
+  const agent = server.callerFor((await guest.post("/auth/login", account)).token);
+  await agent.get("/staff/queues");
+  await removeStaff(ctx, account.email);
+  await agent.refused("403 forbidden", "GET", "/staff/queues");
 });

@@ -1,4 +1,5 @@
 import { fieldError } from "../../../rules/fields.js";
+import { updateRow } from "../../db/rows.js";
 import { SetupError } from "../../errors.js";
 import { createUser, findByEmail } from "./accounts.js";
 
@@ -9,7 +10,10 @@ export async function addStaff(ctx, { name = "Support", email, password }) {
   const exists = async () => {
     const user = await findByEmail(ctx.db, email);
     // Anyone can sign up under any email, so a customer's account is never promoted.
-    if (user?.role === "customer") throw new SetupError(`${email} belongs to a customer.`);
+    if (user?.role === "customer")
+      throw new SetupError(
+        `${email} belongs to a customer, so it cannot be made staff. Use another email.`,
+      );
     return Boolean(user);
   };
   if (await exists()) return false;
@@ -20,4 +24,11 @@ export async function addStaff(ctx, { name = "Support", email, password }) {
     if (await exists()) return false;
     throw error;
   }
+}
+
+/** Takes console access away at once. The account stays, since its actions are on record. */
+export async function removeStaff(ctx, email) {
+  const user = await findByEmail(ctx.db, email);
+  if (user?.role !== "staff") throw new SetupError(`${email} has no staff account.`);
+  await updateRow(ctx.db, "users", user.id, { role: "customer" });
 }
