@@ -63,7 +63,13 @@ h2 {
 }
 
 .mantine-Input-wrapper:not([data-error], :focus-within) {
-  --input-bd: var(--color-fieldEdge);
+  --input-bd: var(--color-fieldEdge) !important;
+}
+
+.mantine-SegmentedControl-label {
+  color: var(--color-text);
+  font-weight: 700;
+  line-height: 1.75rem;
 }
 
 .mantine-InputWrapper-label {

@@ -6,7 +6,8 @@ import History from "./History.jsx";
 import PagedList from "./PagedList.jsx";
 
 const asEvent = (event) => ({
-  title: sentence(event.action),
+  title:
+    event.subjectType === "terms" ? `Version ${event.subjectId} published` : sentence(event.action),
   lines: [describeDetail(event), `${event.staffEmail} · ${formatMoment(event.createdAt)}`],
 });
 

@@ -69,6 +69,9 @@ export const launchMarket = (ctx, staff, id) =>
       body: "You asked us to tell you. Open Browse to see the cars.",
     });
     await trx.deleteFrom("waitlistEntries").where("marketId", "=", id).execute();
-    await recordAudit(ctx, trx, staff, "market_launched", ["market", id], { notified });
+    await recordAudit(ctx, trx, staff, "market_launched", ["market", id], {
+      marketId: id,
+      notified,
+    });
     return { ...(await updateRow(trx, "markets", id, { status: "live" })), notified };
   });

@@ -26,9 +26,10 @@ const NUMBERS = ["year", "mileage", "seats", "upfrontCents", "monthlyCents"];
 
 const RULES = {
   ...rulesFor(
-    ["vin", "make", "model", "year", "mileage", "bodyType", "upfrontCents", "monthlyCents"],
+    ["vin", "make", "model", "year", "mileage", "upfrontCents", "monthlyCents"],
     ["color", "transmission", "fuel", "seats"],
   ),
+  bodyType: isNotEmpty("Choose a body type."),
   lotId: isNotEmpty("Choose a lot."),
 };
 

@@ -4,6 +4,7 @@ import { cellProblem, readCells } from "./cells.js";
 import { readTable } from "./table.js";
 import { simplify } from "./values.js";
 
+const LINE_WITH_VIN = /^(?:.*?[,;\t])?"?[a-z\d]{17}"?(?=[,;\t]|$)/gim;
 const TOO_WIDE =
   "This row has more cells than the header. Put quotation marks around a value such as 1,299.";
 
@@ -34,7 +35,11 @@ function placeFinder(markets) {
 
 /** Answers `{ tooMany }`, or `{ rows: [{ row, values, problems }], ignoredColumns }`. */
 export default async function readFleetFile({ bytes, markets }) {
-  const { header, columns, ignoredColumns, rows } = await readTable(Buffer.from(bytes));
+  const file = Buffer.from(bytes);
+  // Decoding megabytes of accented text takes seconds, so a file that is plainly too long skips it.
+  if (file.toString("latin1").match(LINE_WITH_VIN)?.length > MAX_IMPORT_ROWS)
+    return { tooMany: true };
+  const { header, columns, ignoredColumns, rows } = await readTable(file);
   if (rows.length > MAX_IMPORT_ROWS) return { tooMany: true };
   const refusal = header.problem ?? (rows.length === 0 && "There are no cars below the header.");
   if (refusal) return { rows: [{ row: header.row, values: {}, problems: [refusal] }] };

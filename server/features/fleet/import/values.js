@@ -19,6 +19,7 @@ const NUMBER_FORMS = [
   /^(\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?:[ '’]\d{3})+)(?:\.(\d*))?$/,
   /^(\d+|[1-9]\d{0,2}(?:\.\d{3})+|[1-9]\d{0,2}(?:[ '’]\d{3})+)(?:,(\d{1,2}))?$/,
 ];
+const SCIENTIFIC = /^\d\.(\d+)E\+?(\d+)$/i;
 const POINT_OR_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
 
 function readNumber(text, example) {
@@ -28,7 +29,14 @@ function readNumber(text, example) {
       `It could mean ${large} or about ${Math.round(text)}. Write it like ${example}, with no thousands point.`,
     );
   }
-  if (/^[-−(]/.test(text)) return new BadValue("It must not be negative.");
+  const [, decimals, exponent] = SCIENTIFIC.exec(text) ?? [];
+  if (exponent) {
+    const isRounded = decimals.length < Number(exponent);
+    return isRounded
+      ? new BadValue("The spreadsheet rounded it. Format the column as numbers.")
+      : Number(text);
+  }
+  if (/^[-−(].*\d/.test(text)) return new BadValue("It must not be negative.");
   const [, whole, fraction] = NUMBER_FORMS.map((form) => form.exec(text)).find(Boolean) ?? [];
   if (!whole) return new BadValue(`Write a number, like ${example}.`);
   return Number(`${whole.replace(/\D/g, "")}.${fraction || 0}`);

@@ -1,0 +1,157 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import sharp from "sharp";
+import { newVin } from "../../testing/fleet.js";
+import { blankPhoto } from "../../testing/journeys.js";
+import { startServer } from "../../testing/server.js";
+
+const server = await startServer();
+after(server.close);
+const { staff, guest } = server;
+
+const [lot] = await staff.all("/staff/lots?marketId=seattle");
+const LOT = {
+  name: "Riverside",
+  address: "1 Main St",
+  lat: 30.2,
+  lng: -97.7,
+  opensHour: 10,
+  closesHour: 12,
+};
+
+const carBody = (changes) => ({
+  vin: newVin(),
+  lotId: lot.id,
+  make: "Škoda",
+  model: "Octavia",
+  year: 2024,
+  mileage: 10,
+  bodyType: "wagon",
+  upfrontCents: 0,
+  monthlyCents: 400_00,
+  ...changes,
+});
+const addCar = (changes) => staff.post("/staff/vehicles", carBody(changes));
+const actionsOn = async (id) =>
+  (await staff.all(`/staff/audit-events?subjectId=${id}`)).map(({ action }) => action);
+
+test("a car is added, found by any word or the end of its VIN, and moved", async () => {
+  const car = await addCar({ vin: "tmbjj7ne5r0987654" });
+  assert.deepEqual(
+    [car.vin, car.marketId, car.status],
+    ["TMBJJ7NE5R0987654", "seattle", "available"],
+  );
+  for (const q of ["skoda oct", "OCTAVIA 2024", "tmbjj7", "987654"]) {
+    assert.deepEqual(await staff.all(`/staff/vehicles?q=${q}`), [car], q);
+  }
+  const [elsewhere] = await staff.all("/staff/lots?q=love field");
+  const moved = await staff.patch(`/staff/vehicles/${car.id}`, { lotId: elsewhere.id });
+  assert.equal(moved.marketId, "dallas");
+  await staff.patch(`/staff/vehicles/${car.id}`, { mileage: car.mileage });
+  assert.deepEqual(await actionsOn(car.id), ["vehicle_changed", "vehicle_added"]);
+});
+
+test("a bad car is refused, naming its field", async () => {
+  const { vin } = await addCar();
+  const refusals = [
+    ["409 vin_taken", { vin: vin.toLowerCase() }],
+    ["400 invalid", { vin: "short" }],
+    ["400 invalid", { driverMonthlyCents: 400_00 }],
+    ["400 invalid", { lotId: "00000000-0000-4000-8000-000000000000" }],
+    ["400 invalid", { status: "held" }],
+  ];
+  for (const [expected, change] of refusals) {
+    const { fields } = await staff.refused(expected, "POST", "/staff/vehicles", carBody(change));
+    assert.deepEqual(Object.keys(fields), Object.keys(change));
+  }
+  const { subscription } = await server.reach("draft");
+  await staff.refused("409 wrong_state", "PATCH", `/staff/vehicles/${subscription.vehicleId}`, {
+    status: "available",
+  });
+});
+
+test("a photo is public, unchanging, and served at the width asked for", async () => {
+  const form = new FormData();
+  form.set("file", new Blob([await blankPhoto(2000, 1250)]), "car.jpg");
+  const path = (await staff.post("/staff/photos", form)).url.replace("/api", "");
+  for (const [query, width] of [
+    ["?w=160", 160],
+    ["?w=500", 960],
+    ["?w=9000", 1600],
+    ["", 1600],
+  ]) {
+    const { body, headers } = await guest.send("GET", path + query);
+    assert.equal((await sharp(body).metadata()).width, width);
+    assert.match(headers.get("cache-control"), /immutable/);
+  }
+  const customer = await server.signUp();
+  const { ref } = (await customer.upload(await blankPhoto())).body;
+  await guest.refused("404 not_found", "GET", `/photos/${ref}`);
+});
+
+test("offers on a filtered set are previewed, rounded half up, and skip cars they do not fit", async () => {
+  const cars = [
+    await addCar({ make: "Zed", monthlyCents: 333_33 }),
+    await addCar({ make: "Zed", monthlyCents: 100_00 }),
+  ];
+  const prices = async () =>
+    (await staff.all("/staff/vehicles?q=zed")).map((car) => car.driverMonthlyCents).reverse();
+  const offer = (change, query = "") =>
+    staff.post(`/staff/offers${query}`, { filter: { q: "zed" }, ...change });
+
+  const preview = await offer({ amountOffCents: 100_00 }, "?dryRun=true");
+  assert.deepEqual([preview.matched, preview.changed, preview.skipped], [2, 1, 1]);
+  assert.equal(preview.sample[0].newDriverMonthlyCents, 233_33);
+  const stale = { filter: { q: "zed" }, amountOffCents: 100_00, expectedCount: 2 };
+  await staff.refused("409 fleet_changed", "POST", "/staff/offers", stale);
+  await staff.refused("400 invalid", "POST", "/staff/offers", { ...stale, withdraw: true });
+  assert.deepEqual(await prices(), [null, null]);
+
+  await offer({ percentOff: 50 });
+  assert.deepEqual(await prices(), [166_67, 50_00]);
+  await offer({ filter: { vehicleId: cars[1].id }, withdraw: true });
+  assert.deepEqual(await prices(), [166_67, null]);
+  assert.deepEqual(await actionsOn(cars[1].id), ["offer_withdrawn", "offer_set", "vehicle_added"]);
+});
+
+test("slots follow a lot's hours", async () => {
+  const added = await staff.post("/staff/lots", { ...LOT, marketId: "chicago" });
+  await staff.refused("409 lot_name_taken", "POST", "/staff/lots", {
+    ...LOT,
+    name: "riverside ",
+    marketId: "chicago",
+  });
+  await staff.refused("400 invalid", "PATCH", `/staff/lots/${added.id}`, { opensHour: 12 });
+  const changed = await staff.patch(`/staff/lots/${added.id}`, { closesHour: 13 });
+  assert.equal(changed.hours, "Daily 10 AM – 1 PM");
+  const { customer, subscription } = await server.reach("paid");
+  const slots = await customer.all(
+    `/slots?subscriptionId=${subscription.id}&kind=pickup&lotId=${added.id}`,
+  );
+  assert.deepEqual([...new Set(slots.map(({ time }) => time))].sort(), [
+    "10:00 AM",
+    "11:00 AM",
+    "12:00 PM",
+  ]);
+});
+
+test("a market goes live once it has a lot, and tells only its own waitlist, once", async () => {
+  const [waiting, other] = [await server.signUp(), await server.signUp()];
+  await waiting.post("/waitlist", { marketId: "austin" });
+  await other.post("/waitlist", { marketId: null, area: "Boise" });
+  const launch = ["POST", "/staff/markets/austin/launch"];
+  await staff.refused("409 wrong_state", ...launch);
+  await addCar({ lotId: (await staff.post("/staff/lots", { ...LOT, marketId: "austin" })).id });
+  assert.equal((await guest.all("/vehicles?marketId=austin")).length, 0);
+  assert.equal((await staff.all("/staff/markets"))[0].waitlistCount, 1);
+
+  assert.equal((await staff.send(...launch)).body.notified, 1);
+  await staff.refused("409 wrong_state", ...launch);
+  assert.equal((await guest.all("/vehicles?marketId=austin")).length, 1);
+  assert.deepEqual(
+    (await waiting.all("/notifications")).map(({ kind }) => kind),
+    ["market_live"],
+  );
+  assert.deepEqual(await other.all("/notifications"), []);
+  assert.deepEqual(await actionsOn("austin"), ["market_launched"]);
+});
