@@ -52,7 +52,7 @@ export function createSweeper(ctx, jobs) {
 
   /** Finishes all that is due, and answers when the next work falls due. */
   async function drain() {
-    for (;;) {
+    while (!stopped) {
       const times = await dueTimes();
       const now = ctx.clock.now();
       let claimed = 0;
