@@ -11,6 +11,8 @@ const cars = await offers.offeredCars(server);
 const unlocked = cars.find((car) => car.monthlyCents > 500_00 && car.driverMonthlyCents <= 500_00);
 
 const DRIVER_PRICE = /"(driverMonthlyCents|restartMonthlyCents|savingCents)":\d/;
+// The app asks every 15 seconds, on top of what a busy machine takes.
+const AFTER_POLL = { timeout: 60_000 };
 const ENDED = "Your driver link has ended";
 
 const revoke = ({ partner }, notify) =>
@@ -37,7 +39,7 @@ test("an idle app notices a revocation by itself, and keeps no driver price", as
   await cacheHoldsDriverPrice(page, true);
 
   await revoke(customer);
-  await shown(page, "Ride Partner withdrew our access to the account.").waitFor();
+  await shown(page, "Ride Partner withdrew our access to the account.").waitFor(AFTER_POLL);
   await offers.standardPrice(page, cars[0]).waitFor();
   await assertNoDriverPrice(page);
   await cacheHoldsDriverPrice(page, false);

@@ -4,6 +4,12 @@ import { SetupError } from "./errors.js";
 const kind = (expects, read) => ({ expects, read });
 const TEXT = kind("text", (value) => value);
 const URL_TEXT = kind("a URL", (value) => (URL.canParse(value) ? value : undefined));
+// Drivers' passwords and tokens travel to these.
+const SECURE_URL = kind("an https URL, unless it is on this machine", (value) =>
+  /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/.test(value)
+    ? URL_TEXT.read(value)
+    : undefined,
+);
 const SECRET = kind("at least 32 characters", (value) => (value.length >= 32 ? value : undefined));
 const INSTANT = kind("an ISO 8601 time", (value) =>
   Number.isNaN(Date.parse(value)) ? undefined : new Date(value),
@@ -61,12 +67,12 @@ const SETTINGS = [
   ["PAYMENTS_TIMEOUT_MS", whole(100, 60_000), 6000],
   ["PARTNER_NAME", TEXT, "Ride Partner"],
   ["PARTNER_LINK_METHODS", someOf("password", "consent"), ["password", "consent"]],
-  ["PARTNER_URL", URL_TEXT, REQUIRED],
+  ["PARTNER_URL", SECURE_URL, REQUIRED],
   ["PARTNER_CLIENT_ID", TEXT, REQUIRED],
   ["PARTNER_CLIENT_SECRET", TEXT, REQUIRED],
   ["PARTNER_WEBHOOK_SECRET", TEXT, REQUIRED],
   ["PARTNER_SCOPE", TEXT, "profile driver_status offline_access"],
-  ["PARTNER_PROFILE_URL", URL_TEXT],
+  ["PARTNER_PROFILE_URL", SECURE_URL],
   ["PARTNER_STATUS_CLAIM", TEXT, "driver_status"],
   ["PARTNER_TIMEOUT_MS", whole(100, 60_000), 4000],
   ["APP_SCHEME", TEXT, "carsubscription"],

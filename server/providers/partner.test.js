@@ -6,6 +6,7 @@ import http from "node:http";
 import { after, describe, test } from "node:test";
 import { OAuth2Server } from "oauth2-mock-server";
 import { signWebhook } from "../../demo/webhooks.js";
+import { readConfig } from "../config.js";
 import { randomToken } from "../secrets.js";
 import { answerConsentPage, paramsOf, redirectOf } from "../testing/partner.js";
 import { startServer } from "../testing/server.js";
@@ -139,6 +140,15 @@ test("a refresh that rotates nothing keeps the refresh token", async () => {
   mockAnswers("beforeResponse", 200, { access_token: "new", token_type: "Bearer" });
   const tokens = await adapterAt(mock.issuer.url).refresh({ refreshToken: "kept" });
   assert.deepEqual(tokens, { accessToken: "new", refreshToken: "kept" });
+});
+
+test("passwords never cross a network in the clear", () => {
+  for (const url of ["http://partner.example", "http://localhost.partner.example"]) {
+    assert.throws(() => readConfig({ PARTNER_URL: url }), /PARTNER_URL must be an https URL/);
+  }
+  for (const url of ["https://partner.example/oauth", "http://127.0.0.1:8080/partner"]) {
+    assert.equal(readConfig({ PARTNER_URL: url }).partnerUrl, url);
+  }
 });
 
 test("a webhook is read only with its signature", () => {
