@@ -43,12 +43,12 @@ export async function deskChatRoutes(app, { ctx }) {
       querystring: searchQuery(),
       reply: s.listOf(Thread),
     }),
-    ({ query }) => {
+    async ({ query }) => {
       const threads = db
         .selectFrom("chatThreads as queue")
         .selectAll()
         .select([CUSTOMER, ...THREAD_DETAILS])
-        .$call(searchByCustomer(query.q));
+        .$call(await searchByCustomer(db, query.q));
       return pageOf(threads, query, { by: ["lastSeq"] });
     },
   );

@@ -45,13 +45,13 @@ export async function customerRoutes(app, { ctx }) {
       querystring: searchQuery(),
       reply: s.listOf(User),
     }),
-    ({ query }) => {
+    async ({ query }) => {
       const customers = db
         .selectFrom("users")
         .selectAll()
         .where("role", "=", "customer")
         .where("deletedAt", "is", null)
-        .$call(searchUsers(query.q));
+        .$call(await searchUsers(db, query.q));
       return pageOf(customers, query);
     },
   );

@@ -69,11 +69,11 @@ export const countQueues = (db) =>
     .executeTakeFirstOrThrow();
 
 /** One page of a queue, with what has waited longest or is due soonest first. */
-export function listQueue(db, queue, query) {
+export async function listQueue(db, queue, query) {
   const { table, rank, seq = "seq", details = [], join = (rows) => rows } = queue;
   const rows = join(waitingIn(db, queue).selectAll(table))
     .$if(Boolean(rank), (unranked) => unranked.select(rank.as("rank")))
-    .$call(searchByCustomer(query.q));
+    .$call(await searchByCustomer(db, query.q));
   const page = db
     .selectFrom(rows.as("queue"))
     .selectAll()

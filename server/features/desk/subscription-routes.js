@@ -30,13 +30,13 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
       querystring: searchQuery({ state: s.oneOf(STATES), userId: s.id, vehicleId: s.id }),
       reply: s.listOf(SubscriptionSummary),
     }),
-    ({ query }) => {
+    async ({ query }) => {
       const subscriptions = db
         .selectFrom("subscriptions")
         .selectAll()
         .select(CUSTOMER)
         .$call(matching({ state: query.state, userId: query.userId, vehicleId: query.vehicleId }))
-        .$call(searchByCustomer(query.q));
+        .$call(await searchByCustomer(db, query.q));
       return pageOf(subscriptions, query);
     },
   );

@@ -32,11 +32,11 @@ const StaffLinkDetail = s.record({
 const detailRoute = (summary) =>
   s.route(summary, { params: s.input({ userId: s.id }), reply: StaffLinkDetail });
 
-const searchLinks = (db, { status, q }) =>
+const searchLinks = async (db, { status, q }) =>
   links(db)
     .select(["users.name as userName", "users.email as userEmail", "users.licenseName"])
     .$call(matching({ status }))
-    .$call(searchByDriver(q));
+    .$call(await searchByDriver(db, q));
 
 /** The user's open subscription, if it keeps a partner account from others. */
 async function findBackedSubscription(db, userId) {
@@ -99,8 +99,9 @@ export async function driverLinkStaffRoutes(app, { ctx }) {
       reply: s.listOf(StaffLink),
     }),
     async ({ query }) =>
-      mapPage(await pageOf(searchLinks(db, query), query, { by: ["driverLinks.seq"] }), (link) =>
-        presentLink(link),
+      mapPage(
+        await pageOf(await searchLinks(db, query), query, { by: ["driverLinks.seq"] }),
+        (link) => presentLink(link),
       ),
   );
 

@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import sharp from "sharp";
 import { newVin } from "../../testing/fleet.js";
 import { blankPhoto } from "../../testing/journeys.js";
+import { addCars } from "../../testing/large-fleet.js";
 import { startServer } from "../../testing/server.js";
 
 const server = await startServer();
@@ -112,6 +113,16 @@ test("offers on a filtered set are previewed, rounded half up, and skip cars the
   await offer({ filter: { vehicleId: cars[1].id }, withdraw: true });
   assert.deepEqual(await prices(), [166_67, null]);
   assert.deepEqual(await actionsOn(cars[1].id), ["offer_withdrawn", "offer_set", "vehicle_added"]);
+});
+
+test("a search with many matches finds the same cars as one with few", async () => {
+  await addCars(server.ctx.db, 1200, { marketId: "boston" });
+  const cars = await staff.all("/staff/vehicles?marketId=boston");
+  for (const start of ["ZZ", "ZZ0000000000010"]) {
+    const expected = cars.filter(({ vin }) => vin.startsWith(start));
+    assert.ok(expected.length > 0);
+    assert.deepEqual(await staff.all(`/staff/vehicles?q=${start}`), expected);
+  }
 });
 
 test("slots follow a lot's hours", async () => {

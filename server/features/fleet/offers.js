@@ -21,15 +21,15 @@ function termsOf({ amountOffCents, percentOff, withdraw }) {
 const changing = ({ price, fits }) =>
   sql`(${fits} and driver_monthly_cents is distinct from ${price})`;
 
-async function preview(db, filter, terms) {
-  const counts = await fleetVehicles(db, filter)
+async function preview(cars, terms) {
+  const counts = await cars
     .select([
       sql`count(*)`.as("matched"),
       sql`count(*) filter (where ${changing(terms)})`.as("changed"),
       sql`count(*) filter (where not ${terms.fits})`.as("skipped"),
     ])
     .executeTakeFirstOrThrow();
-  const sample = await fleetVehicles(db, filter)
+  const sample = await cars
     .selectAll()
     .select(terms.price.as("newDriverMonthlyCents"))
     .where(changing(terms))
@@ -42,13 +42,14 @@ async function preview(db, filter, terms) {
 /** Sets or withdraws the offer of every car that the filter matches. Drafts keep their prices. */
 export async function changeOffers(ctx, staff, { filter, expectedCount, ...offer }, dryRun) {
   const terms = termsOf(offer);
-  if (dryRun) return preview(ctx.db, filter, terms);
+  if (dryRun) return preview(await fleetVehicles(ctx.db, filter), terms);
   return transaction(ctx.db, async (trx) => {
-    const outcome = await preview(trx, filter, terms);
+    const cars = await fleetVehicles(trx, filter);
+    const outcome = await preview(cars, terms);
     const changed = await trx
       .updateTable("vehicles")
       .set({ driverMonthlyCents: terms.price })
-      .where("id", "in", fleetVehicles(trx, filter).select("id"))
+      .where("id", "in", cars.select("id"))
       .where(changing(terms))
       .returning("id")
       .execute();

@@ -11,7 +11,9 @@ export const rulesFor = (required, optional = []) =>
     [...required, ...optional].map((name) => [
       name,
       (value) =>
-        optional.includes(name) && (value ?? "") === "" ? undefined : fleetFieldError(name, value),
+        optional.includes(name) && (value ?? "") === ""
+          ? undefined
+          : fleetFieldError(name, value?.trim?.() ?? value),
     ]),
   );
 
