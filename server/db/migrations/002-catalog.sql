@@ -38,8 +38,17 @@ create table vehicles (
   status text not null default 'available'
     check (status in ('available', 'held', 'subscribed', 'in_service'))
 );
-create index on vehicles (market_id, monthly_cents, seq) where status = 'available';
-create index on vehicles (market_id, linked_monthly_cents, seq) where status = 'available';
+-- These hold the lot too, so that Browse's counts never read the table.
+create index on vehicles (market_id, monthly_cents, seq) include (lot_id)
+  where status = 'available';
+create index on vehicles (market_id, linked_monthly_cents, seq) include (lot_id)
+  where status = 'available';
+create index on vehicles (market_id, body_type, monthly_cents, seq) include (lot_id)
+  where status = 'available';
+create index on vehicles (market_id, body_type, linked_monthly_cents, seq) include (lot_id)
+  where status = 'available';
+create index on vehicles (market_id, linked_monthly_cents, seq) include (lot_id)
+  where status = 'available' and driver_monthly_cents is not null;
 
 -- Changes at the commit of any transaction that touched the catalog, so that a server can tell in
 -- one read whether its cached pages still hold. Deferring keeps the row's lock short and last.
