@@ -66,6 +66,11 @@ h2 {
   --input-bd: var(--color-fieldEdge) !important;
 }
 
+.mantine-Checkbox-input:not(:checked, [data-error]),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--color-fieldEdge);
+}
+
 .mantine-SegmentedControl-label {
   color: var(--color-text);
   font-weight: 700;

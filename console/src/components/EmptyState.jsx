@@ -10,7 +10,7 @@ export default function EmptyState({ icon, title, hint, children }) {
       <Text size="lg" fw={800}>
         {title}
       </Text>
-      <Text c="dimmed" maw={420}>
+      <Text c="dimmed" maw={420} mb="xs">
         {hint}
       </Text>
       {children}

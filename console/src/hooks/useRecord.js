@@ -9,7 +9,7 @@ export default function useRecord(path, options) {
     queryKey: ["records", path],
     queryFn: () => get(path),
     enabled: Boolean(path),
-    refetchInterval: REFRESH_MS,
+    refetchInterval: ({ state }) => state.error?.status !== 404 && REFRESH_MS,
     ...options,
   });
 }

@@ -82,7 +82,7 @@ function DriverLink({ link }) {
       note={link.userEmail}
       actions={actions}
     >
-      <Notice>{check.error?.message}</Notice>
+      <Notice>{check.error && `The check failed. ${check.error.message}`}</Notice>
       <Notice tone="waiting">
         {status === "active" &&
           link.lapsesAt &&

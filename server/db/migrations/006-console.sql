@@ -40,7 +40,6 @@ create index vehicles_search on vehicles using gin (vehicle_words(vin, year, mak
 create index on vehicles (market_id, seq);
 create index on vehicles (status, seq) where status <> 'available';
 create index on vehicles (seq) where driver_monthly_cents is not null;
-create index on vehicles (body_type, seq) where driver_monthly_cents is not null;
 create index on subscriptions (vehicle_id, seq);
 create index on audit_events (seq);
 
