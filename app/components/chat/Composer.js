@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     borderWidth: 1,
     borderColor: colors.fieldEdge,
-    ...Platform.select({ web: { fieldSizing: "content" } }),
+    ...Platform.select({ web: { fieldSizing: "content", outlineOffset: -1 } }),
   },
 });

@@ -12,7 +12,7 @@ export default function BookingSheet({ subscription, kind, onClose }) {
   return (
     <Sheet
       visible
-      title={APPOINTMENT_KINDS[kind].title}
+      title={APPOINTMENT_KINDS[kind].action}
       onClose={onClose}
       footer={<BookAction kind={kind} booking={booking} />}
     >
