@@ -3,14 +3,14 @@ import { test } from "node:test";
 import { drawSampleLicense } from "../demo/sample-license.js";
 import { addDays } from "../rules/days.js";
 import { photograph } from "../server/testing/photograph.js";
-import { inspect, NARROW, PHONE, startWebsite, WIDE } from "./support/browser.js";
+import { startWebsite } from "./support/browser.js";
 import { captureLicense, licenseBack, scanLicense, showToCamera } from "./support/camera.js";
+import { button, field } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 const front = await drawSampleLicense("front");
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const field = (page, label) => page.getByLabel(label, { exact: true });
 const scansOf = async (customer) => (await customer.get("/license-scans")).items;
 
 async function openApproval(t, options) {
@@ -31,14 +31,6 @@ async function choosePhotos(page, back) {
   await choosePhoto(page, "Choose photo of the back", back);
 }
 
-/** Inspects the page as it stands: at each width when screenshots are wanted, or else on a phone. */
-async function inspectWidths(page, name) {
-  for (const viewport of process.env.SCREENSHOTS ? [NARROW, WIDE, PHONE] : [PHONE]) {
-    await page.setViewportSize(viewport);
-    await inspect(page, `approval-${name}-${viewport.width}`);
-  }
-}
-
 test("Acceptance check 3: an expired license is blocked at capture", async (t) => {
   const { page, customer } = await openApproval(t);
   const { today } = (await customer.all("/markets")).find(({ id }) => id === "chicago");
@@ -46,7 +38,7 @@ test("Acceptance check 3: an expired license is blocked at capture", async (t) =
   await page.getByText("expired license").waitFor();
   assert.ok(await button(page, "Submit for approval").isDisabled());
   assert.deepEqual(await scansOf(customer), []);
-  await inspectWidths(page, "expired");
+  await review(page, "approval-expired");
 
   await button(page, "Scan another license").click();
   await scanLicense(page, { expiry: today });
@@ -61,12 +53,12 @@ test("a barcode scanned in the browser is approved, and leads back to the same c
   page.on("request", (request) => request.url().endsWith("/read") && serverReads.push(request));
   await button(page, "Start").click();
   await page.getByText("Scan your driver's license").waitFor();
-  await inspectWidths(page, "start");
+  await review(page, "approval-start");
 
   await showToCamera(page, await licenseBack({ lastName: "NÚÑEZ", licenseNumber: "N70012345678" }));
   await button(page, "Scan your license").click();
   await page.getByTestId("guide-frame").waitFor();
-  await inspectWidths(page, "camera");
+  await review(page, "approval-camera");
   const track = await page.evaluateHandle(
     () => document.querySelector("video").srcObject.getTracks()[0],
   );
@@ -74,7 +66,7 @@ test("a barcode scanned in the browser is approved, and leads back to the same c
   assert.equal(await field(page, "Full name").inputValue(), "JORDAN NÚÑEZ");
   assert.equal(await field(page, "Date of birth").inputValue(), "04/17/1990");
   assert.equal(await track.evaluate(({ readyState }) => readyState), "ended");
-  await inspectWidths(page, "confirm");
+  await review(page, "approval-confirm");
 
   await button(page, "Submit for approval").dblclick();
   await page.getByText("You're approved").waitFor();
@@ -90,7 +82,7 @@ test("the decision survives a reload, and no license data stays in the browser",
   await page.reload();
   await page.getByText("Within your limit", { exact: true }).waitFor();
   await page.getByText("$500", { exact: true }).waitFor();
-  await inspectWidths(page, "approved");
+  await review(page, "approval-approved");
   const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   assert.match(stored, /approved/);
   assert.doesNotMatch(stored, /QUILLON|Q70012345678|1990-04-17|data:image/);
@@ -103,7 +95,7 @@ test("with the camera denied, the server reads a tilted photo from the library",
   const { page } = await openApproval(t, { permissions: [] });
   await button(page, "Scan your license").click();
   await page.getByText("Camera access is off").waitFor();
-  await inspectWidths(page, "denied");
+  await review(page, "approval-denied");
   await choosePhoto(page, "Choose from photos", Buffer.from("not a picture"));
   await page.getByText("We couldn't open that picture").waitFor();
 
@@ -118,24 +110,24 @@ test("typed details wait for an agent, whose decisions appear without a reload",
   const { page, customer } = await openApproval(t);
   await choosePhotos(page, front);
   await button(page, "Type the details instead").waitFor();
-  await inspectWidths(page, "unreadable");
+  await review(page, "approval-unreadable");
   await button(page, "Type the details instead").click();
   await button(page, "Submit for approval").click();
   await page.getByText("Enter the name on your license.").waitFor();
-  await inspectWidths(page, "mistakes");
+  await review(page, "approval-mistakes");
   for (const text of ["Jordan Sample", "S123-4567", "il", "4/17/1990", "04172060"]) {
     await page.keyboard.type(text);
     await page.keyboard.press(text === "04172060" ? "Enter" : "Tab");
   }
   await page.getByText("We're checking your license").waitFor();
-  await inspectWidths(page, "pending");
+  await review(page, "approval-pending");
 
   const [scan] = await scansOf(customer);
   assert.deepEqual([scan.dob, scan.expiry, scan.issuingState], ["1990-04-17", "2060-04-17", "IL"]);
   const decide = ({ id }, body) => server.staff.post(`/staff/license-scans/${id}/decision`, body);
   await decide(scan, { decision: "declined", reason: "The photo of the back is missing." });
   await page.getByText("The photo of the back is missing.").waitFor();
-  await inspectWidths(page, "declined");
+  await review(page, "approval-declined");
 
   await button(page, "Scan again").click();
   await scanLicense(page);
@@ -149,7 +141,7 @@ test("a state ID card is not taken for a license", async (t) => {
   await captureLicense(page, { documentType: "ID" });
   await page.getByText("This is an ID card").waitFor();
   assert.ok(await button(page, "Submit for approval").isDisabled());
-  await inspectWidths(page, "id-card");
+  await review(page, "approval-id-card");
 });
 
 test("a dropped connection, or Back, loses neither the photos nor the details", async (t) => {
@@ -160,7 +152,7 @@ test("a dropped connection, or Back, loses neither the photos nor the details", 
   await page.context().setOffline(true);
   await button(page, "Submit for approval").click();
   await page.getByRole("alert").waitFor();
-  await inspectWidths(page, "failed");
+  await review(page, "approval-failed");
   await button(page, "Back").click();
   await button(page, "Stay").click();
 

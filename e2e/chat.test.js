@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { blankPhoto } from "../server/testing/journeys.js";
 import { startWebsite } from "./support/browser.js";
-import { button, review, say, seen, shown, storedText, untilInstalled } from "./support/living.js";
+import { say, storedText, untilInstalled } from "./support/living.js";
+import { button, seen, shown } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 

@@ -5,7 +5,6 @@ import { METHODS } from "../server/testing/journeys.js";
 import { inspect, startWebsite } from "./support/browser.js";
 import {
   acceptButton,
-  button,
   checkoutOpener,
   fillSheet,
   paidHeading,
@@ -14,6 +13,7 @@ import {
   sign,
   termsBox,
 } from "./support/checkout.js";
+import { button } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);

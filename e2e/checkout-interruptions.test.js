@@ -3,7 +3,6 @@ import { test } from "node:test";
 import { inspect, startWebsite } from "./support/browser.js";
 import {
   acceptButton,
-  button,
   checkoutOpener,
   draw,
   fillSheet,
@@ -14,6 +13,7 @@ import {
   sign,
   signaturePad,
 } from "./support/checkout.js";
+import { button } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);

@@ -7,7 +7,6 @@ import { inspect, startWebsite, submitSignIn } from "./support/browser.js";
 import { scanLicense } from "./support/camera.js";
 import {
   acceptButton,
-  button,
   checkoutOpener,
   draw,
   goOnToDelivery,
@@ -16,6 +15,7 @@ import {
   readAndAgree,
   sign,
 } from "./support/checkout.js";
+import { button } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { inspect, startWebsite } from "./support/browser.js";
-import { button } from "./support/checkout.js";
-import { card, confirm, consoleOpener, field, goTo, link, sees } from "./support/console.js";
+import { card, confirm, consoleOpener, goTo, link } from "./support/console.js";
+import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openConsole = consoleOpener(open);
@@ -13,7 +13,7 @@ test("a link is re-checked through an outage, and a silent revocation is found",
   await customer.post("/driver-link", { email, password: "drive-safe" });
   const page = await openConsole(t, "/demo");
   await page.getByRole("switch", { name: /^Outage/ }).click();
-  await sees(card(page, "Staff activity"), "Partner outage set");
+  await seen(card(page, "Staff activity"), "Partner outage set");
   await inspect(page, "console-demo");
 
   await goTo(page, "Drivers");
@@ -21,7 +21,7 @@ test("a link is re-checked through an outage, and a silent revocation is found",
   await inspect(page, "console-drivers");
   await link(page, "Alex Rivera").click();
   await button(page, "Re-check now").click();
-  await sees(page, "Offers stay until");
+  await seen(page, "Offers stay until");
   await inspect(page, "console-driver-outage");
   assert.equal((await customer.get("/me")).driverLinked, true);
 
@@ -35,7 +35,7 @@ test("a link is re-checked through an outage, and a silent revocation is found",
   assert.equal((await customer.get("/me")).driverLinked, true);
   await page.goBack();
   await button(page, "Re-check now").click();
-  await sees(card(page, "History"), "withdrew our access");
+  await seen(card(page, "History"), "withdrew our access");
   assert.equal((await customer.get("/me")).driverLinkStatus, "revoked");
 });
 
@@ -49,7 +49,7 @@ test("revoking frees a disputed partner account and keeps the contract's price",
 
   const page = await openConsole(t, `/drivers/${borrower.id}`);
   await button(page, "Free partner account").click();
-  await sees(page, "keeps its driver price");
+  await seen(page, "keeps its driver price");
   await confirm(page, "Free account");
   await inspect(page, "console-driver");
   assert.equal((await owner.post("/driver-link", borrower.partner)).driverLinked, true);
@@ -64,9 +64,9 @@ test("an offer on a filtered set is previewed, set and withdrawn", async (t) => 
   await field(page, "Body type").selectOption("SUV");
   await page.getByText("Percent", { exact: true }).click();
   await field(page, "Percentage off").fill("150");
-  await sees(page, "Enter a percentage above 0 and below 100.");
+  await seen(page, "Enter a percentage above 0 and below 100.");
   await field(page, "Percentage off").fill("25");
-  await sees(page, `${before.length} cars would change`);
+  await seen(page, `${before.length} cars would change`);
   await inspect(page, "console-offers");
   assert.deepEqual(await suvs(), before);
 
@@ -84,13 +84,13 @@ test("one car's offer is set on its page, and one too large is explained", async
   const [car] = await server.staff.all("/staff/vehicles?marketId=boston&driverOffer=false");
   const page = await openConsole(t, `/cars/${car.id}`);
   await field(page, "Amount off a month").fill("5000");
-  await sees(page, "must be above zero");
+  await seen(page, "must be above zero");
   await field(page, "Amount off a month").fill("40");
   await button(page, "Apply to 1 car").waitFor();
   await inspect(page, "console-car");
   await button(page, "Apply to 1 car").click();
   await confirm(page, "Set offer");
-  await sees(card(page, "Staff activity"), "Offer set");
+  await seen(card(page, "Staff activity"), "Offer set");
   const changed = await server.staff.get(`/staff/vehicles/${car.id}`);
   assert.equal(changed.driverMonthlyCents, car.monthlyCents - 40_00);
 });

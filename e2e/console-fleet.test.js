@@ -3,18 +3,8 @@ import fs from "node:fs";
 import { test } from "node:test";
 import { blankPhoto } from "../server/testing/journeys.js";
 import { inspect, startWebsite } from "./support/browser.js";
-import { button } from "./support/checkout.js";
-import {
-  card,
-  chooseFile,
-  confirm,
-  consoleOpener,
-  dialog,
-  field,
-  goTo,
-  link,
-  sees,
-} from "./support/console.js";
+import { card, chooseFile, confirm, consoleOpener, dialog, goTo, link } from "./support/console.js";
+import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openConsole = consoleOpener(open);
@@ -28,10 +18,10 @@ test("a car is added with a photo, and edited without undoing another agent's ch
   await button(page, "Next").waitFor();
   await inspect(page, "console-cars");
   await button(page, "Next").click();
-  await sees(page, "Page 2");
+  await seen(page, "Page 2");
   await link(page, "Add a car").click();
   await button(page, "Add car").click();
-  await sees(page, "A VIN has 17 letters and digits");
+  await seen(page, "A VIN has 17 letters and digits");
   await inspect(page, "console-car-new");
 
   const [other] = (await server.staff.get("/staff/vehicles?limit=1")).items;
@@ -47,16 +37,16 @@ test("a car is added with a photo, and edited without undoing another agent's ch
   await field(page, "Market").selectOption("Chicago");
   await field(page, "Lot").selectOption("Midway");
   await chooseFile(page, "Add photos", "notes.jpg", "not a photo");
-  await sees(page, "notes.jpg: That file is not a JPEG");
+  await seen(page, "notes.jpg: That file is not a JPEG");
   await chooseFile(page, "Add photos", "side.jpg", await blankPhoto(1200, 750));
   await page.getByAltText("Photo 1").waitFor();
   await button(page, "Add car").click();
-  await sees(page, "Another car has this VIN.");
+  await seen(page, "Another car has this VIN.");
   await goTo(page, "Lots");
   await confirm(page, "Stay");
   await field(page, "VIN").fill("tmbjj7ne5r0123456");
   await button(page, "Add car").click();
-  await sees(card(page, "Staff activity"), "Vehicle added");
+  await seen(card(page, "Staff activity"), "Vehicle added");
 
   const [added] = await server.staff.all("/staff/vehicles?q=skoda");
   assert.deepEqual(
@@ -66,7 +56,7 @@ test("a car is added with a photo, and edited without undoing another agent's ch
   await server.staff.patch(`/staff/vehicles/${added.id}`, { mileage: 1500 });
   await field(page, "Monthly").fill("449");
   await button(page, "Save changes").click();
-  await sees(card(page, "Staff activity"), "Monthly $449");
+  await seen(card(page, "Staff activity"), "Monthly $449");
   await button(page, "Send to service").click();
   await button(page, "Make available").waitFor();
   const { mileage, monthlyCents, status } = await server.staff.get(`/staff/vehicles/${added.id}`);
@@ -84,8 +74,8 @@ test("the sample file is downloaded, broken, fixed, previewed and imported", asy
 
   const broken = sample.replace("1099.00", "1.099").replace("Logan Square", "Loop");
   await chooseFile(page, "Choose a file", "fleet.csv", broken);
-  await sees(page, "Row 3. lot is “Loop”.");
-  await sees(page, "Row 5. upfront is “1.099”.");
+  await seen(page, "Row 3. lot is “Loop”.");
+  await seen(page, "Row 5. upfront is “1.099”.");
   await inspect(page, "console-import-problems");
 
   await chooseFile(page, "Choose another file", "fleet.csv", sample);
@@ -93,7 +83,7 @@ test("the sample file is downloaded, broken, fixed, previewed and imported", asy
   await inspect(page, "console-import-preview");
   assert.equal((await imported()).length, 0);
   await button(page, "Import 6 cars").click();
-  await sees(page, "Imported: 6 new cars");
+  await seen(page, "Imported: 6 new cars");
   assert.equal((await imported()).length, 6);
 });
 
@@ -107,15 +97,15 @@ test("a market gets a lot with hours, goes live and tells its waitlist", async (
   await fill(dialog(page), { Latitude: "30.2489", Longitude: "-97.7501" });
   await field(page, "Closes").selectOption("8 AM");
   await button(page, "Add lot").click();
-  await sees(page, "A lot closes after it opens.");
+  await seen(page, "A lot closes after it opens.");
   await inspect(page, "console-lot-new");
   await field(page, "Closes").selectOption("8 PM");
   await confirm(page, "Add lot");
   await button(page, "Edit South Congress").click();
-  await sees(dialog(page), "Lot added");
+  await seen(dialog(page), "Lot added");
   await field(page, "Opens").selectOption("7 AM");
   await confirm(page, "Save changes");
-  await sees(page, "Daily 7 AM – 8 PM");
+  await seen(page, "Daily 7 AM – 8 PM");
   await inspect(page, "console-lots");
 
   await goTo(page, "Markets");
@@ -137,8 +127,8 @@ test("new terms are published, and the old version stays readable", async (t) =>
   await inspect(page, "console-terms-editor");
   await button(page, "Publish").click();
   await confirm(page, "Publish terms");
-  await sees(page, "Version 2, in force");
+  await seen(page, "Version 2, in force");
   assert.equal((await customer.get(`/subscriptions/${subscription.id}`)).state, "draft");
   await button(page, "Older").click();
-  await sees(page, "These terms are a sample.");
+  await seen(page, "These terms are a sample.");
 });

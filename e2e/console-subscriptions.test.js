@@ -3,18 +3,16 @@ import fs from "node:fs";
 import { test } from "node:test";
 import { addDays } from "../rules/days.js";
 import { inspect, startWebsite } from "./support/browser.js";
-import { button } from "./support/checkout.js";
 import {
   card,
   confirm,
   consoleOpener,
   dialog,
-  field,
   goTo,
   link,
-  sees,
   sendPendingLicense,
 } from "./support/console.js";
+import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openConsole = consoleOpener(open);
@@ -40,8 +38,8 @@ test("a handover shows the license beside the partner account's name", async (t)
   await link(page, "Jordan Sample").click();
   await button(page, "Mark ready").click();
   await confirm(page, "Mark ready");
-  await sees(card(page, "Timeline"), "Ready");
-  await sees(card(page, "Contract"), "Car subscription agreement");
+  await seen(card(page, "Timeline"), "Ready");
+  await seen(card(page, "Contract"), "Car subscription agreement");
   await inspect(page, "console-subscription");
 
   const downloading = page.waitForEvent("download");
@@ -51,11 +49,11 @@ test("a handover shows the license beside the partner account's name", async (t)
 
   await button(page, "Hand over").click();
   await page.getByAltText("Front of the license").waitFor();
-  await sees(dialog(page), "Alex Rivera");
-  await sees(dialog(page), "JORDAN SAMPLE");
+  await seen(dialog(page), "Alex Rivera");
+  await seen(dialog(page), "JORDAN SAMPLE");
   await field(page, "Odometer").fill("51,200");
   await button(page, "Confirm handover").click();
-  await sees(page, "Compare the card with the photo first.");
+  await seen(page, "Compare the card with the photo first.");
   await inspect(page, "console-handover");
   await field(page, "The card and the person match this photo").check();
   await confirm(page, "Confirm handover");
@@ -74,7 +72,7 @@ test("a paid subscription is cancelled only after a question, and refunded", asy
   assert.equal((await read()).state, "paid");
   await button(page, "Cancel and refund").click();
   await confirm(page, /^Refund \$/);
-  await sees(card(page, "Payments"), "Refunded");
+  await seen(card(page, "Payments"), "Refunded");
 });
 
 test("roadside requests and maintenance visits are closed from their queues", async (t) => {
@@ -95,11 +93,11 @@ test("roadside requests and maintenance visits are closed from their queues", as
   });
 
   const page = await openConsole(t);
-  await sees(page, "Flat tire on I-90");
+  await seen(page, "Flat tire on I-90");
   await inspect(page, "console-queue-roadside");
   await button(page, "Close").click();
   await confirm(page, "Close request");
-  await sees(page, "Nothing is waiting");
+  await seen(page, "Nothing is waiting");
 
   await link(page, "Maintenance").click();
   await button(page, "Close").waitFor();
@@ -119,10 +117,10 @@ test("an overdue car is flagged, extended and taken back", async (t) => {
   }
   await server.advance({ minutes: 61 });
   await goTo(page, "Queues");
-  await sees(page, /^Overdue$/);
+  await seen(page, /^Overdue$/);
   await inspect(page, "console-queue-returns");
   await link(page, "Flagged").click();
-  await sees(page, "The car was not back by its return date.");
+  await seen(page, "The car was not back by its return date.");
   await inspect(page, "console-queue-flagged");
 
   await link(page, "Dana Kowalski").click();
@@ -141,10 +139,10 @@ test("an overdue car is flagged, extended and taken back", async (t) => {
   await button(page, "Take back").click();
   await field(page, "Odometer").fill("5");
   await button(page, "Confirm return").click();
-  await sees(dialog(page), /The odometer read .* at handover/);
+  await seen(dialog(page), /The odometer read .* at handover/);
   await inspect(page, "console-return");
   await field(page, "Odometer").fill(String(odometer + 900));
   await confirm(page, "Confirm return");
   assert.equal((await read()).odometer, odometer + 900);
-  await sees(card(page, "Staff activity"), /^Returned$/);
+  await seen(card(page, "Staff activity"), /^Returned$/);
 });

@@ -3,19 +3,17 @@ import { test } from "node:test";
 import { blankPhoto } from "../server/testing/journeys.js";
 import { STAFF } from "../server/testing/server.js";
 import { inspect, PHONE, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
-import { button } from "./support/checkout.js";
 import {
   card,
   chooseFile,
   confirm,
   consoleOpener,
   dialog,
-  field,
   goTo,
   link,
-  sees,
   sendPendingLicense,
 } from "./support/console.js";
+import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openConsole = consoleOpener(open);
@@ -24,15 +22,15 @@ test("only staff sign in, and a dead session leads back to the form", async (t) 
   const customer = await server.signUp();
   const page = await open(t, "/console", { viewport: WIDE });
   await button(page, "Sign in").click();
-  await sees(page, "Enter your password.");
+  await seen(page, "Enter your password.");
   await field(page, "Email").fill(customer.email);
   await field(page, "Password").fill(STAFF.password);
   await button(page, "Sign in").click();
-  await sees(page, "The console is for staff only.");
+  await seen(page, "The console is for staff only.");
   await inspect(page, "console-sign-in");
 
   await submitSignIn(page, STAFF);
-  await sees(page, "Nothing is waiting");
+  await seen(page, "Nothing is waiting");
   await inspect(page, "console-queues-empty");
   const stored = await page.evaluate(() => ({ ...localStorage }));
   assert.deepEqual(Object.keys(stored), ["console.token"]);
@@ -44,20 +42,20 @@ test("only staff sign in, and a dead session leads back to the form", async (t) 
 
 test("a pending license is declined, then approved, and each look is recorded once", async (t) => {
   const page = await openConsole(t, "/queues/licenses");
-  await sees(page, "Nothing is waiting");
+  await seen(page, "Nothing is waiting");
   const customer = await server.signUp({ name: "Maya Okafor" });
   await sendPendingLicense(customer);
   await link(page, "Maya Okafor").waitFor();
   await inspect(page, "console-queue-licenses");
 
   await link(page, "Maya Okafor").click();
-  await sees(page, "The confirmed fields differ from the barcode.");
+  await seen(page, "The confirmed fields differ from the barcode.");
   await page.getByAltText("Back of the license").waitFor();
   await inspect(page, "console-license");
 
   await button(page, "Decline").click();
   await button(page, "Decline license").click();
-  await sees(dialog(page), "Say why");
+  await seen(dialog(page), "Say why");
   await inspect(page, "console-license-decline");
   await field(page, "Reason").fill("The photo is blurred.");
   await confirm(page, "Decline license");
@@ -67,11 +65,11 @@ test("a pending license is declined, then approved, and each look is recorded on
   await field(page, "Monthly limit").fill("649.50");
   await confirm(page, "Approve license");
   assert.equal((await customer.get("/me")).approvedMonthlyLimitCents, 649_50);
-  await sees(card(page, "Staff activity"), "Limit $649.50");
+  await seen(card(page, "Staff activity"), "Limit $649.50");
   assert.equal(await page.getByText("License photo viewed").count(), 2);
 
   await goTo(page, "Activity");
-  await sees(page, "License declined");
+  await seen(page, "License declined");
   await inspect(page, "console-activity");
 });
 
@@ -83,18 +81,18 @@ test("an agent reads and answers a chat, beside the customer's car", async (t) =
   await customer.post("/chat", { clientId: "2", body: "This light came on. Can I keep driving?" });
 
   const page = await openConsole(t);
-  await sees(page, "Can I keep driving?");
+  await seen(page, "Can I keep driving?");
   await inspect(page, "console-queue-chats");
   await link(page, "Luis Ortega").click();
   await page.getByAltText("Customer's photo").waitFor();
-  await sees(card(page, "Payments"), "Start fee");
-  await sees(card(page, "Driver link"), "Linked");
+  await seen(card(page, "Payments"), "Start fee");
+  await seen(card(page, "Driver link"), "Linked");
 
   await page.route(`**/api/staff/chats/${customer.id}`, (route) => route.abort(), { times: 1 });
   await chooseFile(page, "Attach a photo", "manual.jpg", await blankPhoto(400, 300));
   await field(page, "Reply").fill("Yes. Please book a service this week.");
   await field(page, "Reply").press("Enter");
-  await sees(page, "Not sent.");
+  await seen(page, "Not sent.");
   await button(page, "Send").click();
   await page.getByAltText("Support's photo").waitFor();
   await inspect(page, "console-chat");
@@ -106,11 +104,11 @@ test("an agent reads and answers a chat, beside the customer's car", async (t) =
   );
 
   await customer.post("/chat", { clientId: "3", body: "Thanks!" });
-  await sees(page, "Thanks!");
+  await seen(page, "Thanks!");
   await button(page, "No answer needed").click();
   await button(page, "No answer needed").waitFor({ state: "hidden" });
   await goTo(page, "Chats");
-  await sees(page, /^Answered$/);
+  await seen(page, /^Answered$/);
   await inspect(page, "console-chats");
 });
 
@@ -121,10 +119,10 @@ test("customers are searched by the server, on a phone too", async (t) => {
   await link(page, "José Nguyễn").waitFor();
   await inspect(page, "console-customers");
   await field(page, "Search").fill("nobody");
-  await sees(page, "Nothing matches");
+  await seen(page, "Nothing matches");
   await field(page, "Search").fill("nguyen");
   await link(page, "José Nguyễn").click();
-  await sees(card(page, "Payments"), "Start fee");
+  await seen(card(page, "Payments"), "Start fee");
   await inspect(page, "console-customer");
 
   await page.goBack();
@@ -133,21 +131,21 @@ test("customers are searched by the server, on a phone too", async (t) => {
   await page.setViewportSize(PHONE);
   await button(page, "Menu").click();
   await goTo(page, "Queues");
-  await sees(page, "Nothing is waiting");
+  await seen(page, "Nothing is waiting");
   await inspect(page, "console-phone");
   assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), PHONE.width);
 });
 
 test("a failed load offers a retry, and a missing record says so", async (t) => {
   const page = await openConsole(t, "/customers/00000000-0000-4000-8000-000000000000");
-  await sees(page, "There is no such page or record");
+  await seen(page, "There is no such page or record");
   await inspect(page, "console-missing");
   await page.route("**/api/staff/lots*", (route) => route.abort());
   await goTo(page, "Lots");
   await button(page, "Try again").waitFor();
   await inspect(page, "console-failed");
   await page.unrouteAll();
-  await sees(page, "West Loop");
+  await seen(page, "West Loop");
   await button(page, "Sign out").click();
   await field(page, "Password").waitFor();
 });

@@ -7,7 +7,7 @@ import { PASSWORD } from "../server/testing/journeys.js";
 import { startWebsite, submitSignIn } from "./support/browser.js";
 import { captureLicense } from "./support/camera.js";
 import { sign } from "./support/checkout.js";
-import { button, seen } from "./support/living.js";
+import { button, seen } from "./support/locators.js";
 
 const received = [];
 const reports = new EventEmitter();

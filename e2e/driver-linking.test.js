@@ -3,11 +3,11 @@ import { test } from "node:test";
 import { SAMPLE_PASSWORD } from "../demo/partner/accounts.js";
 import { vehicleName } from "../rules/vehicle.js";
 import { inspect, NARROW, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
-import { button } from "./support/checkout.js";
 import * as offers from "./support/offers.js";
+import { button, shown, tab } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
-const { shown, tab, LINK_WAYS } = offers;
+const { LINK_WAYS } = offers;
 const [car] = await offers.offeredCars(server);
 const sample = (name) => ({ email: `${name}@partner.example`, password: SAMPLE_PASSWORD });
 

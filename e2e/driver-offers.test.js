@@ -2,22 +2,16 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatMoney } from "../rules/money.js";
 import { vehicleName } from "../rules/vehicle.js";
-import { inspect, NARROW, PHONE, startWebsite, WIDE } from "./support/browser.js";
-import { acceptButton, button, sign } from "./support/checkout.js";
+import { inspect, startWebsite } from "./support/browser.js";
+import { acceptButton, sign } from "./support/checkout.js";
 import * as offers from "./support/offers.js";
+import { button, shown, tab } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
-const { shown, tab } = offers;
 const cars = await offers.offeredCars(server);
 const unlocked = cars.find((car) => car.monthlyCents > 500_00 && car.driverMonthlyCents <= 500_00);
 const savingOf = (car) => formatMoney(car.monthlyCents - car.driverMonthlyCents);
-
-async function inspectWidths(page, name) {
-  for (const viewport of [NARROW, WIDE, PHONE]) {
-    await page.setViewportSize(viewport);
-    await inspect(page, `${name}-${viewport.width}`);
-  }
-}
 
 test("Offers lists savings best first, and every screen with a price shows the badge", async (t) => {
   const customer = await server.linked();
@@ -30,7 +24,7 @@ test("Offers lists savings best first, and every screen with a price shows the b
   await first.getByText(`Saves ${savingOf(listed[0])} a month`).waitFor();
   await first.getByText(`Costs ${formatMoney(listed[0].weeklyCents)} a week`).waitFor();
   await shown(page, /Last verified/).waitFor();
-  await inspectWidths(page, "offers-linked");
+  await review(page, "offers-linked");
   await page.getByRole("checkbox", { name: "Within my limit" }).click();
   const affordable = listed.filter((offer) => offer.driverMonthlyCents <= 500_00);
   await page.getByRole("heading", { name: `${affordable.length} offers` }).waitFor();
@@ -43,7 +37,7 @@ test("Offers lists savings best first, and every screen with a price shows the b
     await page.goto(url);
     await offers.driverPrice(page, car).waitFor();
     await offers.badge(page).waitFor();
-    await inspectWidths(page, `badge-${name}`);
+    await review(page, `badge-${name}`);
   }
   assert.equal(await button(page, "Start").isDisabled(), false);
 });
@@ -63,13 +57,13 @@ test("the dialog before unlinking says what goes up and what stays", async (t) =
     .getByText(`${formatMoney(unlocked.monthlyCents)}, which is over your limit`)
     .waitFor();
   await dialog.getByText(kept).waitFor();
-  await inspectWidths(page, "unlink-dialog");
+  await review(page, "unlink-dialog");
   await button(page, "Keep it linked").click();
   assert.equal((await customer.get("/me")).driverLinked, true);
 
   await offers.unlink(page);
   await shown(page, kept).waitFor();
-  await inspectWidths(page, "offers-unlinked");
+  await review(page, "offers-unlinked");
   await button(page, "History").click();
   await shown(page, "Signed in with the Ride Partner email and password.").waitFor();
   await inspect(page, "link-history");
@@ -83,7 +77,7 @@ test("the dialog before unlinking says what goes up and what stays", async (t) =
     .getByText(savingOf(cars[0]))
     .first()
     .waitFor();
-  await inspectWidths(page, "badge-my-car");
+  await review(page, "badge-my-car");
 });
 
 test("linking during a signed hold offers a restart, with a new signature", async (t) => {
@@ -102,7 +96,7 @@ test("linking during a signed hold offers a restart, with a new signature", asyn
   await acceptButton(page).waitFor();
   await shown(page, "Driver price locked").waitFor();
   await shown(page, "Locked for the life of this subscription").waitFor();
-  await inspectWidths(page, "badge-review");
+  await review(page, "badge-review");
   await sign(page);
   const [signed] = await customer.all("/subscriptions");
   assert.deepEqual([signed.state, signed.monthlyCents], ["signed", car.driverMonthlyCents]);
@@ -114,12 +108,12 @@ test("an outage warns, then pauses the link, and a good check brings it back", a
   await server.advance({ days: 2 });
   const page = await open(t, "/offers", { customer });
   await shown(page, "Your driver prices still apply.").waitFor();
-  await inspectWidths(page, "offers-unreachable");
+  await review(page, "offers-unreachable");
 
   await server.advance({ days: 6 });
   await offers.returnToForeground(page);
   await shown(page, "Ride Partner could not confirm the account for 7 days.").waitFor();
-  await inspectWidths(page, "offers-lapsed");
+  await review(page, "offers-lapsed");
 
   await server.setPartnerOutage(false);
   await button(page, "Check now").click();

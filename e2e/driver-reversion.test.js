@@ -2,11 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatMoney } from "../rules/money.js";
 import { inspect, NARROW, startWebsite, WIDE } from "./support/browser.js";
-import { button } from "./support/checkout.js";
 import * as offers from "./support/offers.js";
+import { button, shown, tab } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
-const { shown, tab } = offers;
 const cars = await offers.offeredCars(server);
 const unlocked = cars.find((car) => car.monthlyCents > 500_00 && car.driverMonthlyCents <= 500_00);
 

@@ -5,7 +5,7 @@ import { licenseScan } from "../server/testing/journeys.js";
 import { startWebsite } from "./support/browser.js";
 import { termsBox } from "./support/checkout.js";
 import { card, consoleOpener } from "./support/console.js";
-import { seen } from "./support/living.js";
+import { seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 

@@ -5,7 +5,9 @@ import { formatExactMoney } from "../rules/money.js";
 import { METHODS } from "../server/testing/journeys.js";
 import { startWebsite } from "./support/browser.js";
 import { fillSheet } from "./support/checkout.js";
-import { button, review, seen, tile } from "./support/living.js";
+import { tile } from "./support/living.js";
+import { button, seen } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 // It is 11 PM on 1 March in Chicago, and already the 2nd in UTC and on the device.
 const { server, open } = await startWebsite({ DEMO_NOW: "2027-03-02T05:00:00Z" });

@@ -2,10 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PASSWORD } from "../server/testing/journeys.js";
 import { inspect, startWebsite, submitSignIn } from "./support/browser.js";
+import { button } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("Acceptance check 1: a coming-soon market shows the waitlist toggle and no cars", async (t) => {
   const page = await open(t, "/");

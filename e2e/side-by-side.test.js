@@ -3,18 +3,9 @@ import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
 import { startWebsite } from "./support/browser.js";
 import { captureLicense } from "./support/camera.js";
-import { button, goOnToDelivery, pay, sign } from "./support/checkout.js";
-import {
-  card,
-  confirm,
-  consoleOpener,
-  field,
-  goTo,
-  handOver,
-  link,
-  sees,
-} from "./support/console.js";
-import { say, seen, tab, tile } from "./support/living.js";
+import { goOnToDelivery, pay, sign } from "./support/checkout.js";
+import { card, confirm, consoleOpener, goTo, handOver, link } from "./support/console.js";
+import { say, tile } from "./support/living.js";
 import {
   badge,
   driverPrice,
@@ -23,6 +14,7 @@ import {
   returnToForeground,
   standardPrice,
 } from "./support/offers.js";
+import { button, field, seen, tab } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openConsole = consoleOpener(open);
@@ -64,8 +56,8 @@ test("the app shows the result of everything that an agent does, from license to
     await goOnToDelivery(app);
     await button(app, "Book pickup").click();
     await openFromQueue("Handovers");
-    await sees(card(desk, "Payments"), "Succeeded");
-    await sees(card(desk, "Contract"), "Driver price: Locked");
+    await seen(card(desk, "Payments"), "Succeeded");
+    await seen(card(desk, "Contract"), "Driver price: Locked");
   });
 
   await t.test("it is made ready and handed over", async () => {
@@ -81,7 +73,7 @@ test("the app shows the result of everything that an agent does, from license to
     await tab(app, "Chat").click();
     await say(app, "Where is the spare tire?");
     await openFromQueue("Chats");
-    await sees(card(desk, "Car"), vehicleName(car));
+    await seen(card(desk, "Car"), vehicleName(car));
     await field(desk, "Reply").fill("Under the trunk floor.");
     await button(desk, "Send").click();
     await seen(app, "Under the trunk floor.");

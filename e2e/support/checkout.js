@@ -1,4 +1,5 @@
 import { METHODS } from "../../server/testing/journeys.js";
+import { button } from "./locators.js";
 
 const SHEET_LABELS = {
   number: "Card number",
@@ -7,8 +8,6 @@ const SHEET_LABELS = {
   routingNumber: "Routing number",
   accountNumber: "Account number",
 };
-
-export const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 export const acceptButton = (page) => button(page, "Accept and sign");
 

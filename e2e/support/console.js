@@ -2,17 +2,13 @@ import { drawSampleLicense, SAMPLE_FIELDS } from "../../demo/sample-license.js";
 import { licenseScan } from "../../server/testing/journeys.js";
 import { STAFF } from "../../server/testing/server.js";
 import { submitSignIn, WIDE } from "./browser.js";
-import { button } from "./checkout.js";
+import { button, field } from "./locators.js";
 
 export const dialog = (page) => page.getByRole("dialog");
 
 export const card = (page, name) => page.getByRole("region", { name, exact: true });
 
-export const field = (scope, label) => scope.getByLabel(label, { exact: true });
-
 export const link = (scope, name) => scope.getByRole("link", { name }).first();
-
-export const sees = (scope, text) => scope.getByText(text).first().waitFor();
 
 export const goTo = (page, name) =>
   link(page.getByRole("navigation", { name: "Console" }), name).click();

@@ -1,10 +1,5 @@
 import { formatMoney } from "../../rules/money.js";
-import { button } from "./checkout.js";
-
-export const tab = (page, name) => page.getByRole("tab", { name });
-
-/** What the user can see: covered screens stay in the page, hidden. */
-export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+import { button, shown } from "./locators.js";
 
 export const badge = (page) => shown(page, /^Driver offer$/);
 
@@ -56,7 +51,7 @@ export async function unlink(page) {
 export const returnToForeground = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event("visibilitychange", { bubbles: true })));
 
-/** Chicago's offers as a linked driver sees them, cheapest first. */
+/** Chicago's offers as a linked driver seen them, cheapest first. */
 export async function offeredCars(server) {
   const scout = await server.linked(await server.signUp());
   return scout.all("/vehicles?marketId=chicago&driverOffer=true");
