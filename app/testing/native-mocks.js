@@ -91,8 +91,6 @@ jest.mock("expo-notifications", () => ({
   dismissAllNotificationsAsync: jest.fn(async () => {}),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
-
 jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));
 // React Navigation's stack and react-native-modal still use InteractionManager, and are told so.
 jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default() {} }));

@@ -34,12 +34,12 @@ function placeFinder(markets) {
 }
 
 /** Answers `{ tooMany }`, or `{ rows: [{ row, values, problems }], ignoredColumns }`. */
-export default async function readFleetFile({ bytes, markets }) {
+export default function readFleetFile({ bytes, markets }) {
   const file = Buffer.from(bytes);
   // Decoding megabytes of accented text takes seconds, so a file that is plainly too long skips it.
   if (file.toString("latin1").match(LINE_WITH_VIN)?.length > MAX_IMPORT_ROWS)
     return { tooMany: true };
-  const { header, columns, ignoredColumns, rows } = await readTable(file);
+  const { header, columns, ignoredColumns, rows } = readTable(file);
   if (rows.length > MAX_IMPORT_ROWS) return { tooMany: true };
   const refusal = header.problem ?? (rows.length === 0 && "There are no cars below the header.");
   if (refusal) return { rows: [{ row: header.row, values: {}, problems: [refusal] }] };

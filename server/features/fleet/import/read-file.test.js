@@ -21,8 +21,8 @@ const markets = [
 ];
 
 const read = (file) => readFleetFile({ bytes: Buffer.from(file), markets });
-const problemsIn = async (file) =>
-  (await read(file)).rows.flatMap(({ row, problems }) => problems.map((text) => `${row}: ${text}`));
+const problemsIn = (file) =>
+  read(file).rows.flatMap(({ row, problems }) => problems.map((text) => `${row}: ${text}`));
 
 const SAMPLE = fs.readFileSync(SAMPLE_FILE, "utf8");
 const withHeader = (change) => SAMPLE.replace(/.*/, change);
@@ -55,7 +55,7 @@ const SAME_AS_THE_SAMPLE = {
 
 for (const [name, file] of Object.entries(SAME_AS_THE_SAMPLE)) {
   test(`a file with ${name} reads as the clean one does`, async () => {
-    const contents = async (source) => (await read(source)).rows.map(({ row, ...rest }) => rest);
+    const contents = async (source) => read(source).rows.map(({ row, ...rest }) => rest);
     const cars = await contents(file);
     assert.deepEqual(cars, await contents(SAMPLE));
     assert.deepEqual(
@@ -70,8 +70,8 @@ test("rows are numbered as a spreadsheet shows them", async () => {
   const rows = [fleetRow({ model: '"Camry\nHybrid"' }), "", ",,,", fleetRow({ year: "soon" })];
   const file = `"Our\nfleet"\n\n${fleetFile(rows)}`;
   const expected = ["7: year is “soon”. Write a number, like 2024."];
-  assert.deepEqual(await problemsIn(file), expected);
-  assert.deepEqual(await problemsIn(`sep=,\n${file}`), expected);
+  assert.deepEqual(problemsIn(file), expected);
+  assert.deepEqual(problemsIn(`sep=,\n${file}`), expected);
 });
 
 test("every bad row is named, with each of its causes", async () => {
@@ -90,7 +90,7 @@ test("every bad row is named, with each of its causes", async () => {
     [{ model: "A\u0000" }, /cannot be read/],
     [{ model: '"Camry' }, /quotation mark/],
   ];
-  const answer = await read(fleetFile(rows.map(([cells]) => fleetRow(cells))));
+  const answer = read(fleetFile(rows.map(([cells]) => fleetRow(cells))));
   assert.equal(answer.rows.length, rows.length);
   answer.rows.forEach(({ problems }, index) =>
     assert.match(problems.join(" "), rows[index][1] ?? /^$/),
@@ -105,18 +105,18 @@ test("a file with no usable header or no cars says so", async () => {
     [`${FLEET_HEADER},Monthly\nx`, /monthly twice/],
     [FLEET_HEADER, /no cars below the header/],
   ];
-  for (const [file, expected] of cases) assert.match((await problemsIn(file)).join(), expected);
+  for (const [file, expected] of cases) assert.match(problemsIn(file).join(), expected);
 });
 
 test("photos are split however they are listed, and unknown columns are reported", async () => {
   const photos = ["https://a.example/w_1,h_2/1.jpg", "https://a.example/2.jpg"];
   for (const between of [" ", "|", ", ", ";", "\n"]) {
     const row = fleetRow({ photos: `"${photos.join(between)}"`, notes: "x" });
-    const { rows, ignoredColumns } = await read(fleetFile([row], `${FLEET_HEADER},photos,Notes`));
+    const { rows, ignoredColumns } = read(fleetFile([row], `${FLEET_HEADER},photos,Notes`));
     assert.deepEqual([rows[0].values.photos, ignoredColumns], [photos, ["Notes"]]);
   }
   const script = fleetFile([fleetRow({ photos: "javascript:alert(1)" })], `${FLEET_HEADER},photos`);
-  assert.match((await problemsIn(script)).join(), /starts with https/);
+  assert.match(problemsIn(script).join(), /starts with https/);
 });
 
 test("amounts are read exactly or refused", () => {
@@ -150,4 +150,17 @@ test("amounts are read exactly or refused", () => {
     (cents) => readCents(formatExactMoney(cents)) === cents,
   );
   fc.assert(roundTrip, { seed: 6, numRuns: 500 });
+});
+
+test("a file with only an accent or two is read as written, in either encoding", () => {
+  for (const model of ["Größe", "Cañón", "Äü", "É"]) {
+    const file = SAMPLE.replace(/[^\0-~]/g, "e").replace("Camry", model);
+    for (const encoding of ["latin1", "utf8"]) {
+      const { rows } = read(Buffer.from(file, encoding));
+      assert.ok(
+        rows.some(({ values }) => values.model.includes(model)),
+        `${model} in ${encoding}`,
+      );
+    }
+  }
 });

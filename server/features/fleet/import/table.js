@@ -1,11 +1,15 @@
 // Turns a fleet file's bytes into its header and its rows, numbered as a spreadsheet shows them.
-import { text as readAll } from "node:stream/consumers";
-import AutoDetectDecoderStream from "autodetect-decoder-stream";
+import iconv from "iconv-lite";
+import jschardet from "jschardet";
 import Papa from "papaparse";
 import { MAX_IMPORT_ROWS } from "../../../../rules/fleet.js";
 import { COLUMNS, REQUIRED_COLUMNS } from "./cells.js";
 import { simplify } from "./values.js";
 
+// Given every encoding to choose from, the detector reads "Cañón" as Cyrillic.
+const SPREADSHEET_ENCODINGS = {
+  detectEncodings: ["UTF-8", "windows-1252", "UTF-16LE", "UTF-16BE"],
+};
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_ROWS = 100;
 const QUOTE_PROBLEM = "A quotation mark in this row is not closed, or has text right after it.";
@@ -51,8 +55,11 @@ function headerProblem(columns) {
 }
 
 /** Answers `{ header: { row, problem }, columns, ignoredColumns, rows: [{ row, cells, problem }] }`. */
-export async function readTable(bytes) {
-  const text = await readAll(new AutoDetectDecoderStream().end(bytes));
+export function readTable(bytes) {
+  const text = iconv.decode(
+    bytes,
+    jschardet.detect(bytes, SPREADSHEET_ENCODINGS).encoding ?? "UTF-8",
+  );
   const filled = filledRows(text.replace(/\r\n?/g, "\n"));
   const top = filled.slice(0, HEADER_WITHIN_ROWS);
   const header = mostBy(top, ({ cells }) => knownColumns(cells)) ?? { row: 1, cells: [] };
