@@ -54,10 +54,10 @@ const SAME_AS_THE_SAMPLE = {
 };
 
 for (const [name, file] of Object.entries(SAME_AS_THE_SAMPLE)) {
-  test(`a file with ${name} reads as the clean one does`, async () => {
-    const contents = async (source) => read(source).rows.map(({ row, ...rest }) => rest);
-    const cars = await contents(file);
-    assert.deepEqual(cars, await contents(SAMPLE));
+  test(`a file with ${name} reads as the clean one does`, () => {
+    const contents = (source) => read(source).rows.map(({ row, ...rest }) => rest);
+    const cars = contents(file);
+    assert.deepEqual(cars, contents(SAMPLE));
     assert.deepEqual(
       cars.flatMap(({ problems }) => problems),
       [],
@@ -66,7 +66,7 @@ for (const [name, file] of Object.entries(SAME_AS_THE_SAMPLE)) {
   });
 }
 
-test("rows are numbered as a spreadsheet shows them", async () => {
+test("rows are numbered as a spreadsheet shows them", () => {
   const rows = [fleetRow({ model: '"Camry\nHybrid"' }), "", ",,,", fleetRow({ year: "soon" })];
   const file = `"Our\nfleet"\n\n${fleetFile(rows)}`;
   const expected = ["7: year is “soon”. Write a number, like 2024."];
@@ -74,7 +74,7 @@ test("rows are numbered as a spreadsheet shows them", async () => {
   assert.deepEqual(problemsIn(`sep=,\n${file}`), expected);
 });
 
-test("every bad row is named, with each of its causes", async () => {
+test("every bad row is named, with each of its causes", () => {
   const vin = "4T1G11AK5PU700101";
   const rows = [
     [{ vin }],
@@ -97,7 +97,7 @@ test("every bad row is named, with each of its causes", async () => {
   );
 });
 
-test("a file with no usable header or no cars says so", async () => {
+test("a file with no usable header or no cars says so", () => {
   const cases = [
     ["", /^1: No header was found/],
     [fleetRow(), /^1: No header was found/],
@@ -108,7 +108,7 @@ test("a file with no usable header or no cars says so", async () => {
   for (const [file, expected] of cases) assert.match(problemsIn(file).join(), expected);
 });
 
-test("photos are split however they are listed, and unknown columns are reported", async () => {
+test("photos are split however they are listed, and unknown columns are reported", () => {
   const photos = ["https://a.example/w_1,h_2/1.jpg", "https://a.example/2.jpg"];
   for (const between of [" ", "|", ", ", ";", "\n"]) {
     const row = fleetRow({ photos: `"${photos.join(between)}"`, notes: "x" });
