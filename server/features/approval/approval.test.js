@@ -101,6 +101,13 @@ test("a declined user may scan again", async () => {
   assert.equal((await scan({}, {}, customer)).outcome, "approved");
 });
 
+test("an agent cannot approve someone under 18", async () => {
+  const { customer, id } = await scan({ dob: "2009-03-10" });
+  const decision = `/staff/license-scans/${id}/decision`;
+  await staff.refused("409 wrong_state", "POST", decision, { decision: "approved" });
+  assert.equal((await customer.get("/me")).approvalStatus, "declined");
+});
+
 for (const verdict of [
   { decision: "declined", reason: "Blurred." },
   { decision: "approved", limitCents: 700_00 },

@@ -1,7 +1,7 @@
 // The whole approval policy. An operator with other criteria replaces `decide`.
 import { isUsIssuer } from "../../../rules/license-issuers.js";
 
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 
 const words = (text) =>
   text
@@ -29,7 +29,8 @@ const matches = (confirmed, barcode) =>
   );
 
 // Compared as text, so someone born on 29 February comes of age on 1 March.
-const isAdult = (dob, today) => `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
+export const isAdult = (dob, today) =>
+  `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
 
 // `reason` is for the user; `cause` is for the agent, and may say more.
 const pending = (cause, reason = "An agent is checking your license.") => ({

@@ -9,7 +9,7 @@ import { withAccount, withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { notify } from "../notifications/notify.js";
 import { findOwnUpload, keepUpload } from "../uploads/uploads.js";
-import { decide, squash } from "./policy.js";
+import { ADULT_AGE, decide, isAdult, squash } from "./policy.js";
 
 const DEFAULT_TIME_ZONE = "America/Chicago";
 const EXPIRED = "This is an expired license. Scan a current one to continue.";
@@ -136,9 +136,14 @@ async function earlierLimit(trx, userId) {
 export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, reason }) {
   const { userId } = found(await findRow(ctx.db, "licenseScans", scanId), "license scan");
   return withUserLock(ctx, userId, async (trx, user) => {
-    const { superseded } = found(await findRow(trx, "licenseScans", scanId), "license scan");
+    const { superseded, dob } = found(await findRow(trx, "licenseScans", scanId), "license scan");
     if (superseded) throw wrongState("This customer has sent a newer scan. Decide on that one.");
     const approved = decision === "approved";
+    if (approved && !isAdult(dob, await licenseToday(ctx, trx, user))) {
+      throw wrongState(
+        `By this birth date the customer is under ${ADULT_AGE}. If it is wrong, ask for a new scan.`,
+      );
+    }
     const scan = await updateRow(trx, "licenseScans", scanId, {
       decision,
       limitCents: approved
