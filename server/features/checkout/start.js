@@ -11,7 +11,7 @@ import { vehicleDescription } from "../catalog/schemas.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
 import { pendingPayments } from "../payments/payments.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
-import { cancelAndRefund, closeOpenPayment, isHold } from "./holds.js";
+import { cancelAndRefund, closeOpenPayment, isHold, isOverdue } from "./holds.js";
 
 function refuseAsOpen(open) {
   const replaceable = isHold(open) && !open.debitSince;
@@ -79,7 +79,13 @@ const describe = (vehicle) =>
 
 async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, providerAsked) {
   await requireApproval(ctx, trx, user);
-  const open = await findOpenSubscription(trx, user.id);
+  let open = await findOpenSubscription(trx, user.id);
+  // The deadline can pass while the partner is asked, or the provider be too slow for the gate.
+  if (open && isOverdue(ctx, open)) {
+    if (!providerAsked) return { closeFirst: open };
+    await cancelAndRefund(ctx, trx, open, "expired");
+    open = undefined;
+  }
   if (open && isHold(open) && open.vehicleId === vehicleId && !replace) return { draft: open };
   if (open && (!replace || !isHold(open) || open.debitSince)) throw refuseAsOpen(open);
 

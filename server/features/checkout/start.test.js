@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startServer } from "../../testing/server.js";
+import { startSubscription } from "./start.js";
 
 // With no sweep, holds must end on time by themselves.
 const server = await startServer({ SWEEP_EVERY_MS: "86400000" });
@@ -121,4 +122,18 @@ test("a hold ends after 30 minutes with no sweep, and signing does not extend it
     `/subscriptions/${subscription.id}/payment-intent`,
   );
   await assert.rejects(server.sign(customer, subscription), /hold_expired/);
+});
+
+test("a hold that ends while a Start is on its way is not answered as the draft", async () => {
+  const { customer, subscription } = await server.reach("signed");
+  const { id, vehicleId, holdExpiresAt } = subscription;
+  await customer.post(`/subscriptions/${id}/payment-intent`);
+  await server.ctx.clock.moveTo(new Date(holdExpiresAt));
+  await startSubscription(server.ctx, customer.id, { vehicleId });
+  const held = (await customer.all("/subscriptions")).map((one) => [one.state, one.cancelReason]);
+  assert.deepEqual(held, [
+    ["draft", null],
+    ["cancelled", "expired"],
+  ]);
+  assert.equal(await statusOf({ id: vehicleId }), "held");
 });
