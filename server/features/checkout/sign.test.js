@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { sha256 } from "../../secrets.js";
+import { breakProvider, dropWebhooks } from "../../testing/faults.js";
 import { METHODS, strokesOf } from "../../testing/journeys.js";
 import { startServer } from "../../testing/server.js";
 
@@ -94,4 +95,16 @@ test("a payment that is processing keeps its terms", async () => {
   await server.advance({ days: 2, minutes: 1 });
   assert.equal((await customer.get(path)).state, "paid");
   assert.equal((await customer.get(`${path}/contract`)).text, contract.text);
+});
+
+test("someone who paid unheard before new terms is not told to sign again", async (t) => {
+  const { customer, path } = await reach("signed");
+  const { clientSecret } = await customer.post(`${path}/payment-intent`);
+  dropWebhooks(t, server);
+  await server.confirm(clientSecret);
+  const mend = breakProvider(t, server.ctx.providers.payments);
+  await publish("Published in an outage.");
+  mend();
+  await customer.refused("409 wrong_state", "POST", `${path}/payment-intent`);
+  assert.equal((await customer.get(path)).state, "paid");
 });

@@ -1,7 +1,7 @@
 import { formatMoney } from "../../../rules/money.js";
 import { vehicleName } from "../../../rules/vehicle.js";
 import { later } from "../../clock.js";
-import { updateRow } from "../../db/rows.js";
+import { findRow, updateRow } from "../../db/rows.js";
 import { wrongState } from "../../errors.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { notify } from "../notifications/notify.js";
@@ -50,7 +50,8 @@ export async function upfrontIntent(ctx, userId, id) {
   await countAttempt(ctx, `intent ${userId}`, { max: 60, minutes: 60 });
   if (!subscription.debitSince && (await hasOldTerms(ctx.db, subscription))) {
     await applyNewTerms(ctx, id);
-    throw termsChanged();
+    // Asking the provider may have shown that it is paid, and then it keeps its terms.
+    if ((await findRow(ctx.db, "subscriptions", id)).state === "draft") throw termsChanged();
   }
   // The provider may say that the open one has ended meanwhile; the second round then knows.
   for (let round = 0; round < 2; round += 1) {
