@@ -124,3 +124,26 @@ test("a reversed month is owed again", async () => {
   const { flagged, balanceDueCents } = await customer.get(path);
   assert.deepEqual([flagged, balanceDueCents], [true, subscription.monthlyCents]);
 });
+
+test("a new method that pays the next car's start fee retries the debt, and the same one does not", async () => {
+  const { customer, statuses } = await driving("returned", METHODS.failsMonthly);
+  await server.advance({ days: 40 });
+  const { subscription } = await server.reach("paid", { customer, method: METHODS.failsMonthly });
+  await server.advance({ minutes: 1 });
+  assert.deepEqual(await statuses(), ["failed", "failed", "failed"]);
+
+  await staff.post(`/staff/subscriptions/${subscription.id}/cancel`);
+  await server.reach("paid", { customer, method: METHODS.good });
+  await server.advance({ minutes: 1 });
+  assert.deepEqual(await statuses(), ["failed", "failed", "failed", "succeeded"]);
+  assert.equal((await customer.get("/billing")).balanceDueCents, 0);
+});
+
+test("a start fee's debit that settles late leaves a method saved meanwhile", async () => {
+  const { customer, subscription, path } = await driving("signed");
+  await server.pay(customer, subscription, METHODS.goodBank);
+  await changeMethod(customer, METHODS.good);
+  await server.advance({ days: 3 });
+  assert.equal((await customer.get(path)).state, "paid");
+  assert.equal((await customer.get("/billing")).method.label, "Visa ending in 4242");
+});

@@ -93,6 +93,23 @@ function changesFor(payment, intent) {
   };
 }
 
+const methodChosenSince = (trx, { userId, createdAt }) =>
+  trx
+    .selectFrom("methodSetups")
+    .select("id")
+    .where("userId", "=", userId)
+    .where("status", "=", "succeeded")
+    .where("createdAt", ">", createdAt)
+    .executeTakeFirst();
+
+/** Keeps the method that paid in the sheet. A new one retries any debt, which the sweep sends. */
+async function saveMethod(ctx, trx, user, before, intent) {
+  // A debit settles days after it was entered, so a method chosen meanwhile is the newer one.
+  if (before.providerStatus === "processing" && (await methodChosenSince(trx, before))) return;
+  const payer = await updateRow(trx, "users", user.id, methodColumns(intent));
+  if (payer.methodRef !== user.methodRef) await ctx.settlement.methodChanged(ctx, trx, payer);
+}
+
 const record = (ctx, { id, userId }, intent) =>
   withUserLock(ctx, userId, async (trx, user) => {
     const before = await findRow(trx, "payments", id);
@@ -102,7 +119,7 @@ const record = (ctx, { id, userId }, intent) =>
     if (!changes.status) return payment;
 
     const savesMethod = payment.status === "succeeded" && !payment.billId && !payment.refundDue;
-    if (savesMethod) await updateRow(trx, "users", userId, methodColumns(intent));
+    if (savesMethod) await saveMethod(ctx, trx, user, before, intent);
     await ctx.settlement.paymentChanged(ctx, trx, { payment, before, user });
     return payment;
   });
