@@ -174,6 +174,14 @@ test("expiry is checked again at Start, signing and handover", async () => {
   );
 });
 
+test("a customer who was declined after paying is not handed the car", async () => {
+  const { customer, subscription } = await server.reach("scheduled");
+  const [{ id }] = await customer.all("/license-scans");
+  await staff.post(`/staff/license-scans/${id}/decision`, { decision: "declined" });
+  const handover = `/staff/subscriptions/${subscription.id}/handover`;
+  await staff.refused("409 not_approved", "POST", handover);
+});
+
 test("a photo that was never used is cleared after a week", async () => {
   const { customer, frontImageRef } = await scan();
   const { ref } = (await customer.upload(await blankPhoto())).body;
