@@ -22,7 +22,13 @@ export default function ApprovalScreen({ route }) {
   }
   const lapsedOn = scan && isExpired(scan.expiry) ? scan.expiry : null;
   if (!scan || scanningAgain || lapsedOn) {
-    return <ScanStep lapsedOn={lapsedOn} onSubmitted={() => setScanningAgain(false)} />;
+    return (
+      <ScanStep
+        lapsedOn={lapsedOn}
+        replacesApproval={scan?.decision === "approved" && !lapsedOn}
+        onSubmitted={() => setScanningAgain(false)}
+      />
+    );
   }
   return (
     <DecisionStep

@@ -136,6 +136,17 @@ test("a decline gives its reason, and the user may scan again", async () => {
   expect(await screen.findByRole("button", { name: "Scan the front" })).toBeOnTheScreen();
 });
 
+test("an approved user is warned that a new scan replaces the approval", async () => {
+  const warning = "A new scan replaces your approval";
+  await openApproval();
+  await scanWithCamera({ data: barcode() });
+  expect(screen.queryByText(warning)).toBeNull();
+  await press("Submit for approval");
+  await screen.findByText("You're approved");
+  await press("Scan a new license");
+  expect(await screen.findByText(warning)).toBeOnTheScreen();
+});
+
 test("failed uploads lose neither the photos nor the details", async () => {
   await openApproval();
   await screen.findByText("Scan your driver's license");

@@ -26,7 +26,7 @@ const LEAVE_QUESTION = {
 };
 
 /** `lapsedOn` is the expiry of the license on file, once it has passed. */
-export default function ScanStep({ lapsedOn, onSubmitted }) {
+export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
   const license = useLicenseForm({ onSubmitted });
   const { photos, reading, details, showsDetails } = license;
   const [cameraSide, setCameraSide] = useState(null);
@@ -94,6 +94,12 @@ export default function ScanStep({ lapsedOn, onSubmitted }) {
         <Notice
           title="You have an expired license on file"
           message={`It was valid through ${formatDay(lapsedOn)}. Scan your new one.`}
+        />
+      )}
+      {replacesApproval && (
+        <Notice
+          title="A new scan replaces your approval"
+          message="If our team has to check it, you can't start or sign for a car until they approve it. Nothing changes until you submit."
         />
       )}
       <Card style={styles.slots}>
