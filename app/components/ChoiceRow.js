@@ -14,7 +14,6 @@ export default function ChoiceRow({
   role = "radio",
   selected = false,
   disabled,
-  right,
   onPress,
   style,
   ...content
@@ -29,7 +28,6 @@ export default function ChoiceRow({
       style={[rowStyle, styles.row, selected && styles.selected, style]}
     >
       <RowContent iconColor={selected ? color : undefined} {...content} />
-      {right}
       <Icon name={MARKS[role][Number(selected)]} size={22} color={color} />
     </Touchable>
   );

@@ -7,7 +7,7 @@ import Button from "./Button";
 export default function TotalAction({ caption, total, ...button }) {
   return (
     <View style={styles.row}>
-      <View>
+      <View style={styles.total}>
         <AppText variant="caption">{caption}</AppText>
         <AppText variant="title">{total}</AppText>
       </View>
@@ -21,10 +21,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: space.lg,
     rowGap: space.sm,
   },
-  button: { flexGrow: 1, maxWidth: 220, borderRadius: radii.pill },
+  // Takes the spare room, so the button grows only when it has a line to itself.
+  total: { flexGrow: 100 },
+  button: { flexGrow: 1, minWidth: "50%", borderRadius: radii.pill },
   glow: { boxShadow: shadows.glow },
 });

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-import { space } from "../../constants/theme";
 import { parseTypedDay } from "../../utils/typedDay";
 import AppText from "../AppText";
 import Card from "../Card";
@@ -28,29 +26,8 @@ export default function LicenseFields({ control, scanned, isExpired, onSubmit })
       <FormField {...field} {...AS_PRINTED} name="fullName" label="Full name" />
       <FormField {...field} {...AS_PRINTED} name="licenseNumber" label="License number" />
       <FormField {...field} {...AS_PRINTED} name="issuingState" label="State" />
-      <View style={styles.row}>
-        <FormField
-          {...field}
-          {...DAY}
-          name="dob"
-          label="Date of birth"
-          validate={dayError}
-          style={styles.half}
-        />
-        <FormField
-          {...field}
-          {...DAY}
-          name="expiry"
-          label="Expiry date"
-          validate={expiryError}
-          style={styles.half}
-        />
-      </View>
+      <FormField {...field} {...DAY} name="dob" label="Date of birth" validate={dayError} />
+      <FormField {...field} {...DAY} name="expiry" label="Expiry date" validate={expiryError} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  half: { flexGrow: 1, flexBasis: 140 },
-});

@@ -42,7 +42,15 @@ export default function Specs({ vehicle: { color, transmission, fuel, seats, vin
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", gap: 0, paddingHorizontal: 0, paddingVertical: space.md },
-  fact: { flex: 1, alignItems: "center", gap: 2 },
-  divided: { borderLeftWidth: 1, borderLeftColor: colors.line },
+  strip: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 0,
+    rowGap: space.md,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+  },
+  fact: { flexGrow: 1, minWidth: "33%", alignItems: "center", gap: 2, paddingHorizontal: space.xs },
+  // A fact that large text pushes to a new line has its divider on the panel's own edge.
+  divided: { marginLeft: -1, borderLeftWidth: 1, borderLeftColor: colors.line },
 });

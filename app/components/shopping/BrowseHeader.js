@@ -35,10 +35,11 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
               <AppText variant="tiny" color={colors.onDarkMuted}>
                 Cars in
               </AppText>
+              {/* Any larger, and "Philadelphia" breaks in two between the buttons. */}
               <AppText
                 variant={wide ? "title" : "cardTitle"}
+                maxFontSizeMultiplier={1.5}
                 color={colors.onDark}
-                numberOfLines={2}
               >
                 {place}
               </AppText>

@@ -36,15 +36,11 @@ export default function LotFinder({ lots, selectedId, onSelect }) {
             subtitle={`${lot.address}\n${lot.hours}`}
             selected={lot.id === selectedId}
             onPress={() => toggle(lot)}
-            right={
-              <View style={styles.stock}>
-                <AppText variant="strong">{countOf(lot.vehicleCount, "car")}</AppText>
-                {lot.fromCents != null && (
-                  <AppText variant="caption" color={colors.accentText}>
-                    from {formatMoney(lot.fromCents)}
-                  </AppText>
-                )}
-              </View>
+            pill={
+              <AppText variant="caption" color={colors.accentText} style={styles.stock}>
+                {countOf(lot.vehicleCount, "car")}
+                {lot.fromCents != null && ` from ${formatMoney(lot.fromCents)}`}
+              </AppText>
             }
           />
         ))}
@@ -59,5 +55,5 @@ const styles = StyleSheet.create({
   wideMap: { flex: 2, height: 400 },
   list: { gap: space.sm },
   wideList: { flex: 1 },
-  stock: { alignItems: "flex-end" },
+  stock: { flexShrink: 1 },
 });

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   actions: { gap: space.md, marginTop: space.md },
-  pair: { flexDirection: "row", gap: space.md },
-  half: { flex: 1 },
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  half: { flexGrow: 1, minWidth: "47%" },
 });
