@@ -32,6 +32,8 @@ export default function SignInScreen({ route: { params } }) {
     signingUp,
     onSignedIn: leaveSignIn,
   });
+  const reason = REASONS.get(params?.reason);
+  const greeting = reason ? "Sign in to continue" : "Welcome back";
   const canReset = useSettings()?.passwordReset;
   const thenFocus = (name) => ({
     enterKeyHint: "next",
@@ -48,14 +50,11 @@ export default function SignInScreen({ route: { params } }) {
   return (
     <Screen
       maxWidth={FORM_WIDTH}
-      header={<PageHeader title={signingUp ? "Create your account" : "Welcome back"} />}
+      header={<PageHeader title={signingUp ? "Create your account" : greeting} />}
     >
       <FormIntro
         icon="car-sport"
-        message={
-          REASONS.get(params?.reason) ??
-          "One account for your car, your contract and your payments."
-        }
+        message={reason ?? "One account for your car, your contract and your payments."}
       />
       <SegmentedTabs
         label="Sign in or sign up"
