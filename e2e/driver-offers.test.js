@@ -119,3 +119,12 @@ test("an outage warns, then pauses the link, and a good check brings it back", a
   await button(page, "Check now").click();
   await offers.badge(page).waitFor();
 });
+
+test("a subscriber learns before linking that their contract keeps its price", async (t) => {
+  const { customer } = await server.reach("paid", {
+    customer: await server.approved({ marketId: "denver" }),
+  });
+  const page = await open(t, "/offers", { customer });
+  await button(page, "Link with Ride Partner").waitFor();
+  await shown(page, "keeps its standard price").waitFor();
+});

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { keptPriceText } from "../../../rules/driver-link";
+import { HOLD_STATES } from "../../../rules/subscription-states";
 import Button from "../../components/Button";
 import LightHeader from "../../components/LightHeader";
 import Notice from "../../components/Notice";
@@ -29,6 +30,10 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
   const column = [styles.column, wide && styles.half];
   const byConsent = linkMethods.includes("consent");
   const first = status === "none";
+  const keepsDriverPrice = status === "unlinked" && subscription?.priceBasis === "driver";
+  // Linking can still lower an unpaid hold, but not a car that is paid for.
+  const keepsStandardPrice =
+    first && subscription?.priceBasis === "standard" && !HOLD_STATES.includes(subscription.state);
   const linkStatus = <LinkStatus status={status} partnerName={partnerName} />;
 
   return (
@@ -42,7 +47,7 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
         />
       }
     >
-      {status === "unlinked" && subscription?.priceBasis === "driver" && (
+      {(keepsDriverPrice || keepsStandardPrice) && (
         <Notice tone="planned" icon="lock-closed" message={keptPriceText(subscription)} />
       )}
       {status in LOSSES && <LossNotice status={status} />}
