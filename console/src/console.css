@@ -66,6 +66,21 @@ h2 {
   --input-bd: var(--color-fieldEdge) !important;
 }
 
+/* A 44-point target around a line of text, which takes no room. */
+.mantine-Anchor-root,
+.mantine-Checkbox-label,
+.mantine-Radio-label,
+.mantine-Switch-label {
+  position: relative;
+  margin-block: -0.8125rem;
+  border-block: 0.8125rem solid transparent;
+}
+
+/* The whole row already leads there, and the line under the link stays selectable. */
+td:first-child .mantine-Anchor-root {
+  position: static;
+}
+
 .mantine-Checkbox-input:not(:checked, [data-error]),
 .mantine-Radio-radio:not(:checked) {
   border-color: var(--color-fieldEdge);
@@ -74,7 +89,7 @@ h2 {
 .mantine-SegmentedControl-label {
   color: var(--color-text);
   font-weight: 700;
-  line-height: 1.75rem;
+  line-height: 2.25rem;
 }
 
 .mantine-InputWrapper-label {

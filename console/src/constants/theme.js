@@ -69,7 +69,10 @@ export const theme = createTheme({
       closeOnClickOutside: false,
       closeButtonProps: { "aria-label": "Close", size: "xl" },
     }),
-    Notification: withDefaults({ radius: "lg", closeButtonProps: { "aria-label": "Dismiss" } }),
+    Notification: withDefaults({
+      radius: "lg",
+      closeButtonProps: { "aria-label": "Dismiss", size: "xl" },
+    }),
     NativeSelect: field,
     NumberInput: field,
     PasswordInput: field,

@@ -52,7 +52,7 @@ const closeMaintenance = ({ id, vehicle }) =>
     values: { status: "done" },
     fields: (form) => (
       <Radio.Group label="What happened" {...form.getInputProps("status")}>
-        <Stack gap="sm" mt="xs">
+        <Stack gap="xl" mt="md">
           <Radio value="done" label="The work was done" />
           <Radio value="cancelled" label="It did not take place" />
         </Stack>
