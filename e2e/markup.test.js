@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import { test } from "node:test";
 import { fleetFile, fleetRow, sendFleet } from "../server/testing/fleet.js";
 import { licenseScan } from "../server/testing/journeys.js";
@@ -46,4 +47,8 @@ test("markup shows as text in the console and in the signed contract", async (t)
   await showsAsText(page, "/console/cars", [MODEL]);
   const path = `/console/subscriptions/${subscription.id}`;
   await showsAsText(page, path, [NAME, MODEL], card(page, "Contract"));
+
+  const pdf = await customer.get(`/subscriptions/${subscription.id}/contract.pdf`);
+  const printed = execFileSync("pdftotext", ["-", "-"], { input: pdf, encoding: "utf8" });
+  assert.ok(printed.replace(/\s+/g, " ").includes(NAME), "the PDF prints the name as typed");
 });

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PASSWORD } from "../server/testing/journeys.js";
 import { inspect, startWebsite, submitSignIn } from "./support/browser.js";
-import { button } from "./support/locators.js";
+import { button, field, seen } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 
@@ -72,6 +73,30 @@ test("signing up names what is wrong and loses nothing typed", async (t) => {
     password: PASSWORD,
   });
   assert.equal(user.name, "Zoë <b>O'Neil</b>");
+});
+
+test("a forgotten password is reset with the mailed code, which signs the user in", async (t) => {
+  const { email, id } = await server.signUp();
+  const password = "a brand new password";
+  const mailed = new Promise((resolve) => {
+    t.mock.method(server.ctx.providers.mail, "send", async (message) => resolve(message));
+  });
+  const page = await open(t, "/welcome");
+  await button(page, "Sign in").click();
+  await button(page, "Forgot your password?").click();
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await button(page, "Send code").click();
+  await seen(page, `If ${email} has an account`);
+  await review(page, "password-reset");
+
+  const { to, text } = await mailed;
+  assert.equal(to, email);
+  await field(page, "Code").fill(text.match(/\d{8}/)[0]);
+  await field(page, "New password").fill(password);
+  await button(page, "Set password and sign in").click();
+  await page.waitForURL("/cars?market=chicago");
+  await button(page, "Your account (JS)").waitFor();
+  assert.equal((await server.guest.post("/auth/login", { email, password })).user.id, id);
 });
 
 test("a session that the server has ended returns to Welcome, in every tab", async (t) => {
