@@ -85,7 +85,7 @@ test("an agent reads and answers a chat, beside the customer's car", async (t) =
   await inspect(page, "console-queue-chats");
   await link(page, "Luis Ortega").click();
   await page.getByAltText("Customer's photo").waitFor();
-  await seen(card(page, "Payments"), "Start fee");
+  await seen(card(page, "Payments"), "Upfront fee");
   await seen(card(page, "Driver link"), "Linked");
 
   await page.route(`**/api/staff/chats/${customer.id}`, (route) => route.abort(), { times: 1 });
@@ -122,7 +122,7 @@ test("customers are searched by the server, on a phone too", async (t) => {
   await seen(page, "Nothing matches");
   await field(page, "Search").fill("nguyen");
   await link(page, "José Nguyễn").click();
-  await seen(card(page, "Payments"), "Start fee");
+  await seen(card(page, "Payments"), "Upfront fee");
   await inspect(page, "console-customer");
 
   await page.goBack();

@@ -35,7 +35,7 @@ const RULES = {
         + round(monthly_cents::numeric * (billed_until - opens) / (closes - opens)) as owed) o
     where billed is distinct from owed`,
 
-  "the provider kept exactly the start fee and the bills, less what is still owed": sql`
+  "the provider kept exactly the upfront fee and the bills, less what is still owed": sql`
     select s.id, s.state, kept, due from subscriptions s,
       lateral (select coalesce(sum(i.amount_cents), 0) as kept from payments p
         join provider_intents i on i.id = p.provider_ref

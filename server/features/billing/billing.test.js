@@ -125,7 +125,7 @@ test("a reversed month is owed again", async () => {
   assert.deepEqual([flagged, balanceDueCents], [true, subscription.monthlyCents]);
 });
 
-test("a new method that pays the next car's start fee retries the debt, and the same one does not", async () => {
+test("a new method that pays the next car's upfront fee retries the debt, and the same one does not", async () => {
   const { customer, statuses } = await driving("returned", METHODS.failsMonthly);
   await server.advance({ days: 40 });
   const { subscription } = await server.reach("paid", { customer, method: METHODS.failsMonthly });
@@ -139,7 +139,7 @@ test("a new method that pays the next car's start fee retries the debt, and the 
   assert.equal((await customer.get("/billing")).balanceDueCents, 0);
 });
 
-test("a start fee's debit that settles late leaves a method saved meanwhile", async () => {
+test("an upfront fee's debit that settles late leaves a method saved meanwhile", async () => {
   const { customer, subscription, path } = await driving("signed");
   await server.pay(customer, subscription, METHODS.goodBank);
   await changeMethod(customer, METHODS.good);

@@ -202,7 +202,7 @@ test("an agent's cancel refunds, and frees the car", async () => {
   assert.equal(await providerStatus(server, (await payments())[0]), "refunded");
 });
 
-test("a car with no start fee still saves a method", async () => {
+test("a car with no upfront fee still saves a method", async () => {
   const customer = await server.approved({ marketId: "denver" });
   const vehicle = await server.cheapestCar(customer);
   await staff.patch(`/staff/vehicles/${vehicle.id}`, { upfrontCents: 0 });

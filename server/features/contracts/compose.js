@@ -15,7 +15,7 @@ function summarize(subscription) {
   return [
     ["Car", `${vehicleName(vehicle)}, ${formatMiles(vehicle.mileage)}`],
     ["VIN", vehicle.vin],
-    ["Due today", `${money(subscription.upfrontCents)} start fee`],
+    ["Due today", `${money(subscription.upfrontCents)} upfront fee`],
     ["Monthly amount", money(monthlyCents)],
     ...(subscription.priceBasis === "driver" ? [["Driver price", driverPrice]] : []),
     ["First monthly payment", `One month after handover, estimated ${estimate}`],

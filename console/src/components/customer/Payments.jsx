@@ -12,7 +12,7 @@ function PaymentRow({ payment, brief }) {
   const { kind, fromDate, untilDate, methodLabel, providerRef, failureMessage } = payment;
   const purpose =
     kind === "upfront"
-      ? "Start fee"
+      ? "Upfront fee"
       : `${formatDay(fromDate)} to ${formatDay(addDays(untilDate, -1))}`;
   const when = [formatMoment(payment.createdAt), ...(brief ? [] : [methodLabel, providerRef])];
   const lines = [when.filter(Boolean).join(" · "), failureMessage];

@@ -15,7 +15,7 @@ const dayIfAny = (day) => day && formatDay(day);
 
 function moneyFacts({ priceBasis, monthlyCents, nextChargeDate, nextChargeCents, ...rest }) {
   return {
-    "Start fee": formatMoney(rest.upfrontCents),
+    "Upfront fee": formatMoney(rest.upfrontCents),
     ...(priceBasis === "driver"
       ? {
           "Driver price, locked": <DriverPrice cents={monthlyCents} />,
