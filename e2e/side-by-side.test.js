@@ -115,7 +115,7 @@ test("the app shows the result of everything that an agent does, from license to
     await button(desk, "Take back").click();
     await field(desk, "Odometer").fill(String(car.mileage + 120));
     await confirm(desk, "Confirm return");
-    await button(app, "Browse cars").waitFor();
+    await button(app, "Find your next car").waitFor();
     const [{ state, monthlyCents }] = await customer.all("/subscriptions");
     assert.deepEqual([state, monthlyCents], ["returned", car.driverMonthlyCents]);
   });
