@@ -8,11 +8,13 @@ import { countAttempt, forgetAttempts } from "./attempts.js";
 import { withAccount } from "./lock.js";
 
 const SESSION_LIFE_MS = { customer: 90 * DAY, staff: 12 * HOUR };
+// One of OWASP's settings. Above 32 MB, glibc gives the memory back when a hash is done.
+const ARGON2_COST = { memoryCost: 46 * 1024, timeCost: 1 };
 
 export const normalEmail = (email) => email.trim().toLowerCase();
 
 // The same password typed on two keyboards can differ in how its accents are encoded.
-export const hashPassword = (password) => hash(password.normalize("NFKC"));
+export const hashPassword = (password) => hash(password.normalize("NFKC"), ARGON2_COST);
 
 export const findByEmail = (db, email) =>
   db.selectFrom("users").selectAll().where("email", "=", normalEmail(email)).executeTakeFirst();
