@@ -16,7 +16,7 @@ const BUNDLES = [
 ];
 const NOT_SOURCE = /^(node_modules|ios|android|generated|testing|\..*|.*\.test\.jsx?)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|wasm|ttf|ico)$/;
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 11 } };
 
 function filesIn(folder, skip) {
   return fs.readdirSync(folder, { withFileTypes: true }).flatMap((entry) => {

@@ -48,3 +48,7 @@ export function useServerList(options) {
 /** Starts a list's first page before the screen that shows it has rendered. */
 export const prefetchServerList = (options) =>
   queryClient.prefetchInfiniteQuery(listOptions(useSession.getState(), options));
+
+/** The items of that first page, if they are at hand. */
+export const storedFirstPage = (options) =>
+  queryClient.getQueryData(listOptions(useSession.getState(), options).queryKey)?.pages[0].items;

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, layout, radii } from "../../constants/theme";
-import { photoUrl } from "../../utils/photoUrl";
+import { CARD_WIDTH, photoUrl } from "../../utils/photoUrl";
 import Icon from "../Icon";
 import Picture from "../Picture";
 
 /** One of a car's `photos`. `width` is about how wide it shows, which picks the file's size. */
-export default function CarPhoto({ photo, alt = "", width = 400, style, children }) {
+export default function CarPhoto({ photo, alt = "", width = CARD_WIDTH, style, children }) {
   const [broken, setBroken] = useState(null);
   return (
     <View style={[styles.frame, style]}>

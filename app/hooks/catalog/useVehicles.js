@@ -1,5 +1,5 @@
 import { api } from "../../api";
-import { prefetchServerList, useServerList } from "../useServerQuery";
+import { prefetchServerList, storedFirstPage, useServerList } from "../useServerQuery";
 
 const PAGE_SIZE = 24;
 
@@ -11,6 +11,8 @@ const listOf = (filters) => ({
 });
 
 export const prefetchVehicles = (filters) => prefetchServerList(listOf(filters));
+
+export const storedVehicles = (filters) => storedFirstPage(listOf(filters));
 
 /** A market's available cars, by the filters of GET /vehicles. */
 export default function useVehicles(filters, { enabled = true } = {}) {
