@@ -15,7 +15,7 @@ await import("./start.js");
 const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ?? `http://${lanAddress}:${process.env.PORT ?? 3000}`;
 console.log(`Phones on this network reach the server at ${apiUrl}\n`);
-await npm(["exec", "--workspace", "app", "--", "expo", "start", ...process.argv.slice(3)], {
+await npm(["exec", "--workspace", "app", "--", "expo", "start"], {
   EXPO_PUBLIC_API_URL: apiUrl,
   EXPO_OFFLINE: "1",
 });
