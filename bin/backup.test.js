@@ -4,11 +4,11 @@ import path from "node:path";
 import { after, test } from "node:test";
 import { runCommand, scratchFolder } from "../server/testing/command.js";
 import { contentsOf } from "../server/testing/contents.js";
-import { lastingDatabase } from "../server/testing/database.js";
+import { embeddedFolder, lastingDatabase } from "../server/testing/database.js";
 import { startServer } from "../server/testing/server.js";
 
 const folder = scratchFolder();
-const source = { DATA_DIR: path.join(folder, "source") };
+const source = await embeddedFolder();
 const file = path.join(folder, "all.backup");
 
 // The embedded database's backup goes into PostgreSQL when the tests run there.

@@ -22,10 +22,10 @@ async function openServerPool(connectionString, log) {
 }
 
 /** Opens PostgreSQL when there is a URL, and otherwise the embedded database. */
-export async function connect({ databaseUrl, dataDir }, log) {
+export async function connect({ databaseUrl, ...embedded }, log) {
   const pool = databaseUrl
     ? await openServerPool(databaseUrl, log)
-    : await (await import("./embedded.js")).openEmbeddedPool(dataDir, { types, log });
+    : await (await import("./embedded.js")).openEmbeddedPool(embedded, { types, log });
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

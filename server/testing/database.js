@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import path from "node:path";
 import pg from "pg";
 import { scratchFolder } from "./command.js";
+import { emptyCluster } from "./empty-cluster.js";
 
 /** Set this to run the tests on PostgreSQL. Each server then gets a new database there. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || undefined;
@@ -14,9 +16,7 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** Settings for an empty database, and a function that removes it. */
-export async function freshDatabase() {
-  if (!POSTGRES_URL) return { env: { DATA_DIR: ":memory:" }, drop: async () => {} };
+async function newPostgresDatabase() {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await administer(`create database ${name}`);
   const url = new URL(POSTGRES_URL);
@@ -27,6 +27,19 @@ export async function freshDatabase() {
   };
 }
 
-/** The same for one that outlasts its server. */
+/** An empty database for one server, as settings in `env` or an `image`, and `drop` to remove it. */
+export const freshDatabase = async () =>
+  POSTGRES_URL ? newPostgresDatabase() : { image: await emptyCluster(), drop: async () => {} };
+
+/** Settings for an empty embedded database on disk. */
+export async function embeddedFolder() {
+  const DATA_DIR = scratchFolder();
+  const { PGlite } = await import("@electric-sql/pglite");
+  const loadDataDir = await emptyCluster();
+  await (await PGlite.create(path.join(DATA_DIR, "postgres"), { loadDataDir })).close();
+  return { DATA_DIR };
+}
+
+/** An empty database that outlasts its server, as `{ env, drop }`. */
 export const lastingDatabase = async () =>
-  POSTGRES_URL ? freshDatabase() : { env: { DATA_DIR: scratchFolder() }, drop: async () => {} };
+  POSTGRES_URL ? newPostgresDatabase() : { env: await embeddedFolder(), drop: async () => {} };

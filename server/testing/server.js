@@ -27,7 +27,7 @@ export async function startServer(settings = {}) {
   const shared = settings.DATABASE_URL ?? settings.DATA_DIR;
   const database = shared ? undefined : await freshDatabase();
   const env = { ...TEST_ENV, ...database?.env, ...settings };
-  const server = await serve(readConfig(env));
+  const server = await serve({ ...readConfig(env), image: database?.image });
   async function close() {
     await server.close();
     await database?.drop();
