@@ -1,5 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import DataLoader from "dataloader";
+import { runPrepared } from "../db/prepared.js";
 import { Refusal, signedOut } from "../errors.js";
 import { expireOverdueHolds } from "../features/checkout/holds.js";
 import { sha256 } from "../secrets.js";
@@ -21,15 +22,9 @@ const LOOK_UP = {
 };
 
 async function lookUp({ pool, clock }, tokenHashes) {
-  const client = await pool.connect();
-  try {
-    const values = [[...new Set(tokenHashes)], clock.wall()];
-    const { rows } = await client.query({ ...LOOK_UP, values });
-    const users = new Map(rows.map((row) => [row.tokenHash, row]));
-    return tokenHashes.map((hash) => ({ ...rows[0], user: users.get(hash) }));
-  } finally {
-    client.release();
-  }
+  const rows = await runPrepared(pool, LOOK_UP, [[...new Set(tokenHashes)], clock.wall()]);
+  const users = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((hash) => ({ ...rows[0], user: users.get(hash) }));
 }
 
 /**

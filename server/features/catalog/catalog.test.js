@@ -78,6 +78,15 @@ test("a new price and a new hold show in the very next answer", async () => {
   assert.equal((await guest.get(`/vehicles/${car.id}`)).status, "held");
 });
 
+test("a page that was just read shows its lot's new name and its car's new mileage", async () => {
+  const firstCar = async () => (await guest.get("/vehicles?marketId=seattle")).items[0];
+  const car = await firstCar();
+  await staff.patch(`/staff/lots/${car.lotId}`, { name: "Pier 9" });
+  assert.deepEqual(await firstCar(), { ...car, lotName: "Pier 9" });
+  await staff.patch(`/staff/vehicles/${car.id}`, { mileage: car.mileage + 1 });
+  assert.deepEqual(await firstCar(), { ...car, lotName: "Pier 9", mileage: car.mileage + 1 });
+});
+
 test("a saved car that someone else took stays saved, marked unavailable", async () => {
   const saver = await server.signUp();
   const car = await server.cheapestCar(saver);

@@ -3,16 +3,10 @@ import { dayIn } from "../../clock.js";
 import { pageOfArray } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
 import * as s from "../../http/schema.js";
+import { createPageWriter, findPage } from "./browse.js";
 import { createCatalogCache } from "./cache.js";
 import { Lot, Market, Vehicle, vehicleFilters } from "./schemas.js";
-import {
-  countVehicles,
-  findVehicle,
-  listLots,
-  listVehicles,
-  presentVehicle,
-  similarVehicles,
-} from "./vehicles.js";
+import { findVehicle, listLots, presentVehicle, similarVehicles } from "./vehicles.js";
 
 const inMarket = { marketId: s.marketId };
 const sort = s.oneOf(["price_asc", "price_desc"]);
@@ -20,6 +14,7 @@ const sort = s.oneOf(["price_asc", "price_desc"]);
 export async function catalogRoutes(app, { ctx }) {
   const { db, clock } = ctx;
   const remember = createCatalogCache();
+  const writePage = createPageWriter(db);
   const allMarkets = (request) =>
     remember(request, "markets", () =>
       db.selectFrom("markets").selectAll().orderBy("name").execute(),
@@ -56,18 +51,11 @@ export async function catalogRoutes(app, { ctx }) {
       reply: s.listOf(Vehicle, { total: s.integer }),
     }),
     async (request, reply) => {
-      const json = await remember(request, request.url, async (driverLinked) => {
-        const { cursor, limit, sort, ...filters } = request.query;
-        const [page, total] = await Promise.all([
-          listVehicles(db, request.query, driverLinked),
-          remember(request, JSON.stringify(filters), () =>
-            countVehicles(db, filters, driverLinked),
-          ),
-        ]);
-        return Buffer.from(reply.serialize({ ...page, total }));
-      });
+      const page = await remember(request, request.url, (driverLinked) =>
+        findPage(ctx, request.query, driverLinked),
+      );
       reply.type("application/json; charset=utf-8");
-      return json;
+      return writePage(page);
     },
   );
 

@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 import { priceFor } from "../../../rules/price.js";
-import { mapPage, pageOf } from "../../db/paging.js";
 import { found } from "../../errors.js";
 
 const SIMILAR_COUNT = 4;
@@ -38,6 +37,9 @@ export const findVehicle = async (db, id) =>
     "car",
   );
 
+// Seeing two plain bounds, a prepared plan expects a few cars between them and sorts them all.
+const atMost = (price, cents) => sql`(${sql.ref(price)}, vehicles.seq) < (${cents}::bigint + 1, 0)`;
+
 /** The cars that a viewer can start in a live market, narrowed by Browse's filters. */
 export function availableVehicles(db, filters, driverLinked) {
   const { marketId, bodyType, lotId, minCents, maxCents, driverOffer } = filters;
@@ -51,16 +53,8 @@ export function availableVehicles(db, filters, driverLinked) {
     .$if(bodyType !== undefined, (cars) => cars.where("bodyType", "=", bodyType))
     .$if(lotId !== undefined, (cars) => cars.where("lotId", "=", lotId))
     .$if(minCents !== undefined, (cars) => cars.where(price, ">=", minCents))
-    .$if(maxCents !== undefined, (cars) => cars.where(price, "<=", maxCents))
+    .$if(maxCents !== undefined, (cars) => cars.where(atMost(price, maxCents)))
     .$if(driverOffer === true, (cars) => cars.where(hasOffer));
-}
-
-export async function listVehicles(db, query, driverLinked) {
-  const page = await pageOf(withDetails(availableVehicles(db, query, driverLinked)), query, {
-    by: [shownPriceColumn(driverLinked), "seq"],
-    direction: query.sort === "price_desc" ? "desc" : "asc",
-  });
-  return mapPage(page, (vehicle) => presentVehicle(vehicle, driverLinked));
 }
 
 export async function countVehicles(db, filters, driverLinked) {
