@@ -1,5 +1,9 @@
+import http from "node:http";
+import https from "node:https";
+import { text } from "node:stream/consumers";
 import { Webhook } from "standardwebhooks";
-import { Agent, request } from "undici";
+
+const IDLE_CONNECTION_MS = 4000;
 
 /**
  * The adapter for a provider that speaks the stand-in's HTTP API. docs/payments.md says what each
@@ -7,21 +11,27 @@ import { Agent, request } from "undici";
  */
 export default function createPaymentsAdapter(config) {
   const webhooks = new Webhook(config.paymentsWebhookSecret, { format: "raw" });
-  const dispatcher = new Agent();
+  // Not fetch, which is too slow for a billing day.
+  const { Agent, request } = new URL(config.paymentsUrl).protocol === "https:" ? https : http;
+  const agent = new Agent({ keepAlive: true, timeout: IDLE_CONNECTION_MS });
 
   async function call(method, path, { key, body } = {}) {
-    const response = await request(`${config.paymentsUrl}/v1/${path}`, {
+    const options = {
       method,
-      dispatcher,
+      agent,
       headers: {
         authorization: `Bearer ${config.paymentsApiKey}`,
         "content-type": "application/json",
-        "idempotency-key": key,
+        ...(key && { "idempotency-key": key }),
       },
-      body: body && JSON.stringify(body),
       signal: AbortSignal.timeout(config.paymentsTimeoutMs),
-    });
-    const answer = await response.body.text();
+    };
+    const response = await new Promise((resolve, reject) =>
+      request(`${config.paymentsUrl}/v1/${path}`, options, resolve)
+        .on("error", reject)
+        .end(body && JSON.stringify(body)),
+    );
+    const answer = await text(response);
     if (response.statusCode !== 200)
       throw new Error(`The provider answered ${response.statusCode}`);
     return JSON.parse(answer);
@@ -36,6 +46,6 @@ export default function createPaymentsAdapter(config) {
     cancel: (ref) => call("POST", `${intentPath(ref)}/cancel`),
     refund: (ref) => call("POST", `${intentPath(ref)}/refund`),
     readWebhook: (body, headers) => ({ key: webhooks.verify(body, headers).key }),
-    close: () => dispatcher.destroy(),
+    close: () => agent.destroy(),
   };
 }
