@@ -1,7 +1,14 @@
+// The sweep waits for mail, and by default a silent server would hold it up for ten minutes.
+const SILENCE_MS = 30_000;
+
 /** Sends plain-text mail through the operator's SMTP server. */
-export async function createSmtpMail({ smtpUrl, mailFrom, operatorName }) {
+export async function createSmtpMail({ smtpUrl, mailFrom, operatorName }, silenceMs = SILENCE_MS) {
   const { createTransport } = await import("nodemailer");
-  const transport = createTransport({ url: smtpUrl, connectionTimeout: 10_000 });
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: 10_000,
+    socketTimeout: silenceMs,
+  });
   const from = { name: operatorName, address: mailFrom };
   return {
     send: ({ to, subject, text }) =>
