@@ -1,7 +1,7 @@
 import { countPoints, isLongEnough, MAX_SIGNATURE_POINTS } from "../../../rules/signature.js";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
 import { conflict, tooLarge, unprocessable } from "../../errors.js";
-import { requireApproval } from "../approval/scans.js";
+import { requireApproval } from "../approval/standing.js";
 import { contractToSign } from "../contracts/contracts.js";
 import { moveTo, requireState, withOwnSubscription } from "../subscriptions/subscriptions.js";
 import { requireLiveHold } from "./holds.js";

@@ -6,7 +6,7 @@ import { DAY, later, MINUTE } from "../../clock.js";
 import { findRow } from "../../db/rows.js";
 import { conflict, found, tooOften } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
-import { requireApproval } from "../approval/scans.js";
+import { requireApproval } from "../approval/standing.js";
 import { vehicleDescription } from "../catalog/schemas.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
 import { pendingPayments } from "../payments/payments.js";

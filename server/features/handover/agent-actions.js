@@ -1,10 +1,10 @@
 import { formatDay } from "../../../rules/days.js";
 import { formatMiles, vehicleName } from "../../../rules/vehicle.js";
 import { updateRow } from "../../db/rows.js";
-import { conflict, invalid } from "../../errors.js";
+import { invalid } from "../../errors.js";
 import { closeAppointments } from "../appointments/appointments.js";
 import { HANDOVER_KINDS } from "../appointments/slots.js";
-import { requireValidLicense } from "../approval/scans.js";
+import { requireFitForHandover } from "../approval/standing.js";
 import { billingSchedule } from "../billing/bills.js";
 import { notify } from "../notifications/notify.js";
 import {
@@ -35,10 +35,7 @@ export const markReady = (ctx, staff, id) =>
 export const confirmHandover = (ctx, staff, id, details) =>
   withStaffAction(ctx, staff, id, "handed_over", details, async (trx, subscription, user) => {
     requireState(subscription, ["scheduled"], "hand over the car");
-    if (user.approvalStatus === "declined") {
-      throw conflict("not_approved", "This customer has since been declined. Cancel and refund.");
-    }
-    await requireValidLicense(ctx, trx, user);
+    await requireFitForHandover(ctx, trx, user);
     const { odometer = subscription.odometer } = details;
     const startDate = todayFor(ctx, subscription);
     const schedule = billingSchedule({ ...subscription, startDate });

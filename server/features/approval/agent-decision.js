@@ -1,0 +1,56 @@
+import { formatMoney } from "../../../rules/money.js";
+import { findRow, updateRow } from "../../db/rows.js";
+import { found, wrongState } from "../../errors.js";
+import { withUserLock } from "../accounts/lock.js";
+import { recordAudit } from "../audit/audit.js";
+import { notify } from "../notifications/notify.js";
+import { ADULT_AGE, isAdult } from "./policy.js";
+import { applyToUser, licenseToday } from "./standing.js";
+
+// An agent who approves without naming a limit keeps the one that this user had before.
+async function earlierLimit(trx, userId) {
+  const scan = await trx
+    .selectFrom("licenseScans")
+    .select("limitCents")
+    .where("userId", "=", userId)
+    .where("limitCents", "is not", null)
+    .orderBy("seq", "desc")
+    .executeTakeFirst();
+  return scan?.limitCents;
+}
+
+export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, reason }) {
+  const { userId } = found(await findRow(ctx.db, "licenseScans", scanId), "license scan");
+  return withUserLock(ctx, userId, async (trx, user) => {
+    const { superseded, dob } = found(await findRow(trx, "licenseScans", scanId), "license scan");
+    if (superseded) throw wrongState("This customer has sent a newer scan. Decide on that one.");
+    const approved = decision === "approved";
+    if (approved && !isAdult(dob, await licenseToday(ctx, trx, user))) {
+      throw wrongState(
+        `By this birth date the customer is under ${ADULT_AGE}. If it is wrong, ask for a new scan.`,
+      );
+    }
+    const scan = await updateRow(trx, "licenseScans", scanId, {
+      decision,
+      limitCents: approved
+        ? (limitCents ?? (await earlierLimit(trx, userId)) ?? ctx.config.approvalLimitCents)
+        : null,
+      reason: approved ? null : reason?.trim() || "We could not approve this license.",
+    });
+    await applyToUser(trx, scan, {
+      agentReviewed: user.agentReviewed || !approved || limitCents != null,
+    });
+    await recordAudit(ctx, trx, staff, `license_${decision}`, ["user", userId], {
+      scanId,
+      limitCents: scan.limitCents,
+    });
+    await notify(ctx, trx, user, {
+      kind: `license_${decision}`,
+      title: approved ? "You're approved" : "Your license was not approved",
+      body: approved
+        ? `You can start a car of up to ${formatMoney(scan.limitCents)} a month.`
+        : scan.reason,
+    });
+    return scan;
+  });
+}
