@@ -3,7 +3,7 @@ import { systemClock } from "../server/clock.js";
 import { connect } from "../server/db/connect.js";
 import { claimForMode, migrate } from "../server/db/migrate.js";
 import { JOBS } from "../server/features.js";
-import { addStaff } from "../server/features/accounts/staff.js";
+import { ensureFirstStaff } from "../server/features/accounts/staff.js";
 import { createBarcodeReader } from "../server/features/approval/barcode-reader.js";
 import { ensureTerms } from "../server/features/contracts/terms.js";
 import { settlement } from "../server/features/settlement/settlement.js";
@@ -38,8 +38,8 @@ async function assemble(given, onClose) {
   ctx.sweeper = createSweeper(ctx, [...(demo?.jobs ?? []), ...JOBS]);
 
   await ensureTerms(ctx);
-  if (config.staffEmail)
-    await addStaff(ctx, { email: config.staffEmail, password: config.staffPassword });
+  await ensureFirstStaff(ctx);
+  onClose(await startHousekeeping(ctx));
 
   const app = await buildApp(ctx, demo?.apiRoutes);
   if (demo) await app.register(demo.pages);
@@ -49,7 +49,6 @@ async function assemble(given, onClose) {
   onClose(listener.close);
   ctx.sweeper.start(config.sweepEveryMs);
   onClose(ctx.sweeper.stop);
-  onClose(startHousekeeping(ctx));
   return { origin, ctx, app };
 }
 

@@ -2,7 +2,7 @@ import { DAY, HOUR, later } from "./clock.js";
 
 const UNUSED_UPLOAD_MS = 7 * DAY;
 
-export async function clearExpired({ db, clock }) {
+async function clearExpired({ db, clock }) {
   const now = clock.now();
   await db.deleteFrom("sessions").where("expiresAt", "<", clock.wall()).execute();
   await db.deleteFrom("attempts").where("expiresAt", "<", now).execute();
@@ -16,9 +16,10 @@ export async function clearExpired({ db, clock }) {
     .execute();
 }
 
-/** Clears expired rows every hour, and answers a function that stops doing so. */
-export function startHousekeeping(ctx) {
+/** Clears expired rows now and every hour, and answers a function that stops doing so. */
+export async function startHousekeeping(ctx) {
   const run = () => clearExpired(ctx).catch((err) => ctx.log.error({ err }, "housekeeping failed"));
+  await run();
   const timer = setInterval(run, HOUR).unref();
   return () => clearInterval(timer);
 }

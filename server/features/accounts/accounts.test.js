@@ -4,7 +4,7 @@ import { DAY } from "../../clock.js";
 import { createCaller } from "../../testing/caller.js";
 import { PASSWORD } from "../../testing/journeys.js";
 import { startServer } from "../../testing/server.js";
-import { addStaff, removeStaff } from "./staff.js";
+import { addStaff, ensureFirstStaff, removeStaff } from "./staff.js";
 
 const server = await startServer();
 after(server.close);
@@ -121,5 +121,9 @@ test("a customer is never made staff, and removed staff lose the console at once
   const agent = server.callerFor((await guest.post("/auth/login", account)).token);
   await agent.get("/staff/queues");
   await removeStaff(ctx, account.email);
+  await agent.refused("403 forbidden", "GET", "/staff/queues");
+
+  // A start with settings that still name the account neither fails nor brings it back.
+  await ensureFirstStaff({ ...ctx, config: { ...ctx.config, staffEmail: account.email } });
   await agent.refused("403 forbidden", "GET", "/staff/queues");
 });

@@ -26,6 +26,17 @@ export async function addStaff(ctx, { name = "Support", email, password }) {
   }
 }
 
+/** Makes the account that the settings name. Having removed it must not stop the next start. */
+export async function ensureFirstStaff(ctx) {
+  const { staffEmail: email, staffPassword: password } = ctx.config;
+  if (!email) return;
+  if ((await findByEmail(ctx.db, email))?.role === "customer") {
+    ctx.log.warn("STAFF_EMAIL belongs to an account that is not staff, and is ignored");
+  } else {
+    await addStaff(ctx, { email, password });
+  }
+}
+
 /** Takes console access away at once. The account stays, since its actions are on record. */
 export async function removeStaff(ctx, email) {
   const user = await findByEmail(ctx.db, email);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import sharp from "sharp";
 import { drawSampleLicense } from "../../../demo/sample-license.js";
-import { clearExpired } from "../../housekeeping.js";
+import { startHousekeeping } from "../../housekeeping.js";
 import { blankPhoto, licenseScan } from "../../testing/journeys.js";
 import { startServer } from "../../testing/server.js";
 
@@ -180,13 +180,27 @@ test("a customer who was declined after paying is not handed the car", async () 
   await staff.post(`/staff/license-scans/${id}/decision`, { decision: "declined" });
   const handover = `/staff/subscriptions/${subscription.id}/handover`;
   await staff.refused("409 not_approved", "POST", handover);
+
+  const again = await scan({}, {}, customer);
+  assert.equal(again.outcome, "pending");
+  await staff.refused("409 not_approved", "POST", handover);
+  await staff.post(`/staff/license-scans/${again.id}/decision`, { decision: "approved" });
+  assert.equal((await staff.post(handover)).state, "active");
 });
 
-test("a photo that was never used is cleared after a week", async () => {
+test("a renewal that waits for an agent does not stop the handover", async () => {
+  const { customer, subscription } = await server.reach("scheduled");
+  assert.equal((await scan({}, { barcode: undefined }, customer)).outcome, "pending");
+  const { state } = await staff.post(`/staff/subscriptions/${subscription.id}/handover`);
+  assert.equal(state, "active");
+});
+
+test("a photo that was never used is cleared after a week, also by a server that has just started", async () => {
   const { customer, frontImageRef } = await scan();
   const { ref } = (await customer.upload(await blankPhoto())).body;
   await server.advance({ days: 8 });
-  await clearExpired(server.ctx);
+  const stop = await startHousekeeping(server.ctx);
+  stop();
   await customer.refused("404 not_found", "GET", `/uploads/${ref}`);
   await customer.get(`/uploads/${frontImageRef}`);
 });
