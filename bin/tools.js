@@ -48,7 +48,7 @@ export function backUp(file) {
   });
 }
 
-export const schemasFor = async (migrations) =>
+const schemasFor = async (migrations) =>
   migrations.some((name) => name.startsWith("demo/"))
     ? [SERVER_SCHEMA, (await import("../demo/schema.js")).DEMO_SCHEMA]
     : [SERVER_SCHEMA];

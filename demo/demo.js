@@ -8,7 +8,7 @@ import { partnerControls } from "./partner/controls.js";
 import { createPartnerStandIn } from "./partner/stand-in.js";
 import { createPaymentsStandIn } from "./payments/stand-in.js";
 import { demoRoutes } from "./routes.js";
-import sampleLicenseRoutes from "./sample-license-routes.js";
+import { sampleLicenseRoutes } from "./sample-license-routes.js";
 import { DEMO_SCHEMA } from "./schema.js";
 import { seedFleet } from "./seed.js";
 

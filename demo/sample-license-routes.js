@@ -14,7 +14,7 @@ const NUMBER_FOR = {
 };
 
 /** Serves /demo/licenses/<valid|expired|under-18>-<front|back>.jpg. */
-export default async function sampleLicenseRoutes(app) {
+export async function sampleLicenseRoutes(app) {
   for (const [kind, fields] of Object.entries(KINDS)) {
     for (const [side, number] of Object.entries(NUMBER_FOR)) {
       const options = { schema: { hide: true } };

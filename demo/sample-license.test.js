@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import Fastify from "fastify";
 import { parseLicenseBarcode } from "../rules/license-barcode.js";
 import { createBarcodeReader } from "../server/features/approval/barcode-reader.js";
-import sampleLicenseRoutes from "./sample-license-routes.js";
+import { sampleLicenseRoutes } from "./sample-license-routes.js";
 
 const app = Fastify().register(sampleLicenseRoutes);
 const reader = createBarcodeReader();

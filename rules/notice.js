@@ -2,7 +2,7 @@ import { addDays } from "./days.js";
 
 export const NOTICE_DAYS = 5;
 export const NOTICE_CANCEL_HOURS = 24;
-export const MAX_NOTICE_DAYS = 366;
+const MAX_NOTICE_DAYS = 366;
 
 export const earliestReturnDate = (today) => addDays(today, NOTICE_DAYS);
 

@@ -1,20 +1,14 @@
-import { randomUUID } from "node:crypto";
 import compress from "@fastify/compress";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
-import Fastify from "fastify";
-import { notFound, tooOften } from "./errors.js";
+import { tooOften } from "./errors.js";
 import { ROUTES } from "./features.js";
-import { acceptJson } from "./http/bodies.js";
-import { handleError } from "./http/error-handler.js";
+import { createHttpApp } from "./http/http-app.js";
 import { addGate } from "./http/gate.js";
-import { compileSerializer } from "./http/serialization.js";
 import { serviceRoutes } from "./http/service-routes.js";
-import { compileValidator } from "./http/validation.js";
 import { website } from "./http/website.js";
 
-const BODY_LIMIT_BYTES = 2 ** 20;
 const CALLS_A_MINUTE = 1200;
 
 const OPENAPI = {
@@ -36,23 +30,6 @@ async function api(app, { ctx, routes }) {
   await app.register(multipart);
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   for (const plugin of routes) await app.register(plugin, { ctx });
-}
-
-/** A Fastify instance with this project's logging, validation and error shape, and no routes. */
-export function createHttpApp(log, options) {
-  const app = Fastify({
-    loggerInstance: log,
-    genReqId: () => randomUUID(),
-    bodyLimit: BODY_LIMIT_BYTES,
-    frameworkErrors: handleError,
-    ...options,
-  });
-  app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(compileSerializer);
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request, reply) => handleError(notFound("page"), request, reply));
-  acceptJson(app);
-  return app;
 }
 
 /** Builds the API, website and console on what it is handed. It does not listen. */

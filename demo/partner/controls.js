@@ -1,6 +1,6 @@
+import { fieldError } from "../../rules/fields.js";
 import { pageOf } from "../../server/db/paging.js";
 import { invalid } from "../../server/errors.js";
-import { fieldError } from "../../rules/fields.js";
 import { recordAudit } from "../../server/features/audit/audit.js";
 import * as s from "../../server/http/schema.js";
 import { isOutage, setOutage } from "./accounts.js";

@@ -21,7 +21,7 @@ const keyed = (body) => hidden(body, s.query({ "idempotency-key": s.filledText(2
  * A payment provider for the demo and tests: a real HTTP service with its own books, sheet,
  * idempotency keys and signed webhooks. `deliver` replaces how a webhook's payload is sent.
  */
-export function createPaymentsStandIn({ db, clock, log, config, origin, deliver, sheetBase = "" }) {
+export function createPaymentsStandIn({ db, clock, log, config, origin, deliver }) {
   const books = createBooks({ db, clock });
   const target = {
     url: `${origin}/api/webhooks/payments`,
@@ -53,7 +53,7 @@ export function createPaymentsStandIn({ db, clock, log, config, origin, deliver,
       customerRef: `cus_${customerKey}`,
       clientSecret,
       // In the fragment, the secret stays out of logs and referrers.
-      sheetUrl: clientSecret && `${sheetBase}/stand-ins/payments/sheet/#${clientSecret}`,
+      sheetUrl: clientSecret && `/stand-ins/payments/sheet/#${clientSecret}`,
       method: method && { ref: method.ref, kind: method.kind, label: method.label },
     };
   }

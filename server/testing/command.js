@@ -7,7 +7,7 @@ import path from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 
-export const COMMAND = fileURLToPath(new URL("../../bin/car-subscription.js", import.meta.url));
+const COMMAND = fileURLToPath(new URL("../../bin/car-subscription.js", import.meta.url));
 
 const children = new Set();
 const folders = [];

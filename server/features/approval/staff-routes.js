@@ -1,5 +1,5 @@
 import * as s from "../../http/schema.js";
-import { decideAsAgent } from "./agent-decision.js";
+import { decideAsAgent } from "./agent-actions.js";
 import { LicenseScan } from "./schemas.js";
 
 export async function approvalStaffRoutes(app, { ctx }) {

@@ -1,4 +1,3 @@
-import { findRow } from "../../db/rows.js";
 import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { withUserLock } from "../accounts/lock.js";
@@ -6,9 +5,8 @@ import { recordAudit } from "../audit/audit.js";
 import { notify } from "../notifications/notify.js";
 import { addMessage, ChatMessage, findRepeat, markRead, messageFields } from "./chat.js";
 
-async function answer(ctx, staff, userId, content) {
-  found(await findRow(ctx.db, "users", userId), "customer");
-  return withUserLock(ctx, userId, async (trx, user) => {
+const answer = (ctx, staff, userId, content) =>
+  withUserLock(ctx, userId, async (trx, user) => {
     found(!user.deletedAt, "customer");
     const message = { ...content, userId, fromAgent: true };
     const repeat = await findRepeat(trx, message);
@@ -23,7 +21,6 @@ async function answer(ctx, staff, userId, content) {
     });
     return added;
   });
-}
 
 export async function chatStaffRoutes(app, { ctx }) {
   app.post(

@@ -3,7 +3,7 @@ import { transaction } from "../../db/transaction.js";
 import { recordAudit } from "../audit/audit.js";
 import { addTerms, currentTerms } from "../contracts/terms.js";
 import { notify } from "../notifications/notify.js";
-import { pendingPayments } from "../payments/payments.js";
+import { findPendingPayment } from "../payments/payments.js";
 import { moveTo, withSubscription } from "../subscriptions/subscriptions.js";
 import { closeOpenPayment } from "./holds.js";
 
@@ -13,8 +13,7 @@ export const hasOldTerms = async (db, subscription) =>
 /** Sends a subscription signed under old terms back to draft, unless money may be on its way. */
 export async function reopenIfOutdated(ctx, trx, subscription, user) {
   if (!(await hasOldTerms(trx, subscription))) return;
-  if (await pendingPayments(trx).where("subscriptionId", "=", subscription.id).executeTakeFirst())
-    return;
+  if (await findPendingPayment(trx, subscription.id)) return;
   await moveTo(ctx, trx, subscription, "draft", {
     termsVersion: null,
     signedAt: null,

@@ -3,13 +3,13 @@ import { formatMoney } from "../../../rules/money.js";
 import { centsOverLimit, priceFor } from "../../../rules/price.js";
 import { HOLD_MINUTES, HOLDS_PER_DAY } from "../../../rules/subscription-states.js";
 import { DAY, later, MINUTE } from "../../clock.js";
-import { findRow } from "../../db/rows.js";
+import { findRow, lockRow } from "../../db/rows.js";
 import { conflict, found, tooOften } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
 import { requireApproval } from "../approval/standing.js";
 import { vehicleDescription } from "../catalog/schemas.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
-import { pendingPayments } from "../payments/payments.js";
+import { findPendingPayment } from "../payments/payments.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
 import { cancelAndRefund, closeOpenPayment, isHold, isOverdue } from "./holds.js";
 
@@ -22,13 +22,8 @@ function refuseAsOpen(open) {
 }
 
 async function claimVehicle(trx, vehicleId, open) {
-  const vehicle = await trx
-    .selectFrom("vehicles")
-    .selectAll()
-    .where("id", "=", vehicleId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  const market = await findRow(trx, "markets", found(vehicle, "car").marketId);
+  const vehicle = found(await lockRow(trx, "vehicles", vehicleId), "car");
+  const market = await findRow(trx, "markets", vehicle.marketId);
   const free = vehicle.status === "available" || open?.vehicleId === vehicleId;
   if (!free || market.status !== "live") {
     throw conflict("vehicle_unavailable", "Sorry, this car is no longer available.");
@@ -95,9 +90,7 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
   await requireHoldAllowance(trx, user.id, now);
 
   if (open) {
-    const paying = await pendingPayments(trx)
-      .where("subscriptionId", "=", open.id)
-      .executeTakeFirst();
+    const paying = await findPendingPayment(trx, open.id);
     if (paying && !providerAsked) return { closeFirst: open };
     await cancelAndRefund(ctx, trx, open, "replaced");
   }

@@ -5,7 +5,7 @@ import { findRow, updateRow } from "../../db/rows.js";
 import { wrongState } from "../../errors.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { notify } from "../notifications/notify.js";
-import { openPayment, pendingPayments, syncPayment } from "../payments/payments.js";
+import { findPendingPayment, openPayment, syncPayment } from "../payments/payments.js";
 import { providerUnavailable } from "../payments/provider.js";
 import {
   amend,
@@ -31,7 +31,7 @@ const findOrOpenPayment = (ctx, userId, id) =>
     if (subscription.debitSince) throw debitOnItsWay();
     requireState(subscription, ["signed"], "pay");
     if (await hasOldTerms(trx, subscription)) throw termsChanged();
-    const open = await pendingPayments(trx).where("subscriptionId", "=", id).executeTakeFirst();
+    const open = await findPendingPayment(trx, id);
     return (
       open ??
       openPayment(ctx, trx, {

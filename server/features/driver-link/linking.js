@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { FIELDS } from "../../../rules/fields.js";
 import { lockName } from "../../db/transaction.js";
 import { invalid } from "../../errors.js";
+import { normalEmail } from "../accounts/accounts.js";
 import { countAttempt, forgetAttempts } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
 import { IS_OPEN } from "../subscriptions/subscriptions.js";
@@ -19,7 +20,7 @@ async function grantByPassword(ctx, { email, password }, userId, ip) {
   if (!email) throw invalid("email", FIELDS.email.message);
   if (!password) throw invalid("password", FIELDS.partnerPassword.message);
   // Counted three ways, so that neither many accounts nor many addresses help to guess a password.
-  const accountKey = `link to ${email.trim().toLowerCase()}`;
+  const accountKey = `link to ${normalEmail(email)}`;
   await countAttempt(ctx, `link by ${userId}`, { max: 10, minutes: 15 });
   await countAttempt(ctx, `link from ${ip}`, { max: 100, minutes: 15 });
   await countAttempt(ctx, accountKey, { max: 10, minutes: 15 });

@@ -3,7 +3,7 @@ import { LAPSE_DAYS, isLive } from "../../../rules/driver-link.js";
 import { DAY, HOUR, later } from "../../clock.js";
 
 /** Written out, so that PostgreSQL uses the index that allows one live link per account. */
-export const IS_LIVE = sql`status in ('active', 'lapsed')`;
+const IS_LIVE = sql`status in ('active', 'lapsed')`;
 
 export const links = (db) =>
   db

@@ -2,16 +2,11 @@ import { isLive, LINK_STATUSES } from "../../../rules/driver-link.js";
 import { mapPage, pageOf } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
 import { matching, searchByDriver } from "../../db/search.js";
-import { found, wrongState } from "../../errors.js";
+import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
-import { withUserLock } from "../accounts/lock.js";
-import { recordAudit } from "../audit/audit.js";
-import { findOpenSubscription, amend } from "../subscriptions/subscriptions.js";
-import { checkLink } from "./checks.js";
+import { findBackedSubscription, recheckLink, revokeLink } from "./agent-actions.js";
 import { findLink, historyOf, links, presentLink } from "./records.js";
-import { partnerUnavailable } from "./refusals.js";
 import { DriverLink, LinkEvent } from "./schemas.js";
-import { endLink } from "./status.js";
 
 const StaffLink = s.record({
   ...DriverLink.properties,
@@ -38,12 +33,6 @@ const searchLinks = async (db, { status, q }) =>
     .$call(matching({ status }))
     .$call(await searchByDriver(db, q));
 
-/** The user's open subscription, if it keeps a partner account from others. */
-async function findBackedSubscription(db, userId) {
-  const open = await findOpenSubscription(db, userId);
-  return open?.driverAccountId ? open : undefined;
-}
-
 async function describeLink(db, userId) {
   const user = found(await findRow(db, "users", userId), "customer");
   const link = await findLink(db, userId);
@@ -59,28 +48,6 @@ async function describeLink(db, userId) {
     canRevoke: isLive(link?.status) || Boolean(backed),
     history: (await pageOf(historyOf(db, userId), { limit: s.MAX_PAGE_SIZE })).items,
   };
-}
-
-/** Ends the link and frees its partner account. A subscription that it backed keeps its price. */
-async function revokeLink(ctx, staff, userId) {
-  found(await findRow(ctx.db, "users", userId), "customer");
-  await withUserLock(ctx, userId, async (trx, user) => {
-    const link = await findLink(trx, userId);
-    const backed = await findBackedSubscription(trx, userId);
-    if (!isLive(link?.status) && !backed) throw wrongState("This customer has no link to revoke.");
-    await endLink(ctx, trx, user, link, { status: "revoked", cause: "staff" });
-    if (backed) await amend(trx, backed, { driverAccountId: null });
-    await recordAudit(ctx, trx, staff, "driver_link_revoked", ["user", userId]);
-  });
-}
-
-async function recheckLink(ctx, staff, userId) {
-  found(await findRow(ctx.db, "users", userId), "customer");
-  const link = await findLink(ctx.db, userId);
-  if (!isLive(link?.status)) throw wrongState("This customer has no link to check.");
-  const answered = await checkLink(ctx, link);
-  await recordAudit(ctx, ctx.db, staff, "driver_link_checked", ["user", userId], { answered });
-  if (!answered) throw partnerUnavailable(ctx.config);
 }
 
 export async function driverLinkStaffRoutes(app, { ctx }) {

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { formatHour } from "../../../rules/fleet.js";
-import { findRow, insertRow, updateRow } from "../../db/rows.js";
+import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { countUpTo } from "../../db/search.js";
 import { isDuplicate, transaction } from "../../db/transaction.js";
 import { conflict, found, invalid, wrongState } from "../../errors.js";
@@ -8,7 +8,7 @@ import { recordAudit } from "../audit/audit.js";
 import { notifyEach } from "../notifications/notify.js";
 import { changesTo } from "./vehicles.js";
 
-export const WAITLIST_COUNT_CAP = 1000;
+const WAITLIST_COUNT_CAP = 1000;
 const NAME_TAKEN = "This market already has a lot of that name.";
 
 function lotValues(lot, given) {
@@ -35,8 +35,7 @@ export const addLot = (ctx, staff, given) =>
 
 export const changeLot = (ctx, staff, id, given) =>
   saveLot(ctx, async (trx) => {
-    const locked = trx.selectFrom("lots").selectAll().where("id", "=", id).forNoKeyUpdate();
-    const lot = found(await locked.executeTakeFirst(), "lot");
+    const lot = found(await lockRow(trx, "lots", id), "lot");
     const changes = changesTo(lot, lotValues(lot, given));
     if (Object.keys(changes).length === 0) return lot;
     const { opensHour, closesHour, ...detail } = changes;

@@ -1,7 +1,7 @@
 import { driverPriceMessage, STAFF_STATUSES } from "../../../rules/fleet.js";
 import { isValidDriverPrice } from "../../../rules/price.js";
 import { mapPage, pageOf } from "../../db/paging.js";
-import { findRow, insertRow, updateRow } from "../../db/rows.js";
+import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { matching, searchVehicles } from "../../db/search.js";
 import { isDuplicate, transaction } from "../../db/transaction.js";
 import { conflict, found, invalid, wrongState } from "../../errors.js";
@@ -72,8 +72,7 @@ export const addVehicle = (ctx, staff, given) =>
 
 export const changeVehicle = (ctx, staff, id, given) =>
   saveVehicle(ctx, async (trx) => {
-    const locked = trx.selectFrom("vehicles").selectAll().where("id", "=", id).forNoKeyUpdate();
-    const vehicle = found(await locked.executeTakeFirst(), "car");
+    const vehicle = found(await lockRow(trx, "vehicles", id), "car");
     const changes = changesTo(vehicle, await checkedValues(trx, vehicle, given));
     if (Object.keys(changes).length > 0) {
       await updateRow(trx, "vehicles", id, changes);

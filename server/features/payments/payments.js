@@ -28,6 +28,9 @@ export function openPayment(ctx, trx, values) {
 export const pendingPayments = (db) =>
   db.selectFrom("payments").selectAll().where("status", "=", sql.lit("pending"));
 
+export const findPendingPayment = (db, subscriptionId) =>
+  pendingPayments(db).where("subscriptionId", "=", subscriptionId).executeTakeFirst();
+
 /** Marks a subscription's open payments to be cancelled at the provider. */
 export const abandonPayments = (ctx, trx, subscriptionId) =>
   trx

@@ -1,8 +1,8 @@
 import { buffer } from "node:stream/consumers";
 import { invalid, Refusal, tooLarge } from "../../errors.js";
 
-export const MAX_IMAGE_BYTES = 20 * 2 ** 20;
-export const MAX_IMAGE_PIXELS = 64e6;
+const MAX_IMAGE_BYTES = 20 * 2 ** 20;
+const MAX_IMAGE_PIXELS = 64e6;
 const STORED_SIDE = 2400;
 
 let loading;
