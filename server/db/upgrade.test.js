@@ -56,8 +56,16 @@ for (const release of fs.readdirSync(RELEASES)) {
     t.after(() => server.close().then(drop));
     const account = { email: "driver@example.com", password: PASSWORD };
     const driver = server.callerFor((await server.guest.post("/auth/login", account)).token);
-    const [{ id, priceBasis, monthlyCents }] = await driver.all("/subscriptions");
+    const [{ id, priceBasis, monthlyCents, vehicle }] = await driver.all("/subscriptions");
     assert.equal(priceBasis, "driver");
+    for (const list of ["customers", "subscriptions", "driver-links"]) {
+      assert.equal((await server.staff.all(`/staff/${list}?q=${account.email}`)).length, 1, list);
+    }
+    const cars = await server.staff.all(`/staff/vehicles?q=${vehicle.make} ${vehicle.vin}`);
+    assert.deepEqual(
+      cars.map(({ vin }) => vin),
+      [vehicle.vin],
+    );
     assert.equal(
       (await driver.get(`/subscriptions/${id}/contract.pdf`)).toString("latin1", 0, 5),
       "%PDF-",
