@@ -7,6 +7,13 @@ function nullIfRefused(error) {
   throw error;
 }
 
+// A 4xx, such as a rate limit, was not acted on. After any other failure the token may be spent.
+function markIfUnspent(error) {
+  const status = error.status ?? error.cause?.status;
+  error.tokenUnspent = status >= 400 && status < 500;
+  throw error;
+}
+
 const tokensOf = (answer, earlier) => ({
   accessToken: answer.access_token,
   refreshToken: answer.refresh_token ?? earlier?.refreshToken,
@@ -53,7 +60,8 @@ export function createPartnerAdapter(config) {
     if (!tokens.refreshToken) throw new Error("The partner gave no refresh token");
     return oauth
       .refreshTokenGrant(await partner(), tokens.refreshToken)
-      .then((answer) => tokensOf(answer, tokens), nullIfRefused);
+      .then((answer) => tokensOf(answer, tokens), nullIfRefused)
+      .catch(markIfUnspent);
   }
 
   async function profile({ accessToken }) {

@@ -115,7 +115,7 @@ describe("answers that say nothing about the driver throw", () => {
   ]) {
     test(`${status} ${JSON.stringify(body)}`, async () => {
       mockAnswers("beforeResponse", status, body);
-      await assert.rejects(adapter.refresh(tokens));
+      await assert.rejects(adapter.refresh(tokens), { tokenUnspent: [429, 403].includes(status) });
       mockAnswers("beforeUserinfo", status, body);
       await assert.rejects(adapter.profile(tokens));
     });

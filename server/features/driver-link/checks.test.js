@@ -162,6 +162,15 @@ test("an answer that was on its way neither undoes an unlink nor ends a new link
   assert.equal(await whileChecking(() => driver.post("/driver-link", second)), "active");
 });
 
+test("a rate limit on one refresh does not hide the revocation from the next", async (t) => {
+  const driver = await server.linked();
+  await setStatus(driver, "revoked", false);
+  const limited = Object.assign(new Error("Too many requests"), { tokenUnspent: true });
+  t.mock.method(partner, "refresh", () => Promise.reject(limited), { times: 1 });
+  await driver.refused("503 partner_unavailable", "POST", "/driver-link/check");
+  assert.equal((await driver.post("/driver-link/check")).status, "revoked");
+});
+
 test("a link outlives its tokens, and a refresh whose answer is lost revokes nothing", async (t) => {
   const driver = await server.linked();
   const { refresh } = partner;

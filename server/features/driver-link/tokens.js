@@ -58,7 +58,8 @@ async function refresh(ctx, link) {
     // The earlier refresh may have spent this token, so its refusal says nothing of the driver.
     if (!tokens && link.refreshingUntil) throw new Error("A refresh's answer was lost");
   } catch (error) {
-    await change({ refreshingUntil: LEASE_RAN_OUT });
+    const mayBeSpent = link.refreshingUntil || !error.tokenUnspent;
+    await change({ refreshingUntil: mayBeSpent ? LEASE_RAN_OUT : null });
     throw error;
   }
   const sealedTokens = tokens ? seal(ctx, tokens) : link.sealedTokens;
