@@ -32,7 +32,7 @@ const layerRules = FEATURE_LAYERS.flatMap((layer, depth) =>
 );
 
 export default [
-  { ignores: ["dist/", "data/", "artifacts/", "app/.expo/", "app/ios/", "app/android/"] },
+  { ignores: ["**/dist/", "data/", "artifacts/", "app/.expo/", "app/ios/", "app/android/"] },
   js.configs.recommended,
   {
     languageOptions: { globals: globals.node },

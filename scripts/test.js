@@ -11,30 +11,29 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith(".test.js"))
     .map((file) => path.join(folder, file));
 
-const nodeTests = (folders, { concurrency = os.availableParallelism(), env } = {}) =>
+const usesDatabase = (file) =>
+  /testing\/(server|database)\.js/.test(fs.readFileSync(path.join(ROOT, file), "utf8"));
+
+const nodeTests = (files, { concurrency = os.availableParallelism(), env } = {}) =>
   run(
     process.execPath,
-    [
-      "--test",
-      "--test-reporter=spec",
-      `--test-concurrency=${concurrency}`,
-      ...folders.flatMap(testsIn),
-    ],
+    ["--test", "--test-reporter=spec", `--test-concurrency=${concurrency}`, ...files],
     { env },
   );
 
 const SUITES = {
   lint: () => npm(["run", "lint"]),
-  server: () => nodeTests(["rules", "server", "demo", "bin", "app/api"]),
+  server: () => nodeTests(["rules", "server", "demo", "bin", "app/api"].flatMap(testsIn)),
   async postgres() {
     const { startPostgres } = await import("../server/testing/postgres.js");
-    const { url } = await startPostgres();
-    await nodeTests(["server", "demo", "bin"], { env: { TEST_DATABASE_URL: url } });
+    const { url } = await startPostgres({ fsync: false });
+    const files = ["server", "demo", "bin"].flatMap(testsIn).filter(usesDatabase);
+    await nodeTests(files, { env: { TEST_DATABASE_URL: url } });
   },
   app: () => npm(["test", "--workspace", "app"]),
   async browser() {
     await ensureBuilt();
-    await nodeTests(["e2e"], { concurrency: Math.max(1, os.availableParallelism() - 1) });
+    await nodeTests(testsIn("e2e"), { concurrency: Math.max(1, os.availableParallelism() - 1) });
   },
 };
 

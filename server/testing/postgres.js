@@ -26,7 +26,7 @@ function owner() {
 }
 
 /** A throwaway PostgreSQL on loopback, stopped and removed when this process ends. */
-export async function startPostgres() {
+export async function startPostgres({ fsync = true } = {}) {
   const programs = findPrograms();
   const pgCtl = path.join(programs, "pg_ctl");
   const data = scratchFolder();
@@ -45,7 +45,7 @@ export async function startPostgres() {
     "UTF8",
     "--no-sync",
   );
-  const settings = `-p ${port} -h 127.0.0.1 -k ${data} -c max_connections=300`;
+  const settings = `-p ${port} -h 127.0.0.1 -k ${data} -c max_connections=300 -c fsync=${fsync}`;
   const start = () => run(pgCtl, "-o", settings, "-l", path.join(data, "log"), "-w", "start");
   const crash = ["-m", "immediate", "stop"];
   process.prependListener("exit", () => spawnSync(pgCtl, ["-D", data, ...crash], options));
