@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { blankPhoto } from "../server/testing/journeys.js";
 import { startWebsite } from "./support/browser.js";
-import { say, storedText, untilInstalled } from "./support/living.js";
+import { say } from "./support/chat.js";
 import { button, seen, shown } from "./support/locators.js";
 import { review } from "./support/review.js";
+import { storedText, untilInstalled } from "./support/storage.js";
 
 const { server, open } = await startWebsite();
 

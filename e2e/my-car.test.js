@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startWebsite, submitSignIn } from "./support/browser.js";
-import { tile } from "./support/living.js";
-import { button, seen, tab } from "./support/locators.js";
+import { button, seen, tab, tile } from "./support/locators.js";
 import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite({ DEMO_NOW: "2027-03-01T14:00:00Z" });

@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startWebsite, submitSignIn } from "./support/browser.js";
-import { say, storedText, tile, untilInstalled, untilStored } from "./support/living.js";
-import { button, seen, tab } from "./support/locators.js";
+import { say } from "./support/chat.js";
+import { button, seen, tab, tile } from "./support/locators.js";
 import { review } from "./support/review.js";
+import { storedText, untilInstalled, untilStored } from "./support/storage.js";
 
 const { server, open } = await startWebsite();
 
@@ -82,7 +83,7 @@ test("notifications are listed, raised by the browser and switched off", async (
   await seen(page, "Hello");
 });
 
-test("the next user of a device seen, stores and sends nothing of the first", async (t) => {
+test("the next user of a device sees, stores and sends nothing of the first", async (t) => {
   const first = await server.approved({ name: "Firstina Secret" });
   const { subscription } = await server.reach("active", { customer: first });
   const second = await server.signUp({ name: "Sam Second" });

@@ -5,8 +5,7 @@ import { formatExactMoney } from "../rules/money.js";
 import { METHODS } from "../server/testing/journeys.js";
 import { startWebsite } from "./support/browser.js";
 import { fillSheet } from "./support/checkout.js";
-import { tile } from "./support/living.js";
-import { button, seen } from "./support/locators.js";
+import { button, seen, tile } from "./support/locators.js";
 import { review } from "./support/review.js";
 
 // It is 11 PM on 1 March in Chicago, and already the 2nd in UTC and on the device.

@@ -3,9 +3,9 @@ import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
 import { startWebsite } from "./support/browser.js";
 import { captureLicense } from "./support/camera.js";
+import { say } from "./support/chat.js";
 import { goOnToDelivery, pay, sign } from "./support/checkout.js";
 import { card, confirm, consoleOpener, goTo, handOver, link } from "./support/console.js";
-import { say, tile } from "./support/living.js";
 import {
   badge,
   driverPrice,
@@ -14,7 +14,7 @@ import {
   returnToForeground,
   standardPrice,
 } from "./support/offers.js";
-import { button, field, seen, tab } from "./support/locators.js";
+import { button, field, seen, tab, tile } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
 const openConsole = consoleOpener(open);

@@ -6,8 +6,8 @@ import useTopClearance from "../navigation/useTopClearance";
 import AppText from "./AppText";
 import Column from "./Column";
 
-/** The near-black header: `left`, a title over a subtitle, `right`, and any children below. */
-export default function DarkHeader({ title, subtitle, left, right, maxWidth, children }) {
+/** The near-black header: a title over a subtitle, or else its children. */
+export default function DarkHeader({ title, subtitle, maxWidth, children }) {
   const top = useTopClearance();
   const focused = useIsFocused();
   return (
@@ -15,22 +15,19 @@ export default function DarkHeader({ title, subtitle, left, right, maxWidth, chi
       {focused && top > 0 && <StatusBar style="light" />}
       <Column maxWidth={maxWidth} style={styles.content}>
         {title ? (
-          <View style={styles.row}>
-            {left}
-            <View style={styles.titles}>
-              <AppText variant="title" level={1} color={colors.onDark}>
-                {title}
+          <View style={styles.titles}>
+            <AppText variant="title" level={1} color={colors.onDark}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="support" color={colors.onDarkMuted}>
+                {subtitle}
               </AppText>
-              {subtitle ? (
-                <AppText variant="support" color={colors.onDarkMuted}>
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </View>
-            {right}
+            ) : null}
           </View>
-        ) : null}
-        {children}
+        ) : (
+          children
+        )}
       </Column>
     </View>
   );
@@ -43,7 +40,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
   },
-  content: { gap: space.lg, paddingHorizontal: space.lg },
-  row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  titles: { flex: 1, gap: 2 },
+  content: { paddingHorizontal: space.lg },
+
+  titles: { gap: 2 },
 });

@@ -5,7 +5,7 @@ import Button from "./Button";
 import IconBox from "./IconBox";
 
 /** Nothing to show, and what to do about it. `action` is a Button's props. */
-export default function EmptyState({ icon, title, message, action, level = 2, children }) {
+export default function EmptyState({ icon, title, message, action, children }) {
   return (
     <View style={styles.state}>
       <IconBox
@@ -15,7 +15,7 @@ export default function EmptyState({ icon, title, message, action, level = 2, ch
         fill={colors.card}
         style={styles.icon}
       />
-      <AppText variant="cardTitle" level={level} center>
+      <AppText variant="cardTitle" level={2} center>
         {title}
       </AppText>
       {message ? (

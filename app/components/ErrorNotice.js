@@ -1,6 +1,6 @@
 import Notice from "./Notice";
 
 /** A failed action's message, or nothing while there is no `error`. */
-export default function ErrorNotice({ error, ...props }) {
-  return error ? <Notice tone="failed" message={error.message} {...props} /> : null;
+export default function ErrorNotice({ error }) {
+  return error ? <Notice tone="failed" message={error.message} /> : null;
 }

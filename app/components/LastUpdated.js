@@ -4,7 +4,7 @@ import Button from "./Button";
 import Notice from "./Notice";
 
 /** Says how old a query's data is, whenever it could not be refreshed. */
-export default function LastUpdated({ query, style }) {
+export default function LastUpdated({ query }) {
   const online = useOnline();
   if (query.data === undefined || (online && !query.isRefetchError)) return null;
   const since = `Last updated ${formatInstant(query.dataUpdatedAt)}`;
@@ -13,7 +13,6 @@ export default function LastUpdated({ query, style }) {
       icon="cloud-offline-outline"
       message={`${online ? "Couldn't refresh" : "You're offline"}. ${since}.`}
       right={online && <Button variant="link" label="Retry" onPress={() => query.refetch()} />}
-      style={style}
     />
   );
 }

@@ -5,10 +5,10 @@ import RowContent, { rowStyle } from "./RowContent";
 import Touchable from "./Touchable";
 
 /** A white tile with `icon`, `title`, `subtitle` and `right`. With `onPress` it gains a chevron. */
-export default function ListRow({ right, onPress, style, ...content }) {
+export default function ListRow({ right, onPress, ...content }) {
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame {...(onPress && { onPress })} style={[rowStyle, style]}>
+    <Frame {...(onPress && { onPress })} style={rowStyle}>
       <RowContent {...content} />
       {right}
       {onPress && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}

@@ -10,12 +10,11 @@ export default function Notice({
   title,
   message,
   right,
-  style,
   children,
 }) {
   const { fill, text, dot } = tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: fill, borderColor: `${dot}55` }, style]}>
+    <View style={[styles.notice, { backgroundColor: fill, borderColor: `${dot}55` }]}>
       <View style={styles.row}>
         <Icon name={icon} color={text} />
         <View role={tone === "failed" ? "alert" : "status"} aria-live="polite" style={styles.texts}>

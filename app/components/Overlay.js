@@ -11,7 +11,7 @@ export default function Overlay({
   visible,
   rises = false,
   onClose,
-  onHidden,
+
   style,
   children,
 }) {
@@ -24,7 +24,7 @@ export default function Overlay({
       isVisible={visible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+
       deviceWidth={width}
       backdropColor={colors.scrim}
       backdropOpacity={1}

@@ -8,19 +8,13 @@ export default function Overlay({
   visible,
   rises = false,
   onClose,
-  onHidden,
+
   style,
   children,
 }) {
   const moving = !useReducedMotion();
   return (
-    <Modal
-      transparent
-      aria-label={label}
-      visible={visible}
-      onRequestClose={onClose}
-      onDismiss={onHidden}
-    >
+    <Modal transparent aria-label={label} visible={visible} onRequestClose={onClose}>
       <View onClick={onClose} style={[styles.scrim, moving && styles.fade]} />
       <View style={[styles.content, moving && (rises ? styles.rise : styles.fade), style]}>
         {children}

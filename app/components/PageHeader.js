@@ -6,8 +6,8 @@ import AppText from "./AppText";
 import Column from "./Column";
 import IconButton from "./IconButton";
 
-/** The header of a pushed page: Back, a centred title, `right`, and any children below. */
-export default function PageHeader({ title, onBack = goBack, right, maxWidth, children }) {
+/** The header of a pushed page: Back, a centred title, and any children below. */
+export default function PageHeader({ title, onBack = goBack, maxWidth, children }) {
   return (
     <View style={[styles.header, { paddingTop: useTopClearance() + space.sm }]}>
       <Column maxWidth={maxWidth} style={styles.content}>
@@ -16,7 +16,7 @@ export default function PageHeader({ title, onBack = goBack, right, maxWidth, ch
           <AppText variant="heading" level={1} center style={styles.title}>
             {title}
           </AppText>
-          <View style={styles.side}>{right}</View>
+          <View style={styles.spacer} />
         </View>
         {children}
       </Column>
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   content: { gap: space.sm, paddingHorizontal: space.lg },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
   title: { flex: 1 },
-  side: { minWidth: layout.target, alignItems: "flex-end" },
+  spacer: { width: layout.target },
 });

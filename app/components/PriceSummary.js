@@ -3,16 +3,9 @@ import Panel from "./Panel";
 import ValueRow from "./ValueRow";
 
 /** A receipt. `rows` and `total` are `{ label, value, note?, color? }`; falsy rows are skipped. */
-export default function PriceSummary({
-  title,
-  icon = "receipt-outline",
-  rows,
-  total,
-  style,
-  children,
-}) {
+export default function PriceSummary({ title, rows, total, children }) {
   return (
-    <Panel icon={icon} title={title} style={style}>
+    <Panel icon="receipt-outline" title={title}>
       {rows.filter(Boolean).map((row) => (
         <ValueRow key={row.label} {...row} />
       ))}

@@ -12,10 +12,10 @@ const LOOKS = {
 };
 
 /** A row that leads somewhere: an icon, two lines and a chevron. */
-export default function PromoBanner({ look = "gold", icon, title, message, onPress, style }) {
+export default function PromoBanner({ look = "gold", icon, title, message, onPress }) {
   const { fill, disc, text } = LOOKS[look];
   return (
-    <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: fill }, style]}>
+    <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: fill }]}>
       <IconBox round size={40} name={icon} fill={disc} color={colors.text} />
       <View style={styles.texts}>
         <AppText variant="strong" color={text}>

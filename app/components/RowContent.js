@@ -4,20 +4,13 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 
 /** The icon, title and subtitle that list, choice and switch rows share. A `pill` follows the title. */
-export default function RowContent({
-  icon,
-  iconColor = colors.textMuted,
-  title,
-  subtitle,
-  color,
-  pill,
-}) {
+export default function RowContent({ icon, iconColor = colors.textMuted, title, subtitle, pill }) {
   return (
     <>
-      {icon && <Icon name={icon} color={color ?? iconColor} />}
+      {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
         <View style={styles.head}>
-          <AppText variant="label" color={color} style={styles.title}>
+          <AppText variant="label" style={styles.title}>
             {title}
           </AppText>
           {pill}

@@ -5,9 +5,9 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** `options` are `{ value, label, icon? }`. */
-export default function SegmentedTabs({ label, options, value, onChange, style }) {
+export default function SegmentedTabs({ label, options, value, onChange }) {
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         const color = chosen ? colors.text : colors.textMuted;

@@ -15,10 +15,9 @@ export default function Sheet({
   title,
   icon,
   onClose,
-  onHidden,
+
   footer,
   scroll = true,
-  style,
   children,
 }) {
   // The browser's Back button can leave a screen while its sheet is open.
@@ -30,19 +29,12 @@ export default function Sheet({
       label={title}
       visible={shown}
       onClose={onClose}
-      onHidden={onHidden}
+
       rises={!wide}
       style={styles.overlay}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.centred]}>
-        <View
-          style={[
-            styles.sheet,
-            wide && styles.floating,
-            { paddingBottom: bottom + space.lg },
-            style,
-          ]}
-        >
+        <View style={[styles.sheet, wide && styles.floating, { paddingBottom: bottom + space.lg }]}>
           {!wide && <View style={styles.handle} />}
           <View style={styles.head}>
             {icon && <IconBox name={icon} />}

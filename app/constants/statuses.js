@@ -16,6 +16,5 @@ export const STATUSES = {
   succeeded: { tone: "live", label: "Succeeded" },
   failed: { tone: "failed", label: "Failed" },
   refunded: { tone: "finished", label: "Refunded" },
-  booked: { tone: "planned", label: "Booked" },
   coming_soon: { tone: "planned", label: "Coming soon" },
 };

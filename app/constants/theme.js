@@ -24,7 +24,6 @@ export const colors = {
   flag: "#FFD700",
   promo: "#FFF8E1",
   peach: "#FFF5EC",
-  sky: "#EDF2FF",
   water: "#DCE8F5",
   land: "#F7F5F0",
   scrim: "rgba(0, 0, 0, 0.45)",

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
 /** `online` means that our server answers, which a device with a network can still fail. */
-export const useConnection = create(() => ({ online: true }));
+const useConnection = create(() => ({ online: true }));
 
 export const useOnline = () => useConnection((connection) => connection.online);
 

@@ -1,20 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { api } from "../api";
-import { APPROVED, fake, press, renderApp, signInAs } from "./renderApp";
-
-export const callsTo = (name) => fake.calls.filter((call) => call.name === name);
+import { reach } from "./reach";
+import { fake, press, renderApp } from "./renderApp";
 
 /** Opens Checkout for a new user's Corolla, "draft" or "signed". Answers the fake's live record. */
 export async function openCheckout(state, user) {
-  await signInAs({ ...APPROVED, ...user });
-  const { id } = await api.startSubscription({ vehicleId: "corolla" });
-  if (state === "signed") {
-    const strokes = [Array(20).fill({ x: 0, y: 0, t: 0 })];
-    await api.signContract(id, { strokes, termsVersion: "1", consent: true });
-  }
+  const subscription = await reach(state, user);
   fake.calls.length = 0;
-  await renderApp(`/checkout/${id}`);
-  return fake.world.subscriptions.at(-1);
+  await renderApp(`/checkout/${subscription.id}`);
+  return subscription;
 }
 
 export async function scrollTerms(y) {

@@ -8,6 +8,8 @@ import { openSession } from "../stores/user";
 /** The fake server's controls: see api/fake/index.js. It is reset before each test. */
 export const { fake } = api;
 
+export const callsTo = (name) => fake.calls.filter((call) => call.name === name);
+
 export const APPROVED = { approvalStatus: "approved", approvedMonthlyLimitCents: 500_00 };
 
 /** Makes a user with these fields and signs them in. Returns the fake's own, live record. */
@@ -25,6 +27,9 @@ export async function renderApp(url = "/") {
 }
 
 export const currentRoute = () => navigationRef.getCurrentRoute();
+
+export const expectText = async (text) =>
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
 export async function press(name, role = "button") {
   const target = await screen.findByRole(role, { name });

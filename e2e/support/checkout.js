@@ -11,7 +11,7 @@ const SHEET_LABELS = {
 
 export const acceptButton = (page) => button(page, "Accept and sign");
 
-export const payButton = (page) => page.getByRole("button", { name: /^(Pay now|Try again)$/ });
+const payButton = (page) => page.getByRole("button", { name: /^(Pay now|Try again)$/ });
 
 export const paidHeading = (page) => page.getByRole("heading", { name: /is yours$/ });
 

@@ -51,7 +51,7 @@ export async function unlink(page) {
 export const returnToForeground = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event("visibilitychange", { bubbles: true })));
 
-/** Chicago's offers as a linked driver seen them, cheapest first. */
+/** Chicago's offers as a linked driver sees them, cheapest first. */
 export async function offeredCars(server) {
   const scout = await server.linked(await server.signUp());
   return scout.all("/vehicles?marketId=chicago&driverOffer=true");

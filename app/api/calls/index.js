@@ -3,9 +3,9 @@ import approval from "./approval.js";
 import catalog from "./catalog.js";
 import checkout from "./checkout.js";
 import driverLink from "./driverLink.js";
-import living from "./living.js";
+import subscriber from "./subscriber.js";
 
-const TOPICS = [accounts, catalog, approval, checkout, driverLink, living];
+const TOPICS = [accounts, catalog, approval, checkout, driverLink, subscriber];
 
 /** Every call that a customer can make. Lists take `{ limit, cursor }` among their query. */
 export function createCalls(request) {

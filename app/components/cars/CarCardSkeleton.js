@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { colors, layout, radii, space } from "../../constants/theme";
 
-export default function CarCardSkeleton({ style }) {
+export default function CarCardSkeleton() {
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.card}>
       <View style={[styles.block, styles.photo]} />
       <View style={styles.lines}>
         <View style={[styles.block, { width: "65%", height: 18 }]} />

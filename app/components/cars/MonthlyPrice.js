@@ -3,7 +3,7 @@ import { formatMoney } from "../../../rules/money";
 import AppText from "../AppText";
 
 /** The price in words, since a line through a figure is not read aloud. */
-export const describeMonthly = (cents, standardCents) =>
+const describeMonthly = (cents, standardCents) =>
   standardCents > cents
     ? `driver price ${formatMoney(cents)} a month, down from ${formatMoney(standardCents)}`
     : `${formatMoney(cents)} a month`;

@@ -6,7 +6,7 @@ import PromoBanner from "../PromoBanner";
 
 const wholeMinutes = (seconds) => Math.ceil(seconds / 60);
 
-function LiveHold({ subscription, style }) {
+function LiveHold({ subscription }) {
   const { id, state, vehicle, holdExpiresAt, upfrontPayment } = subscription;
   const minutes = useSecondsLeft(holdExpiresAt, wholeMinutes);
   const debit = upfrontPayment?.processing;
@@ -19,12 +19,13 @@ function LiveHold({ subscription, style }) {
       title={`Your ${vehicleName(vehicle)} is on hold`}
       message={debit ? "Your bank payment is on its way" : `${next} · ${minutes} min left`}
       onPress={() => goTo("Checkout", { subscriptionId: id })}
-      style={style}
     />
   );
 }
 
 /** The way back into checkout. It shows nothing unless `subscription` is an unpaid hold. */
-export default function HoldCard(props) {
-  return HOLD_STATES.includes(props.subscription?.state) ? <LiveHold {...props} /> : null;
+export default function HoldCard({ subscription }) {
+  return HOLD_STATES.includes(subscription?.state) ? (
+    <LiveHold subscription={subscription} />
+  ) : null;
 }

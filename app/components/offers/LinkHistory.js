@@ -3,8 +3,8 @@ import { linkEventText } from "../../../rules/driver-link";
 import { colors, radii, space, tones } from "../../constants/theme";
 import { formatInstant } from "../../utils/format";
 import AppText from "../AppText";
-import Button from "../Button";
 import QueryState from "../QueryState";
+import ShowMore from "../ShowMore";
 import { LINK_PILLS } from "./linkStatuses";
 
 function Event({ event, partnerName, last }) {
@@ -42,14 +42,7 @@ export default function LinkHistory({ query, partnerName }) {
               />
             ))}
           </View>
-          {query.hasNextPage && (
-            <Button
-              variant="link"
-              label="Show earlier changes"
-              busy={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
-            />
-          )}
+          <ShowMore query={query} label="Show earlier changes" />
         </>
       )}
     </QueryState>

@@ -5,6 +5,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { currentUser } from "../../stores/user";
 import {
+  callsTo,
   currentRoute,
   fake,
   fillIn,
@@ -17,7 +18,6 @@ import {
 const barcode = ({ type = "DL", dob = "04171990", expiry = "04172031" } = {}) =>
   `@\n\x1e\rANSI 636035100001${type}00310070${type}DAQR40055271936\nDCSRUHL\nDACTOVA\nDADNONE\nDBB${dob}\nDBA${expiry}\r`;
 
-const callsTo = (name) => fake.calls.filter((call) => call.name === name);
 const submitButton = () => screen.getByRole("button", { name: "Submit for approval" });
 const onCamera = async (event, payload) => {
   const camera = await screen.findByTestId("camera", { includeHiddenElements: true });

@@ -6,8 +6,15 @@ import { api } from "../../api";
 import { useOutbox } from "../../stores/outbox";
 import { expireSession, useSession } from "../../stores/session";
 import { openSession } from "../../stores/user";
-import { expectText } from "../../testing/living";
-import { fake, fillIn, press, renderApp, setOffline, signInAs } from "../../testing/renderApp";
+import {
+  expectText,
+  fake,
+  fillIn,
+  press,
+  renderApp,
+  setOffline,
+  signInAs,
+} from "../../testing/renderApp";
 
 const bodies = () => fake.world.messages.map(({ body }) => body);
 const queuedKeys = async () =>

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { noteContact } from "../../stores/connection";
-import { callsTo, confirmInSheet, openCheckout } from "../../testing/checkout";
+import { confirmInSheet, openCheckout } from "../../testing/checkout";
 import {
+  callsTo,
   currentRoute,
   fake,
   press,

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { goBack, navigationRef } from "../../navigation/navigate";
 import {
-  callsTo,
   draw,
   findPad,
   openCheckout,
@@ -10,7 +9,7 @@ import {
   scrollTerms,
   touchAt,
 } from "../../testing/checkout";
-import { fake, press, setOffline } from "../../testing/renderApp";
+import { callsTo, fake, press, setOffline } from "../../testing/renderApp";
 
 const accept = () => screen.getByRole("button", { name: "Accept and sign" });
 

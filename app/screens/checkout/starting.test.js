@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { api } from "../../api";
-import { callsTo } from "../../testing/checkout";
 import {
   APPROVED,
+  callsTo,
   currentRoute,
   fake,
   fillIn,

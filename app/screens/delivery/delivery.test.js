@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { expectText, reach } from "../../testing/living";
-import { fake, fillIn, press, renderApp } from "../../testing/renderApp";
+import { reach } from "../../testing/reach";
+import { expectText, fake, fillIn, press, renderApp } from "../../testing/renderApp";
 
 test("a delivery needs an address, and then starts the timeline", async () => {
   const subscription = await reach("paid");

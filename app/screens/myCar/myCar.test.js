@@ -1,8 +1,16 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import * as Location from "expo-location";
-import { expectText, reach } from "../../testing/living";
-import { currentRoute, fake, fillIn, press, renderApp, setOffline } from "../../testing/renderApp";
+import { reach } from "../../testing/reach";
+import {
+  currentRoute,
+  expectText,
+  fake,
+  fillIn,
+  press,
+  renderApp,
+  setOffline,
+} from "../../testing/renderApp";
 
 test.each([
   ["draft", "Your 2024 Toyota Corolla is on hold"],

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { expectText, reach } from "../../testing/living";
-import { fake, press, renderApp, setOffline } from "../../testing/renderApp";
+import { reach } from "../../testing/reach";
+import { expectText, fake, press, renderApp, setOffline } from "../../testing/renderApp";
 
 test("day 6 is the earliest, and the last bill shows before notice is given", async () => {
   const subscription = await reach("active");

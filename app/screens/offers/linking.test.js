@@ -4,6 +4,7 @@ import { Linking, Platform } from "react-native";
 import { DRIVER } from "../../api/fake/driverLink";
 import {
   APPROVED,
+  callsTo,
   currentRoute,
   fake,
   fillIn,
@@ -12,8 +13,6 @@ import {
   setOffline,
   signInAs,
 } from "../../testing/renderApp";
-
-const linkCalls = () => fake.calls.filter(({ name }) => name === "linkDriver");
 
 async function linkByPassword({ email, password } = DRIVER) {
   await press("Link with email and password");
@@ -51,7 +50,7 @@ test("the consent page links, and its code is redeemed once", async () => {
   await press("Link with RidePartner");
   await screen.findByText("Linked");
   expect(openAuthSessionAsync.mock.lastCall[1]).toBe("carsubscription://driver-link/return");
-  expect(linkCalls()).toHaveLength(1);
+  expect(callsTo("linkDriver")).toHaveLength(1);
   expect(currentRoute().name).toBe("Offers");
 });
 
@@ -64,7 +63,7 @@ test("closing the consent page changes nothing, and a denial can be tried again"
   answerConsent(() => "error=access_denied");
   await press("Link with RidePartner");
   await screen.findByText("You didn't give access");
-  expect(linkCalls()).toHaveLength(0);
+  expect(callsTo("linkDriver")).toHaveLength(0);
 
   answerConsent((state) => `code=abc&state=${state}`);
   await press("Try again");
@@ -108,7 +107,7 @@ test("offline, linking is refused with a message and nothing is queued", async (
   await linkByPassword();
   await screen.findByText(/Linking needs a connection/);
   await setOffline(false);
-  expect(linkCalls()).toHaveLength(0);
+  expect(callsTo("linkDriver")).toHaveLength(0);
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { confirmInSheet } from "../../testing/checkout";
-import { expectText, reach } from "../../testing/living";
-import { fake, press, renderApp, setOffline } from "../../testing/renderApp";
+import { reach } from "../../testing/reach";
+import { expectText, fake, press, renderApp, setOffline } from "../../testing/renderApp";
 
 async function openInDebt() {
   const subscription = await reach("active");

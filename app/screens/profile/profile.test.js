@@ -3,8 +3,16 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
-import { expectText, reach } from "../../testing/living";
-import { currentRoute, fake, fillIn, press, renderApp, signInAs } from "../../testing/renderApp";
+import { reach } from "../../testing/reach";
+import {
+  currentRoute,
+  expectText,
+  fake,
+  fillIn,
+  press,
+  renderApp,
+  signInAs,
+} from "../../testing/renderApp";
 
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), setUser: jest.fn() }));
 

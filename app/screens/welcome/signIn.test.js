@@ -1,15 +1,21 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { RESET_CODE } from "../../api/fake/accounts";
-import { currentRoute, fake, fillIn, press, renderApp, setOffline } from "../../testing/renderApp";
+import {
+  callsTo,
+  currentRoute,
+  fake,
+  fillIn,
+  press,
+  renderApp,
+  setOffline,
+} from "../../testing/renderApp";
 
 async function fillInSignUp(email) {
   await fillIn("Name", "Nguyễn Łukasz");
   await fillIn("Email", email);
   await fillIn("Password", "long enough");
 }
-
-const callsTo = (name) => fake.calls.filter((call) => call.name === name);
 
 test("signing up keeps the token in the secure store and goes on to choose a city", async () => {
   await renderApp();

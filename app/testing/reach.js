@@ -1,11 +1,12 @@
-import { screen } from "@testing-library/react-native";
 import { api } from "../api";
 import { APPROVED, fake, signInAs } from "./renderApp";
 
 const STEPS = {
-  async paid({ id }) {
+  signed({ id }) {
     const strokes = [Array(20).fill({ x: 0, y: 0, t: 0 })];
-    await api.signContract(id, { strokes, termsVersion: "1", consent: true });
+    return api.signContract(id, { strokes, termsVersion: "1", consent: true });
+  },
+  async paid({ id }) {
     await api.createPaymentIntent(id);
     fake.world.settleUpfront("succeeded");
   },
@@ -29,6 +30,3 @@ export async function reach(state, user) {
   }
   return subscription;
 }
-
-export const expectText = async (text) =>
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
