@@ -11,8 +11,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+// Only the carousel needs Reanimated, and the gesture handler does without it.
+jest.mock("react-native-reanimated", () => ({}));
+jest.mock("react-native-reanimated-carousel", () => ({ Carousel: "Carousel" }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
 
@@ -94,4 +95,3 @@ jest.mock("expo-notifications", () => ({
 jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));
 // React Navigation's stack and react-native-modal still use InteractionManager, and are told so.
 jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default() {} }));
-jest.mock("react-native-reanimated-carousel", () => ({ Carousel: "Carousel" }));

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { api } from "../api";
@@ -8,9 +9,20 @@ import { useOutbox } from "../stores/outbox";
 import { queryClient } from "../stores/queryCache";
 import { clearSession } from "../stores/session";
 
+// React keeps a stack for every element, and Jest makes each a hundred frames deep.
+Error.stackTraceLimit = 15;
+
 // A first render compiles the screens that it loads, which takes seconds on a cold cache.
 configure({ asyncUtilTimeout: 20_000 });
 queryClient.setQueryDefaults([], { gcTime: Infinity });
+
+// A screen that polls every few seconds is watched each second here, to spare its test the wait.
+timeoutManager.setTimeoutProvider({
+  setTimeout,
+  clearTimeout,
+  clearInterval,
+  setInterval: (poll, ms) => setInterval(poll, ms <= 5000 ? 1000 : ms),
+});
 
 // The whole app runs on real timers, so lists, cards and queries update outside act(). Tests wait
 // for what they expect, and React's warning about it would bury every real one.
