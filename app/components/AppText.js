@@ -18,7 +18,13 @@ export default function AppText({
       {...(level && { role: "heading", "aria-level": level })}
       maxFontSizeMultiplier={2}
       {...props}
-      style={[variants[variant], { color: color ?? defaultColor }, center && styles.center, style]}
+      style={[
+        styles.text,
+        variants[variant],
+        { color: color ?? defaultColor },
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
@@ -26,5 +32,7 @@ export default function AppText({
 const variants = StyleSheet.create(type);
 
 const styles = StyleSheet.create({
+  // In a browser a long word, such as an email address, would otherwise run off the screen.
+  text: { maxWidth: "100%" },
   center: { textAlign: "center" },
 });

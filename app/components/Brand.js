@@ -16,5 +16,5 @@ export default function Brand({ color }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexDirection: "row", alignItems: "center", gap: space.md },
+  brand: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.md },
 });

@@ -1,4 +1,5 @@
-import { useWindowDimensions } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { colors, motion } from "../constants/theme";
 import useReducedMotion from "../hooks/useReducedMotion";
@@ -18,6 +19,12 @@ export default function Overlay({
   const { width } = useWindowDimensions();
   const still = useReducedMotion();
   const timing = (ms) => (still ? 1 : ms);
+
+  // A keyboard that is already up would lie over the buttons.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
       aria-label={label}

@@ -1,18 +1,22 @@
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { colors, space } from "../constants/theme";
 import usePullToRefresh from "../hooks/usePullToRefresh";
 import useBottomClearance from "../navigation/useBottomClearance";
 import Column from "./Column";
 import FootBar from "./FootBar";
+import FormScroller from "./FormScroller";
+import KeyboardSpace from "./KeyboardSpace";
 
 /**
  * The frame of every screen: a fixed `header`, a padded column that scrolls clear of the keyboard,
- * and a `footer` pinned under it. With `scroll={false}` the children fill the space, unpadded,
- * and bring their own list. `scrollProps` go to the ScrollView, `ref` included.
+ * and a `footer` pinned under it. A short form's `submit` follows the column, and is pinned only
+ * when the column has to scroll. With `scroll={false}` the children fill the space, unpadded, and
+ * bring their own list. `scrollProps` go to the ScrollView, `ref` included.
  */
 export default function Screen({
   header,
   footer,
+  submit,
   scroll = true,
   maxWidth,
   onRefresh,
@@ -23,14 +27,14 @@ export default function Screen({
 }) {
   const clearance = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
-  const paddingBottom = space.xxl + (footer ? 0 : clearance);
+  const paddingBottom = submit ? space.xs : space.xxl + (footer ? 0 : clearance);
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, style]}>
+    <KeyboardSpace role="main" style={[styles.screen, style]}>
       {header}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroller
+          style={submit && styles.hug}
           refreshControl={refreshControl}
           contentContainerStyle={styles.grow}
           tabIndex={Platform.select({ web: 0 })}
@@ -39,17 +43,24 @@ export default function Screen({
           <Column maxWidth={maxWidth} style={[styles.content, { paddingBottom }, contentStyle]}>
             {children}
           </Column>
-        </ScrollView>
+        </FormScroller>
       ) : (
         children
       )}
+      {submit ? (
+        <Column maxWidth={maxWidth} style={[styles.submit, { marginBottom: clearance }]}>
+          {submit}
+        </Column>
+      ) : null}
       {footer ? <FootBar maxWidth={maxWidth}>{footer}</FootBar> : null}
-    </KeyboardAvoidingView>
+    </KeyboardSpace>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   grow: { flexGrow: 1 },
+  hug: { flexGrow: 0 },
+  submit: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
 });

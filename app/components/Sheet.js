@@ -1,19 +1,23 @@
 import { useIsFocused } from "@react-navigation/native";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, space } from "../constants/theme";
 import { DialogOutlet } from "../context/DialogContext";
+import useKeyboardOpen from "../hooks/useKeyboardOpen";
 import useWide from "../hooks/useWide";
 import AppText from "./AppText";
-import IconBox from "./IconBox";
+import FormScroller from "./FormScroller";
 import IconButton from "./IconButton";
+import KeyboardSpace from "./KeyboardSpace";
 import Overlay from "./Overlay";
+
+// On a narrower phone, large text would break a word of the title in two.
+const LARGE_TITLE_FROM = 360;
 
 /** A bottom sheet, centred on wide screens. With `scroll={false}` the children go in unpadded. */
 export default function Sheet({
   visible,
   title,
-  icon,
   onClose,
 
   footer,
@@ -23,7 +27,9 @@ export default function Sheet({
   // The browser's Back button can leave a screen while its sheet is open.
   const shown = useIsFocused() && visible;
   const wide = useWide();
-  const { bottom } = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < LARGE_TITLE_FROM;
+  const typing = useKeyboardOpen();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay
       label={title}
@@ -33,26 +39,29 @@ export default function Sheet({
       rises={!wide}
       style={styles.overlay}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.centred]}>
-        <View style={[styles.sheet, wide && styles.floating, { paddingBottom: bottom + space.lg }]}>
+      <KeyboardSpace inOverlay style={[styles.frame, wide && styles.centred, { paddingTop: top }]}>
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.floating,
+            { paddingBottom: (typing ? 0 : bottom) + space.lg },
+          ]}
+        >
           {!wide && <View style={styles.handle} />}
           <View style={styles.head}>
-            {icon && <IconBox name={icon} />}
-            <AppText variant="title" level={2} style={styles.title}>
+            <AppText variant={narrow ? "heading" : "title"} level={2} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <FormScroller contentContainerStyle={styles.body}>{children}</FormScroller>
           ) : (
             children
           )}
           {footer ? <View style={styles.foot}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardSpace>
       {shown && <DialogOutlet />}
     </Overlay>
   );

@@ -39,7 +39,7 @@ export default function Stepper({ label = "Progress", steps, current }) {
               />
               <View style={line(index < steps.length - 1, index < current)} />
             </View>
-            <AppText variant="tiny" color={text} center style={styles.label}>
+            <AppText variant="tiny" color={text} center>
               {step.label}
             </AppText>
           </View>
@@ -50,10 +50,9 @@ export default function Stepper({ label = "Progress", steps, current }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
-  step: { flex: 1, gap: space.xs },
-  // With large text a long word borrows from its neighbours rather than break.
-  label: { marginHorizontal: -space.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm, marginHorizontal: -space.md },
+  // Steps are equal until large text makes a label wider than this.
+  step: { flexGrow: 1, minWidth: 64, gap: space.xs },
   track: { flexDirection: "row", alignItems: "center" },
   line: { flex: 1, height: 2 },
   reached: { backgroundColor: colors.accent },

@@ -4,7 +4,7 @@ import { Keyboard, Platform } from "react-native";
 const WHEN = Platform.OS === "ios" ? "Will" : "Did";
 
 export default function useKeyboardOpen() {
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const listeners = [
       Keyboard.addListener(`keyboard${WHEN}Show`, () => setOpen(true)),

@@ -15,7 +15,7 @@ const payButton = (page) => page.getByRole("button", { name: /^(Pay now|Try agai
 
 export const paidHeading = (page) => page.getByRole("heading", { name: /is yours$/ });
 
-export const signaturePad = (page) => page.getByRole("img", { name: /^Signature pad/ });
+export const signaturePad = (page) => page.getByLabel(/^Signature pad/);
 
 export const termsBox = (page) => page.getByRole("region", { name: "Contract terms" });
 

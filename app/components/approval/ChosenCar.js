@@ -3,6 +3,7 @@ import { formatMoney } from "../../../rules/money";
 import { centsOverLimit } from "../../../rules/price";
 import { vehicleName } from "../../../rules/vehicle";
 import { colors, space } from "../../constants/theme";
+import useWordRoom from "../../hooks/useWordRoom";
 import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../cars/CarPhoto";
@@ -21,10 +22,11 @@ function standing(vehicle, limitCents) {
 /** The car that brought the user here, and whether they can have it. */
 export default function ChosenCar({ vehicle, limitCents }) {
   const { text, color } = standing(vehicle, limitCents);
+  const room = useWordRoom(100);
   return (
     <Card style={styles.row}>
       <CarPhoto photo={vehicle.photos[0]} width={PHOTO_WIDTH} style={styles.photo} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, room]}>
         <AppText variant="cardTitle">{vehicleName(vehicle)}</AppText>
         <AppText variant="support">{formatMoney(vehicle.shownMonthlyCents)} a month</AppText>
         <AppText variant="support" color={color}>
@@ -36,7 +38,7 @@ export default function ChosenCar({ vehicle, limitCents }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", padding: space.md },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", padding: space.md },
   photo: { width: PHOTO_WIDTH },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 2 },
 });

@@ -47,7 +47,7 @@ export default function Composer({ draft }) {
         <TextInput
           multiline
           aria-label="Message"
-          placeholder="Message"
+          placeholder="Write to us"
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={2}
           value={draft.text}

@@ -3,6 +3,7 @@ import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { formatMiles, vehicleName } from "../../../rules/vehicle";
 import { space } from "../../constants/theme";
+import useWordRoom from "../../hooks/useWordRoom";
 import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../cars/CarPhoto";
@@ -15,6 +16,7 @@ const PHOTO_WIDTH = 104;
 export default function OrderCard({ subscription, due = "Due today", children }) {
   const { vehicle, upfrontCents, monthlyCents } = subscription;
   const { firstChargeDate, firstChargeIsEstimate } = subscription;
+  const room = useWordRoom(100);
   const rows = [
     { label: "Every month", value: formatMoney(monthlyCents) },
     {
@@ -32,7 +34,7 @@ export default function OrderCard({ subscription, due = "Due today", children })
     <Card>
       <View style={styles.car}>
         <CarPhoto photo={vehicle.photos[0]} width={PHOTO_WIDTH} style={styles.photo} />
-        <View style={styles.names}>
+        <View style={[styles.names, room]}>
           <AppText variant="cardTitle" level={2}>
             {vehicleName(vehicle)}
           </AppText>
@@ -51,5 +53,5 @@ export default function OrderCard({ subscription, due = "Due today", children })
 const styles = StyleSheet.create({
   car: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.md },
   photo: { width: PHOTO_WIDTH },
-  names: { flexGrow: 1, flexBasis: 120, gap: 2 },
+  names: { gap: 2 },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useId } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, radii, space } from "../../constants/theme";
 import useLazyComponent from "../../hooks/useLazyComponent";
 import AppText from "../AppText";
@@ -8,10 +9,15 @@ import LoadingState from "../LoadingState";
 
 const loadPad = () => import("./SignaturePad");
 const RATIO = 2;
+const HINT = Platform.select({
+  web: "Sign with a finger, a mouse or the arrow keys.",
+  default: "Sign with a finger.",
+});
 
 /** The pad in its frame, with Clear. `onDrawing` says when a finger is down. */
 export default function SignatureField({ strokes, locked, busy, onChange, onDrawing }) {
   const { Component: Pad, error, retry } = useLazyComponent(loadPad);
+  const hintId = useId();
   const empty = strokes.length === 0;
 
   function handleStroke(stroke) {
@@ -36,6 +42,7 @@ export default function SignatureField({ strokes, locked, busy, onChange, onDraw
           <Pad
             ratio={RATIO}
             label={`Signature pad, ${locked ? "locked" : empty ? "empty" : "signed"}`}
+            hintId={hintId}
             strokes={strokes}
             disabled={locked || busy}
             onBegin={() => onDrawing(true)}
@@ -51,8 +58,8 @@ export default function SignatureField({ strokes, locked, busy, onChange, onDraw
           ))}
       </View>
       <View style={styles.foot}>
-        <AppText variant="caption" style={styles.hint}>
-          Sign with a finger or mouse.
+        <AppText variant="caption" id={hintId} style={styles.hint}>
+          {HINT}
         </AppText>
         <Button
           small

@@ -1,14 +1,21 @@
 import { memo, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { countPoints, MAX_SIGNATURE_POINTS, strokePath } from "../../../rules/signature";
-import { colors } from "../../constants/theme";
+import { colors, radii } from "../../constants/theme";
 import { serverNow } from "../../stores/connection";
 
 // Points are in the pad's own units, so a signature survives turning the phone.
 const WIDTH = 600;
 const PIECE_POINTS = 64;
 
+const KEY_STEP = 16;
+const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], ArrowDown: [0, 1] };
+// A screen reader passes keys on only to an application.
+const ACCESS = Platform.select({
+  web: { role: "application", tabIndex: 0 },
+  default: { role: "img", accessibilityHint: "Double-tap and hold, then draw." },
+});
 const always = () => true;
 const never = () => false;
 const within = (value, most) => Math.round(Math.min(Math.max(value, 0), most) * 10) / 10;
@@ -35,7 +42,15 @@ const piecesOf = (stroke, index) =>
   });
 
 /** Fills its parent, whose width over height is `ratio`. `onStroke` gets each finished stroke. */
-export default function SignaturePad({ strokes, ratio, label, disabled, onBegin, onStroke }) {
+export default function SignaturePad({
+  strokes,
+  ratio,
+  label,
+  hintId,
+  disabled,
+  onBegin,
+  onStroke,
+}) {
   const height = WIDTH / ratio;
   const scale = useRef(1);
   const pen = useRef(null);
@@ -76,11 +91,25 @@ export default function SignaturePad({ strokes, ratio, label, disabled, onBegin,
     setWet(null);
   }
 
+  function drawByKey(event) {
+    const way = ARROWS[event.nativeEvent.key];
+    if (!way || disabled || countPoints(strokes) + 2 > MAX_SIGNATURE_POINTS) return;
+    event.preventDefault();
+    const { x, y } = strokes.at(-1)?.at(-1) ?? { x: WIDTH / 5, y: height / 2 };
+    const to = {
+      x: within(x + way[0] * KEY_STEP, WIDTH),
+      y: within(y + way[1] * KEY_STEP, height),
+    };
+    if (to.x !== x || to.y !== y)
+      onStroke([{ x, y }, to].map((point) => ({ ...point, t: serverNow() })));
+  }
+
   return (
     <View
-      role="img"
+      {...ACCESS}
       accessible
       aria-label={label}
+      aria-describedby={hintId}
       onLayout={({ nativeEvent }) => (scale.current = WIDTH / nativeEvent.layout.width)}
       onStartShouldSetResponder={disabled ? never : always}
       onResponderTerminationRequest={never}
@@ -88,6 +117,7 @@ export default function SignaturePad({ strokes, ratio, label, disabled, onBegin,
       onResponderMove={addPoint}
       onResponderRelease={end}
       onResponderTerminate={end}
+      onKeyDown={drawByKey}
       style={[styles.pad, !disabled && styles.live]}
     >
       <View style={styles.ink}>
@@ -100,7 +130,7 @@ export default function SignaturePad({ strokes, ratio, label, disabled, onBegin,
 }
 
 const styles = StyleSheet.create({
-  pad: { position: "absolute", inset: 0 },
+  pad: { position: "absolute", inset: 0, borderRadius: radii.panel, outlineOffset: -4 },
   live: { touchAction: "none", userSelect: "none", cursor: "pointer" },
   ink: { flex: 1, pointerEvents: "none" },
 });

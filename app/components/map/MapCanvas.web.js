@@ -44,6 +44,7 @@ export default function MapCanvas({ lots, selectedId, onSelect, pinText }) {
       scrollWheelZoom: false,
       zoomSnap: 0.25,
       zoomAnimation: moving,
+      fadeAnimation: moving,
       inertia: moving,
     }).fitBounds([
       [latitude - latitudeDelta / 2, longitude - longitudeDelta / 2],

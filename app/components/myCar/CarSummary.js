@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   photo: { aspectRatio: 1.9 },
   status: { position: "absolute", top: space.sm, left: space.sm },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  figure: { flexGrow: 1, gap: 2 },
+  figure: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -15,7 +15,7 @@ export default function PaymentSheet({ title, url, visible, unsure, onConfirmed,
           <Notice
             icon="cloud-offline-outline"
             title="Checking…"
-            message="The connection dropped. Anything you've sent counts once, and shows here when you're back online."
+            message="The connection dropped. Anything you've sent counts only once."
           />
         ) : (
           note

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { NOTICE_DAYS } from "../../../rules/notice";
 import { colors, layout, radii, space } from "../../constants/theme";
 import useWide from "../../hooks/useWide";
+import useWordRoom from "../../hooks/useWordRoom";
 import { initials } from "../../utils/format";
 import AppText from "../AppText";
 import Avatar from "../Avatar";
@@ -15,10 +16,11 @@ const ON_DARK = { fill: colors.darkRaised, color: colors.onDark };
 
 export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved, onOpenAccount }) {
   const wide = useWide();
+  const room = useWordRoom(105, 72);
   return (
     <DarkHeader maxWidth={layout.site}>
       <View style={styles.row}>
-        <View role="heading" aria-level={1} style={styles.heading}>
+        <View role="heading" aria-level={1} style={[styles.heading, room]}>
           <Touchable
             label={`Cars in ${place}. Change city`}
             onPress={onChangeMarket}
@@ -35,10 +37,10 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
               <AppText variant="tiny" color={colors.onDarkMuted}>
                 Cars in
               </AppText>
-              {/* Any larger, and "Philadelphia" breaks in two between the buttons. */}
+
               <AppText
                 variant={wide ? "title" : "cardTitle"}
-                maxFontSizeMultiplier={1.5}
+
                 color={colors.onDark}
               >
                 {place}
@@ -53,27 +55,36 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
             notice.
           </AppText>
         )}
-        <IconButton icon="heart-outline" label="Saved cars" onPress={onOpenSaved} {...ON_DARK} />
-        {user ? (
-          <Touchable label={`Your account (${initials(user.name)})`} onPress={onOpenAccount}>
-            <Avatar name={user.name} />
-          </Touchable>
-        ) : (
-          <IconButton
-            icon="person-outline"
-            label="Your account"
-            onPress={onOpenAccount}
-            {...ON_DARK}
-          />
-        )}
+        <View style={styles.buttons}>
+          <IconButton icon="heart-outline" label="Saved cars" onPress={onOpenSaved} {...ON_DARK} />
+          {user ? (
+            <Touchable label={`Your account (${initials(user.name)})`} onPress={onOpenAccount}>
+              <Avatar name={user.name} />
+            </Touchable>
+          ) : (
+            <IconButton
+              icon="person-outline"
+              label="Your account"
+              onPress={onOpenAccount}
+              {...ON_DARK}
+            />
+          )}
+        </View>
       </View>
     </DarkHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  heading: { flex: 1, flexDirection: "row" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.sm,
+  },
+  heading: { flexDirection: "row" },
+  buttons: { flexDirection: "row", gap: space.sm },
   place: {
     flexShrink: 1,
     flexDirection: "row",

@@ -32,7 +32,7 @@ export default function PriceSheet({ visible, minCents, maxCents, onApply, onClo
   return (
     <Sheet
       visible={visible}
-      icon="cash-outline"
+
       title="Monthly price"
       onClose={onClose}
       footer={<Button label="Show cars" onPress={handleSubmit} />}
@@ -75,6 +75,6 @@ export default function PriceSheet({ visible, minCents, maxCents, onApply, onClo
 
 const styles = StyleSheet.create({
   quick: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
-  fields: { flexDirection: "row", gap: space.md },
-  field: { flex: 1 },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  field: { flexGrow: 1, flexBasis: 140 },
 });

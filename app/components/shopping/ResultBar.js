@@ -48,6 +48,12 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     rowGap: space.xs,
   },
-  count: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  count: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+  },
   clear: { justifyContent: "center" },
 });

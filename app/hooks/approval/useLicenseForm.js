@@ -46,8 +46,7 @@ export default function useLicenseForm({ onSubmitted }) {
     send,
     onSuccess: onSubmitted,
     fieldForCode: { license_expired: "expiry" },
-    offlineMessage:
-      "You're offline. Your photos and details are still here: reconnect and submit again.",
+    offlineMessage: "You're offline. Reconnect and submit again.",
   });
 
   const { fields, refuse } = license.reading ?? {};

@@ -10,6 +10,7 @@ export default function useStayAtEnd(newestKey) {
     ref,
     scrollEventThrottle: 16,
     onLayout: toEnd,
+    onKeyboardDidShow: toEnd,
     onScroll({ nativeEvent }) {
       seen.current.offset = nativeEvent.contentOffset.y;
     },

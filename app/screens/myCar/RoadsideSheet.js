@@ -10,7 +10,7 @@ import useSettings from "../../hooks/useSettings";
 
 const NO_LOCATION = { denied: "Location is off", unknown: "We couldn't find you" };
 
-function Request({ roadside: { control, submit, busy, error, locationProblem } }) {
+function Note({ roadside: { control, locationProblem } }) {
   return (
     <>
       <FormField
@@ -26,7 +26,19 @@ function Request({ roadside: { control, submit, busy, error, locationProblem } }
           message="Nothing is sent yet. Write where you are, and send it without your location."
         />
       )}
-      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+/** Mount it to open it. */
+export default function RoadsideSheet({ subscription, onClose }) {
+  const hotline = useSettings()?.hotline;
+  const roadside = useRoadside(subscription.id, hotline);
+  const { sent, mayClose, locationProblem, busy, submit } = roadside;
+  const handleClose = async () => (await mayClose()) && onClose();
+  const send = (
+    <>
+      <ErrorNotice error={roadside.error} />
       <Button
         variant="dark"
         icon={locationProblem ? "paper-plane-outline" : "navigate-outline"}
@@ -36,16 +48,9 @@ function Request({ roadside: { control, submit, busy, error, locationProblem } }
       />
     </>
   );
-}
 
-/** Mount it to open it. */
-export default function RoadsideSheet({ subscription, onClose }) {
-  const hotline = useSettings()?.hotline;
-  const roadside = useRoadside(subscription.id, hotline);
-  const { sent, mayClose } = roadside;
-  const handleClose = async () => (await mayClose()) && onClose();
   return (
-    <Sheet visible title="Roadside Help" onClose={handleClose}>
+    <Sheet visible title="Roadside Help" onClose={handleClose} footer={!sent && send}>
       <AppText>We answer day and night. If anyone is hurt or in danger, call 911 first.</AppText>
       {hotline && <Button icon="call" label={`Call ${hotline}`} onPress={roadside.call} />}
       <DashedRule />
@@ -57,7 +62,7 @@ export default function RoadsideSheet({ subscription, onClose }) {
           message="Our team can see it now. Calling is the fastest way to get help moving."
         />
       ) : (
-        <Request roadside={roadside} />
+        <Note roadside={roadside} />
       )}
     </Sheet>
   );

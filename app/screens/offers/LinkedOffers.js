@@ -1,5 +1,4 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { keptPriceText } from "../../../rules/driver-link";
 import AppText from "../../components/AppText";
@@ -17,6 +16,7 @@ import useSaveToggle from "../../hooks/catalog/useSaveToggle";
 import useOffers from "../../hooks/offers/useOffers";
 import useCurrentSubscription from "../../hooks/subscriptions/useCurrentSubscription";
 import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import useTabScroll from "../../hooks/useTabScroll";
 import { goTo } from "../../navigation/navigate";
 import { countOf } from "../../utils/format";
 import LinkStatus from "./LinkStatus";
@@ -50,8 +50,7 @@ export default function LinkedOffers({ user, partnerName }) {
   const maxCents = within ? limitCents : null;
   const offers = useOffers({ marketId, maxCents }, limitCents);
   const { savedIds, toggleSave } = useSaveToggle();
-  const grid = useRef(null);
-  useScrollToTop(grid);
+  const grid = useTabScroll();
   useRefetchOnFocus(offers);
 
   const place = market?.name ?? "your city";

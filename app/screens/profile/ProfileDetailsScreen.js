@@ -1,6 +1,7 @@
 import Button from "../../components/Button";
 import ErrorNotice from "../../components/ErrorNotice";
 import FormField from "../../components/FormField";
+import LastUpdated from "../../components/LastUpdated";
 import ListRow from "../../components/ListRow";
 import Notice from "../../components/Notice";
 import PageHeader from "../../components/PageHeader";
@@ -10,11 +11,26 @@ import useDetailsForm from "../../hooks/account/useDetailsForm";
 import useMe from "../../hooks/account/useMe";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 
-function DetailsForm({ user }) {
+const HEADER = <PageHeader title="Personal details" />;
+
+function DetailsForm({ query }) {
+  const user = query.data;
   const { control, submit, busy, error, unsaved, saved } = useDetailsForm(user);
   useLeaveGuard(unsaved, { title: "Leave without saving?", message: "Your changes will be lost." });
   return (
-    <>
+    <Screen
+      header={HEADER}
+      submit={
+        <>
+          <ErrorNotice error={error} />
+          {saved && (
+            <Notice tone="live" icon="checkmark-circle" message="Your details are saved." />
+          )}
+          <Button label="Save" busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <LastUpdated query={query} />
       <FormField control={control} name="name" label="Name" onSubmitEditing={submit} />
       <FormField
         control={control}
@@ -24,17 +40,16 @@ function DetailsForm({ user }) {
         onSubmitEditing={submit}
       />
       <ListRow icon="mail-outline" title={user.email} subtitle="You sign in with this email." />
-      <ErrorNotice error={error} />
-      {saved && <Notice tone="live" icon="checkmark-circle" message="Your details are saved." />}
-      <Button label="Save" busy={busy} onPress={submit} />
-    </>
+    </Screen>
   );
 }
 
 export default function ProfileDetailsScreen() {
+  const query = useMe();
+  if (query.data) return <DetailsForm query={query} />;
   return (
-    <Screen header={<PageHeader title="Personal details" />}>
-      <QueryState query={useMe()}>{(user) => <DetailsForm user={user} />}</QueryState>
+    <Screen header={HEADER}>
+      <QueryState query={query} />
     </Screen>
   );
 }

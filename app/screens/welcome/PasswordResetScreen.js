@@ -16,7 +16,20 @@ export default function PasswordResetScreen() {
     : "Enter your account's email and we'll send you a code.";
 
   return (
-    <Screen maxWidth={FORM_WIDTH} header={<PageHeader title="Reset password" />}>
+    <Screen
+      maxWidth={FORM_WIDTH}
+      header={<PageHeader title="Reset password" />}
+      submit={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label={sentTo ? "Set password and sign in" : "Send code"}
+            busy={busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
       <FormIntro icon="key" message={message} />
       {!sentTo && (
         <FormField
@@ -40,12 +53,7 @@ export default function PasswordResetScreen() {
           />
         </>
       )}
-      <ErrorNotice error={error} />
-      <Button
-        label={sentTo ? "Set password and sign in" : "Send code"}
-        busy={busy}
-        onPress={submit}
-      />
+
       {sentTo && <Button variant="link" label="Ask for a new code" onPress={startOver} />}
     </Screen>
   );

@@ -51,6 +51,12 @@ export default function SignInScreen({ route: { params } }) {
     <Screen
       maxWidth={FORM_WIDTH}
       header={<PageHeader title={signingUp ? "Create your account" : greeting} />}
+      submit={
+        <>
+          <ErrorNotice error={error} />
+          <Button label={signingUp ? "Create account" : "Sign in"} busy={busy} onPress={submit} />
+        </>
+      }
     >
       <FormIntro
         icon="car-sport"
@@ -84,8 +90,7 @@ export default function SignInScreen({ route: { params } }) {
           onSubmitEditing={submit}
         />
       )}
-      <ErrorNotice error={error} />
-      <Button label={signingUp ? "Create account" : "Sign in"} busy={busy} onPress={submit} />
+
       {!signingUp && canReset && (
         <Button
           variant="link"
