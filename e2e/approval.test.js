@@ -28,6 +28,8 @@ async function choosePhoto(page, buttonName, buffer) {
 
 async function choosePhotos(page, back) {
   await choosePhoto(page, "Choose photo of the front", front);
+  // The first photo moves the buttons up.
+  await button(page, "Retake the front").waitFor();
   await choosePhoto(page, "Choose photo of the back", back);
 }
 

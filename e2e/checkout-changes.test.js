@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatMoney } from "../rules/money.js";
 import { METHODS } from "../server/testing/journeys.js";
-import { inspect, startWebsite } from "./support/browser.js";
+import { startWebsite } from "./support/browser.js";
 import {
   acceptButton,
   checkoutOpener,
@@ -14,6 +14,7 @@ import {
   termsBox,
 } from "./support/checkout.js";
 import { button } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);
@@ -28,7 +29,7 @@ test("new terms close the open sheet and send the user back to sign, with the re
   await server.staff.post("/staff/terms", { text: "# 1. Pets\n\nPets ride <b>free</b>." });
   await page.getByText("Our terms have changed").waitFor();
   await termsBox(page).getByText("Pets ride <b>free</b>.").waitFor();
-  await inspect(page, "checkout-new-terms");
+  await review(page, "checkout-new-terms");
 
   await sign(page);
   assert.equal(await page.getByRole("alert").count(), 0, "the cancelled intent is no decline");
@@ -42,11 +43,11 @@ test("a bank debit keeps the hold until it settles, and a typing slip costs noth
   await button(page, "Pay now").click();
   await fillSheet(page, { bank: { ...METHODS.goodBank.bank, routingNumber: "11000" } });
   await providerPage(page).getByText("Only the test routing number").waitFor();
-  await inspect(page, "checkout-sheet-slip");
+  await review(page, "checkout-sheet-slip");
   await fillSheet(page, METHODS.goodBank);
   await page.getByRole("heading", { name: "Your bank payment is on its way" }).waitFor();
   assert.equal(await button(page, "Cancel this hold").count(), 0);
-  await inspect(page, "checkout-debit");
+  await review(page, "checkout-debit");
   await server.advance({ days: 2, minutes: 1 });
   await paidHeading(page).waitFor();
 });
@@ -57,7 +58,7 @@ test("after a failed debit the car can be held again, and paid for by card only"
   await page.getByRole("heading", { name: "Your bank payment is on its way" }).waitFor();
   await server.advance({ days: 2, minutes: 1 });
   await page.getByText(/insufficient funds.*pay by card/).waitFor();
-  await inspect(page, "checkout-debit-failed");
+  await review(page, "checkout-debit-failed");
 
   await button(page, "Hold this car again").click();
   await sign(page);
@@ -78,13 +79,13 @@ test("a new price is shown before anything is held, and a lower one can restart 
   await button(page, "Start").click();
   await page.getByText(`Was ${formatMoney(car.monthlyCents)}, now $495`).waitFor();
   assert.deepEqual((await customer.get("/subscriptions")).items, []);
-  await inspect(page, "checkout-price-changed");
+  await review(page, "checkout-price-changed");
   await button(page, "Start at $495/mo").click();
   await sign(page);
 
   await reprice(car.id, 450_00);
   await page.getByText("You can pay $45 less a month").waitFor();
-  await inspect(page, "checkout-restart");
+  await review(page, "checkout-restart");
   await button(page, "Restart at $450/mo").click();
   await button(page, "Restart and sign").click();
   await termsBox(page).getByText("Monthly amount: $450.00").waitFor();
@@ -99,20 +100,31 @@ test("the signed contract opens as a PDF, and the hold can be cancelled until it
 
   await page.bringToFront();
   await button(page, "Cancel this hold").click();
-  await inspect(page, "checkout-cancel");
+  await review(page, "checkout-cancel");
   await button(page, "Give it up").click();
   await page.getByRole("heading", { name: "Your hold is cancelled" }).waitFor();
   assert.equal((await read()).cancelReason, "user");
   assert.equal((await customer.get(`/vehicles/${subscription.vehicleId}`)).status, "available");
 });
 
-test("the keyboard reaches the end of the terms and the consent", async (t) => {
-  const { page } = await openAt(t, "draft");
+test("the keyboard alone reads the terms, consents and signs", async (t) => {
+  const { page, state } = await openAt(t, "draft");
   await termsBox(page).waitFor();
+  async function press(keys) {
+    for (const key of keys) await page.keyboard.press(key);
+  }
   await button(page, "Back").focus();
-  for (const key of ["Tab", "Tab", "End"]) await page.keyboard.press(key);
+  await press(["Tab", "Tab", "End"]);
   await page.getByText("You've reached the end").waitFor();
-  for (const key of ["Tab", "Space"]) await page.keyboard.press(key);
+  await press(["Tab", "Space"]);
   await page.getByRole("checkbox", { checked: true }).waitFor();
   await page.getByText("Draw your signature on the pad.").waitFor();
+
+  await press(["Tab", ...Array(5).fill("ArrowRight")]);
+  await page.getByText("That mark is too short").waitFor();
+  await press(["ArrowUp", "ArrowRight", "ArrowDown", "ArrowDown", "ArrowRight"]);
+  await review(page, "checkout-signed-by-keys");
+  await acceptButton(page).press("Enter");
+  await button(page, "Pay now").waitFor();
+  assert.equal(await state(), "signed");
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { inspect, startWebsite } from "./support/browser.js";
+import { startWebsite } from "./support/browser.js";
 import {
   acceptButton,
   checkoutOpener,
@@ -14,6 +14,7 @@ import {
   signaturePad,
 } from "./support/checkout.js";
 import { button } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);
@@ -29,14 +30,14 @@ test("a reload at every step, and a second device, resume at that step", async (
   await page.reload();
   await button(page, "Pay now").click();
   await providerPage(page).getByLabel("Card number").waitFor();
-  await inspect(page, "checkout-sheet");
+  await review(page, "checkout-sheet");
   await page.reload();
   await button(page, "Pay now").waitFor();
 
   const other = await open(t, "/cars", { customer });
   const banner = other.getByRole("button", { name: /is on hold.*Pay to finish/ });
   await banner.waitFor();
-  await inspect(other, "checkout-banner");
+  await review(other, "checkout-banner");
   await banner.click();
   await pay(other);
   await paidHeading(page).waitFor();
@@ -57,11 +58,11 @@ test("a connection dropped during payment reads checking, never failed, and char
   await fillSheet(page);
   await providerPage(page).getByText("No answer yet").waitFor();
   await page.getByText("The connection dropped").waitFor();
-  await inspect(page, "checkout-sheet-dropped");
+  await review(page, "checkout-sheet-dropped");
   await button(page, "Close").click();
   await page.getByText("Checking your payment").waitFor();
   assert.equal(await page.getByRole("alert").count(), 0);
-  await inspect(page, "checkout-checking");
+  await review(page, "checkout-checking");
 
   await page.context().setOffline(false);
   await paidHeading(page).waitFor();
@@ -76,7 +77,7 @@ test("offline, signing and paying are blocked with a message, and the signature 
   await page.getByText("You're offline. Signing needs a connection.").waitFor();
   await acceptButton(page).click();
   await page.getByText("Your signature stays on the pad").waitFor();
-  await inspect(page, "checkout-offline");
+  await review(page, "checkout-offline");
   await button(page, "OK").click();
   assert.equal(await state(), "draft");
 

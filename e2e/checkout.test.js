@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
 import { METHODS, PASSWORD } from "../server/testing/journeys.js";
-import { inspect, startWebsite, submitSignIn } from "./support/browser.js";
+import { startWebsite, submitSignIn } from "./support/browser.js";
 import { scanLicense } from "./support/camera.js";
 import {
   acceptButton,
@@ -16,6 +16,7 @@ import {
   sign,
 } from "./support/checkout.js";
 import { button } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);
@@ -23,10 +24,10 @@ const openAt = checkoutOpener(server, open);
 test("Acceptance check 5: a 10-point mark leaves Accept disabled, and a full signature enables it", async (t) => {
   const { page, state } = await openAt(t, "draft");
   await page.getByText("Keep scrolling to unlock the pad").waitFor();
-  await inspect(page, "checkout-review");
+  await review(page, "checkout-review");
   await draw(page);
   assert.ok(await button(page, "Clear").isDisabled(), "the pad is locked until the terms are read");
-  await inspect(page, "checkout-pad-locked");
+  await review(page, "checkout-pad-locked");
 
   await readAndAgree(page);
   await draw(page, 10);
@@ -37,7 +38,7 @@ test("Acceptance check 5: a 10-point mark leaves Accept disabled, and a full sig
   await draw(page, 80);
   await page.getByText("Signing charges nothing").waitFor();
   assert.ok(await acceptButton(page).isEnabled());
-  await inspect(page, "checkout-signed-pad");
+  await review(page, "checkout-signed-pad");
   await acceptButton(page).click();
   await button(page, "Pay now").waitFor();
   assert.equal(await state(), "signed");
@@ -48,7 +49,7 @@ test("Acceptance check 6: a declined card shows the error, stays signed, and a r
   await pay(page, METHODS.declined);
   await page.getByRole("alert").getByText("Your card was declined.").waitFor();
   assert.equal(await state(), "signed");
-  await inspect(page, "checkout-declined");
+  await review(page, "checkout-declined");
 
   await pay(page, METHODS.good);
   await paidHeading(page).waitFor();
@@ -58,10 +59,10 @@ test("Acceptance check 6: a declined card shows the error, stays signed, and a r
 test("Acceptance check 7: a successful charge makes it paid, the car subscribed and a Payment", async (t) => {
   const { page, state, customer, subscription } = await openAt(t, "signed");
   await button(page, "Pay now").waitFor();
-  await inspect(page, "checkout-pay");
+  await review(page, "checkout-pay");
   await pay(page, METHODS.good);
   await paidHeading(page).waitFor();
-  await inspect(page, "checkout-paid");
+  await review(page, "checkout-paid");
 
   assert.equal(await state(), "paid");
   assert.equal((await customer.get(`/vehicles/${subscription.vehicleId}`)).status, "subscribed");
@@ -89,10 +90,10 @@ test("Acceptance check 8: a car not paid for in 30 minutes is back in Browse", a
 
   await server.advance({ minutes: 25 });
   await page.getByText("Under 5 minutes left").waitFor();
-  await inspect(page, "checkout-five-minutes");
+  await review(page, "checkout-five-minutes");
   await server.advance({ minutes: 5 });
   await page.getByRole("heading", { name: "Your hold has ended" }).waitFor();
-  await inspect(page, "checkout-ended");
+  await review(page, "checkout-ended");
   await button(page, "Browse cars").click();
   await card.waitFor();
   assert.equal((await customer.get(`/vehicles/${car.id}`)).status, "available");

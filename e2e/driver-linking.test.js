@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { SAMPLE_PASSWORD } from "../demo/partner/accounts.js";
 import { vehicleName } from "../rules/vehicle.js";
-import { inspect, NARROW, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { inspect, NARROW, PHONE, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
 import * as offers from "./support/offers.js";
 import { button, shown, tab } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 const { LINK_WAYS } = offers;
@@ -45,16 +46,12 @@ test("a guest is asked to sign in, and then carries on linking", async (t) => {
   const page = await open(t, "/cars?market=chicago");
   await page.getByRole("button", { name: /Drive for a living/ }).click();
   await shown(page, "What we read from Ride Partner").waitFor();
-  await inspect(page, "offers-guest");
-  await page.setViewportSize(WIDE);
-  await inspect(page, "offers-guest-wide");
-  await page.setViewportSize(NARROW);
-  await inspect(page, "offers-guest-narrow");
+  for (const viewport of [PHONE, WIDE, NARROW]) await review(page, "offers-guest", viewport);
 
   await button(page, "Link with email and password").click();
   await submitSignIn(page, await server.signUp());
   const hint = await shown(page, /^In this demo, try/).textContent();
-  await inspect(page, "offers-password-narrow");
+  await review(page, "offers-password", NARROW);
   const [, email, password] = hint.match(/try (\S+) with the password (\S+)\.$/);
   await offers.submitPartnerPassword(page, { email, password });
   await offers.linkedPill(page).waitFor();
@@ -76,7 +73,7 @@ test("each refusal of a password has its own message, and nothing typed is lost"
     await offers.submitPartnerPassword(page, credentials);
     await shown(page, message).waitFor();
     assert.equal(await page.getByLabel("Driver account email").inputValue(), credentials.email);
-    await inspect(page, `offers-refused-${name}`);
+    await review(page, `offers-refused-${name}`);
   }
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
   assert.ok(!stored.includes(taken.password));
@@ -89,7 +86,7 @@ test("the consent page can be denied, mistyped, refused and tried again", async 
   await button(page, "Link with Ride Partner").click();
   await button(page, "Deny").click();
   await shown(page, "You didn't give access").waitFor();
-  await inspect(page, "consent-denied");
+  await review(page, "consent-denied");
 
   await button(page, "Try again").click();
   await offers.allow(page, sample("locked"));

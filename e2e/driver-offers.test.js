@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatMoney } from "../rules/money.js";
 import { vehicleName } from "../rules/vehicle.js";
-import { inspect, startWebsite } from "./support/browser.js";
+import { startWebsite } from "./support/browser.js";
 import { acceptButton, sign } from "./support/checkout.js";
 import * as offers from "./support/offers.js";
 import { button, shown, tab } from "./support/locators.js";
@@ -66,7 +66,7 @@ test("the dialog before unlinking says what goes up and what stays", async (t) =
   await review(page, "offers-unlinked");
   await button(page, "History").click();
   await shown(page, "Signed in with the Ride Partner email and password.").waitFor();
-  await inspect(page, "link-history");
+  await review(page, "link-history");
   await button(page, "Close").click();
 
   await tab(page, "My Car").click();
@@ -89,7 +89,7 @@ test("linking during a signed hold offers a restart, with a new signature", asyn
   await restart.waitFor();
   const held = await customer.get(`/subscriptions/${subscription.id}`);
   assert.equal(held.monthlyCents, car.monthlyCents);
-  await inspect(page, "offers-restart");
+  await review(page, "offers-restart");
 
   await restart.click();
   await button(page, "Restart and sign").click();

@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatMoney } from "../rules/money.js";
-import { inspect, NARROW, startWebsite, WIDE } from "./support/browser.js";
+import { NARROW, PHONE, startWebsite, WIDE } from "./support/browser.js";
 import * as offers from "./support/offers.js";
 import { button, shown, tab } from "./support/locators.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 const cars = await offers.offeredCars(server);
@@ -45,14 +46,10 @@ test("an idle app notices a revocation by itself, and keeps no driver price", as
 
   await button(page, "Back").click();
   await shown(page, ENDED).waitFor();
-  await inspect(page, "browse-revoked");
+  await review(page, "browse-revoked");
   await button(page, "Link again").click();
   await shown(page, /^Revoked$/).waitFor();
-  await inspect(page, "offers-revoked");
-  await page.setViewportSize(NARROW);
-  await inspect(page, "offers-revoked-narrow");
-  await page.setViewportSize(WIDE);
-  await inspect(page, "offers-revoked-wide");
+  for (const viewport of [PHONE, NARROW, WIDE]) await review(page, "offers-revoked", viewport);
 
   await page.route("**/api/**", (route) => route.abort());
   await page.goto(`/cars/${cars[0].id}`);
@@ -128,7 +125,7 @@ test("a silent revocation is found at Start, which shows both prices and holds n
 
   await page.getByRole("dialog").getByText(formatMoney(car.driverMonthlyCents)).first().waitFor();
   assert.deepEqual(await customer.all("/subscriptions"), []);
-  await inspect(page, "price-changed-revoked");
+  await review(page, "price-changed-revoked");
   await button(page, `Start at ${formatMoney(car.monthlyCents)}/mo`).click();
   await page.waitForURL(/checkout/);
   const [draft] = await customer.all("/subscriptions");
@@ -145,10 +142,10 @@ test("when the standard price is over the limit, Start says so", async (t) => {
     .getByRole("dialog")
     .getByText(/over your.* limit/)
     .waitFor();
-  await inspect(page, "price-changed-over-limit");
+  await review(page, "price-changed-over-limit");
   await page.keyboard.press("Escape");
   await shown(page, ENDED).waitFor();
   await page.getByRole("button", { name: "Start", exact: true, disabled: true }).waitFor();
-  await inspect(page, "car-revoked");
+  await review(page, "car-revoked");
   assert.deepEqual(await customer.all("/subscriptions"), []);
 });

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
-import { inspect, NARROW, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { NARROW, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 
@@ -27,13 +28,13 @@ async function scrollUntil(page, locator) {
 test("filters and sort live in the URL and survive a reload", async (t) => {
   const page = await open(t, CHICAGO);
   await expectList(page, await carsIn());
-  await inspect(page, "browse");
+  await review(page, "browse");
 
   await page.getByRole("radio", { name: "SUV" }).click();
   await page.getByRole("combobox", { name: "Sort" }).selectOption("Highest price first");
   await page.getByRole("button", { name: "Price", exact: true }).click();
   await page.getByLabel("Maximum ($)").fill("550");
-  await inspect(page, "price-filter");
+  await review(page, "price-filter");
   await page.keyboard.press("Enter");
   const expected = await carsIn("&bodyType=suv&maxCents=55000&sort=price_desc");
   await expectList(page, expected);
@@ -74,14 +75,14 @@ test("tapping a lot on the map lists its cars", async (t) => {
   await page.getByRole("tab", { name: "Map" }).click();
   await page.getByRole("button", { name: `${lot.name} on the map` }).click();
   await expectList(page, await carsIn(`&lotId=${lot.id}`));
-  await inspect(page, "map");
+  await review(page, "map");
 });
 
 test("within my limit hides dearer cars, and no match offers to clear the filters", async (t) => {
   const page = await open(t, `${CHICAGO}&min=501`, { customer: await server.approved() });
   await page.getByRole("checkbox", { name: "Within my limit" }).press("Space");
   await page.getByText("No cars match").waitFor();
-  await inspect(page, "no-match");
+  await review(page, "no-match");
   await page.getByRole("button", { name: "Clear filters" }).click();
   await page.getByRole("checkbox", { name: "Within my limit" }).click();
   await expectList(page, await carsIn("&maxCents=50000"));
@@ -92,10 +93,10 @@ test("a slow answer shows skeletons, and a failed one a retry", async (t) => {
   const asked = new Promise((resolve) => page.route("**/api/vehicles?*", resolve, { times: 1 }));
   await page.getByRole("radio", { name: "Chicago" }).click();
   await page.getByRole("progressbar", { name: "Loading cars" }).waitFor();
-  await inspect(page, "loading");
+  await review(page, "loading");
   await (await asked).fulfill({ status: 502, body: "Bad gateway" });
   await page.getByText("This didn't load").waitFor();
-  await inspect(page, "failed");
+  await review(page, "failed");
   await page.getByRole("button", { name: "Try again" }).click();
   await expectList(page, await carsIn());
 });
@@ -109,7 +110,7 @@ test("offline, Browse and its cars are readable after a restart", async (t) => {
   await page.reload();
 
   await page.getByText("You're offline. Last updated").waitFor();
-  await inspect(page, "offline");
+  await review(page, "offline");
   await cardOf(page, cars[0]).click();
   await page.getByRole("heading", { name: vehicleName(cars[0]) }).waitFor();
 
@@ -128,7 +129,7 @@ test("a guest's Save carries on after sign-in, and a taken car stays in Saved", 
   await server.reach("paid", { vehicle: car });
   await page.getByRole("button", { name: "Saved cars" }).click();
   await page.getByRole("link", { name: "Unavailable" }).waitFor();
-  await inspect(page, "saved");
+  await review(page, "saved");
   await page.getByRole("button", { name: "Back" }).click();
   await cardOf(page, car).waitFor({ state: "detached" });
 });
@@ -144,7 +145,7 @@ for (const [viewport, columns] of [
       .getByRole("link")
       .evaluateAll((links) => links.map((link) => link.getBoundingClientRect().top));
     assert.equal(tops.filter((top) => top === tops[0]).length, columns);
-    await inspect(page, `browse-${viewport.width}`);
+    await review(page, "browse", viewport);
   });
 }
 

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
-import { inspect, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
 
@@ -22,7 +23,7 @@ test("Acceptance check 4: a $600 car is disabled under a $500 limit, with the re
   await page.getByText("This car is $100 a month over your $500 limit.").waitFor();
   assert.equal(await startButton(page).isDisabled(), true);
   await page.getByRole("heading", { name: "Similar cars you can start" }).waitFor();
-  await inspect(page, "car-over-limit");
+  await review(page, "car-over-limit");
 
   await page.getByRole("link").first().click();
   await page.getByRole("button", { name: "Start", exact: true, disabled: false }).waitFor();
@@ -32,7 +33,7 @@ test("a guest's Start carries on after signing in, and not after giving up", asy
   const page = await open(t, `/cars/${cars[0].id}`);
   await startButton(page).click();
   await page.getByText("You need an account to start this car.").waitFor();
-  await inspect(page, "sign-in");
+  await review(page, "sign-in");
   await page.goBack();
   await startButton(page).click();
   await submitSignIn(page, await server.signUp());
@@ -55,7 +56,7 @@ test("a held car says so to others, and lets its holder continue", async (t) => 
 test("a thumb on the photo turns it sideways and still scrolls the page", async (t) => {
   const page = await open(t, `/cars/${cars[0].id}`, { hasTouch: true, isMobile: true });
   await page.locator('img[alt$="photo 3 of 3"]').waitFor({ state: "attached" });
-  await inspect(page, "car");
+  await review(page, "car");
   const devtools = await page.context().newCDPSession(page);
   async function swipe(right, down) {
     const touch = (type, touchPoints) =>
@@ -79,7 +80,7 @@ test("a car's page has its own title, and photos that turn by arrow and by drag"
   await page.getByText(/First charged one month after you get the car, around/).waitFor();
   assert.equal(await page.title(), `${vehicleName(cars[0])} · Car Subscription`);
   await page.locator('img[alt$="photo 3 of 3"]').waitFor({ state: "attached" });
-  await inspect(page, "car-1440");
+  await review(page, "car", WIDE);
 
   await page.mouse.move(700, 300);
   await page.mouse.down();

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PASSWORD } from "../server/testing/journeys.js";
-import { inspect, startWebsite, submitSignIn } from "./support/browser.js";
+import { startWebsite, submitSignIn } from "./support/browser.js";
 import { button, field, seen } from "./support/locators.js";
 import { review } from "./support/review.js";
 
@@ -10,16 +10,16 @@ const { server, open } = await startWebsite();
 test("Acceptance check 1: a coming-soon market shows the waitlist toggle and no cars", async (t) => {
   const page = await open(t, "/");
   await button(page, "Choose your city").waitFor();
-  await inspect(page, "welcome");
+  await review(page, "welcome");
   await button(page, "Choose your city").click();
   await page.getByRole("radio", { name: "Austin" }).waitFor();
-  await inspect(page, "market");
+  await review(page, "market");
   await page.getByRole("radio", { name: "Austin" }).click();
 
   await page.getByRole("switch", { name: "Notify me", checked: false }).waitFor();
   await page.getByText("We're on our way to Austin").waitFor();
   assert.equal(await page.getByRole("link").count(), 0);
-  await inspect(page, "coming-soon");
+  await review(page, "coming-soon");
 
   const customer = await server.signUp({ marketId: undefined });
   await page.getByRole("switch", { name: "Notify me" }).click();
@@ -61,7 +61,7 @@ test("signing up names what is wrong and loses nothing typed", async (t) => {
   await page.getByLabel("Phone (optional)").fill("12");
   await button(page, "Create account").click();
   await page.getByText("Enter a phone number such as").waitFor();
-  await inspect(page, "sign-up");
+  await review(page, "sign-up");
 
   await page.getByLabel("Phone (optional)").fill("(312) 555-0142");
   await button(page, "Create account").click();

@@ -72,13 +72,17 @@ export async function startWebsite(settings) {
   return { server, browser, open };
 }
 
-/** Fails if axe finds a violation, and saves a screenshot when SCREENSHOTS names a folder. */
+/** Saves a screenshot when SCREENSHOTS names a folder. */
+export async function keepPicture(page, name) {
+  const folder = process.env.SCREENSHOTS;
+  if (folder) await page.screenshot({ path: path.join(folder, `${name}.png`) });
+}
+
+/** Fails if axe finds a violation. */
 export async function inspect(page, name) {
   // A sheet or page that is still fading in has colours that are not its own.
   await page.waitForTimeout(500);
-  if (process.env.SCREENSHOTS) {
-    await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.png`) });
-  }
+  await keepPicture(page, name);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
   const found = violations.flatMap(({ id, nodes }) =>
