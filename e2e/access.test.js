@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startWebsite } from "./support/browser.js";
 import { fillSheet } from "./support/checkout.js";
+import { layoutFaults } from "./support/layout.js";
 import { button, field, seen, tab, tile } from "./support/locators.js";
 import { review } from "./support/review.js";
 
@@ -121,4 +122,24 @@ test("the sign-in gate and a missing car pass review", async (t) => {
   await page.goto("/cars/not-a-car");
   await seen(page, "We couldn't find this car");
   await review(page, "car-missing");
+});
+
+test("the layout check sees each fault that it is there for", async (t) => {
+  const page = await open(t, "about:blank");
+  await page.setContent(`
+    <button style="width: 44px; height: 44px">Fine</button>
+    <button style="width: 44px; height: 43px">Low</button>
+    <button style="width: 44px; height: 44px"></button>
+    <p style="width: 40px; overflow-wrap: anywhere">Philadelphia</p>
+    <p style="width: 40px; overflow: hidden">Sacramento</p>
+    <p><b style="position: absolute">Dallas</b>Denver</p>
+    <p style="height: 60px; overflow: auto">${"Boston<br>".repeat(9)}</p>`);
+  assert.deepEqual(await page.evaluate(layoutFaults), [
+    "only 44 by 43: Low",
+    'no label: <button style="width: 44px; height: 44px"></button>',
+    'broken: "Philadelphia" in "Philadelphia"',
+    'cut off: "Sacramento" in "Sacramento"',
+    'overlap: "Dallas" in "Dallas" and "Denver" in "Denver"',
+    "only 60 points to scroll in",
+  ]);
 });

@@ -12,10 +12,9 @@ async function checkLayout(page, name, textScale) {
     await page.waitForTimeout(attempt * 200);
     await page.evaluate(scaleText, textScale);
     faults = await page.evaluate(layoutFaults);
-    await keepPicture(page, label);
+    if (textScale > 1) await keepPicture(page, label);
     await page.evaluate(scaleText, null);
   }
-  if (process.env.SOFT) return faults.forEach((f) => console.log("FAULT", label, f));
   assert.deepEqual(faults, [], `layout of ${label}`);
 }
 
@@ -24,11 +23,11 @@ async function checkLayout(page, name, textScale) {
  * A phone's screen is also tried on the narrowest phone, and for screenshots in a wide window.
  */
 export async function review(page, name, viewport = PHONE) {
-  await page.setViewportSize(viewport);
-  await inspect(page, `${name}-${viewport.width}`);
-  const others = viewport === PHONE ? [NARROW, ...(process.env.SCREENSHOTS ? [WIDE] : [])] : [];
-  for (const size of [viewport, ...others]) {
+  const thorough = Boolean(process.env.SCREENSHOTS);
+  const others = thorough ? [NARROW, WIDE] : [NARROW];
+  for (const size of viewport === PHONE ? [PHONE, ...others] : [viewport]) {
     await page.setViewportSize(size);
+    if (size === viewport || thorough) await inspect(page, `${name}-${size.width}`);
     for (const textScale of [1, 2]) await checkLayout(page, name, textScale);
   }
   await page.setViewportSize(viewport);
