@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import { pageOf } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
 import { searchByCustomer } from "../../db/search.js";
@@ -7,21 +6,7 @@ import * as s from "../../http/schema.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { ChatMessage, markRead, threadOf } from "../chat/chat.js";
-import { CUSTOMER, searchQuery, withCustomer } from "./records.js";
-
-const lastMessage = (column) =>
-  sql`(select ${column} from chat_messages
-    where chat_messages.user_id = queue.user_id and seq = last_seq)`;
-
-/** For a query on threads under the name `queue`. */
-export const THREAD_DETAILS = [
-  lastMessage(sql`left(body, 200)`).as("excerpt"),
-  lastMessage(sql`created_at`).as("lastMessageAt"),
-];
-
-export const Thread = withCustomer(
-  s.record({ excerpt: s.string, lastMessageAt: s.instant, waitingSince: s.nullable(s.instant) }),
-);
+import { CUSTOMER, searchQuery, Thread, THREAD_DETAILS } from "./records.js";
 
 const params = s.input({ userId: s.id });
 

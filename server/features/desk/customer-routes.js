@@ -6,17 +6,9 @@ import * as s from "../../http/schema.js";
 import { User } from "../accounts/schemas.js";
 import { LicenseScan } from "../approval/schemas.js";
 import { balanceOf } from "../billing/balance.js";
-import { CUSTOMER, searchQuery, withCustomer } from "./records.js";
+import { CUSTOMER, scanReview, searchQuery, withCustomer } from "./records.js";
 
-const review = { reviewCause: s.nullable(s.string), superseded: s.boolean };
-const { id, issuingState, decision, createdAt } = LicenseScan.properties;
-
-// Lists leave out license numbers and birth dates.
-export const ScanSummary = withCustomer(
-  s.record({ id, issuingState, decision, createdAt, ...review }),
-);
-
-const { frontImageRef, fullName, expiry } = LicenseScan.properties;
+const { id, frontImageRef, fullName, expiry, issuingState } = LicenseScan.properties;
 
 const Customer = s.record({
   ...User.properties,
@@ -84,7 +76,7 @@ export async function customerRoutes(app, { ctx }) {
     "/staff/license-scans/:id",
     s.route("A scan with the cause of its review. Its photos are at /uploads/:ref", {
       params: s.idParams,
-      reply: withCustomer(LicenseScan, { ...review, defaultLimitCents: s.integer }),
+      reply: withCustomer(LicenseScan, { ...scanReview, defaultLimitCents: s.integer }),
     }),
     async ({ params }) => {
       const scans = db.selectFrom("licenseScans").selectAll().select(CUSTOMER);

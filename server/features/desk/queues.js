@@ -5,10 +5,15 @@ import { countUpTo, searchByCustomer } from "../../db/search.js";
 import * as s from "../../http/schema.js";
 import { RoadsideRequest } from "../roadside/routes.js";
 import { Appointment } from "../subscriptions/schemas.js";
-import { Thread, THREAD_DETAILS } from "./chat-routes.js";
-import { ScanSummary } from "./customer-routes.js";
-import { aboutSubscription, CUSTOMER, withCustomer } from "./records.js";
-import { SubscriptionSummary } from "./subscription-routes.js";
+import {
+  aboutSubscription,
+  CUSTOMER,
+  ScanSummary,
+  SubscriptionSummary,
+  Thread,
+  THREAD_DETAILS,
+  withCustomer,
+} from "./records.js";
 
 export const COUNT_CAP = 100;
 

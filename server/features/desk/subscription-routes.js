@@ -9,15 +9,9 @@ import { Contract } from "../contracts/routes.js";
 import { Payment, paymentRecords } from "../payments/records.js";
 import { presentSubscription, subscriptionRecords } from "../subscriptions/present.js";
 import { Subscription } from "../subscriptions/schemas.js";
-import { aboutSubscription, CUSTOMER, searchQuery, withCustomer } from "./records.js";
+import { CUSTOMER, flags, searchQuery, SubscriptionSummary, withCustomer } from "./records.js";
 
-const flags = s.arrayOf(s.oneOf(["unpaid", "reversed", "slow_debit", "overdue"]));
-const { id, state, monthlyCents, priceBasis, returnDate, createdAt } = Subscription.properties;
-
-export const SubscriptionSummary = withCustomer(
-  s.record({ id, state, monthlyCents, priceBasis, returnDate, createdAt }),
-  { ...aboutSubscription, flags },
-);
+const { state, createdAt } = Subscription.properties;
 
 export async function deskSubscriptionRoutes(app, { ctx }) {
   const { db } = ctx;
