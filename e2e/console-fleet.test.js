@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { test } from "node:test";
 import { blankPhoto } from "../server/testing/journeys.js";
-import { inspect, startWebsite } from "./support/browser.js";
+import { startWebsite } from "./support/browser.js";
 import { card, chooseFile, confirm, consoleOpener, dialog, goTo, link } from "./support/console.js";
+import { review, reviewAndConfirm } from "./support/console-review.js";
 import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
@@ -16,13 +17,13 @@ async function fill(scope, values) {
 test("a car is added with a photo, and edited without undoing another agent's change", async (t) => {
   const page = await openConsole(t, "/cars");
   await button(page, "Next").waitFor();
-  await inspect(page, "console-cars");
+  await review(page, "cars");
   await button(page, "Next").click();
   await seen(page, "Page 2");
   await link(page, "Add a car").click();
   await button(page, "Add car").click();
   await seen(page, "A VIN has 17 letters and digits");
-  await inspect(page, "console-car-new");
+  await review(page, "car-new");
 
   const [other] = (await server.staff.get("/staff/vehicles?limit=1")).items;
   await fill(page, {
@@ -40,10 +41,11 @@ test("a car is added with a photo, and edited without undoing another agent's ch
   await seen(page, "notes.jpg: That file is not a JPEG");
   await chooseFile(page, "Add photos", "side.jpg", await blankPhoto(1200, 750));
   await page.getByAltText("Photo 1").waitFor();
+  await review(page, "car-photos");
   await button(page, "Add car").click();
   await seen(page, "Another car has this VIN.");
   await goTo(page, "Lots");
-  await confirm(page, "Stay");
+  await reviewAndConfirm(page, "Stay");
   await field(page, "VIN").fill("tmbjj7ne5r0123456");
   await button(page, "Add car").click();
   await seen(card(page, "Staff activity"), "Vehicle added");
@@ -67,7 +69,7 @@ test("the sample file is downloaded, broken, fixed, previewed and imported", asy
   const imported = () => server.staff.all("/staff/vehicles?q=7001");
   const page = await openConsole(t, "/import");
   await button(page, "Choose a file").waitFor();
-  await inspect(page, "console-import");
+  await review(page, "import");
   const downloading = page.waitForEvent("download");
   await button(page, "Sample file").click();
   const sample = fs.readFileSync(await (await downloading).path(), "utf8");
@@ -76,11 +78,11 @@ test("the sample file is downloaded, broken, fixed, previewed and imported", asy
   await chooseFile(page, "Choose a file", "fleet.csv", broken);
   await seen(page, "Row 3. lot is “Loop”.");
   await seen(page, "Row 5. upfront is “1.099”.");
-  await inspect(page, "console-import-problems");
+  await review(page, "import-problems");
 
   await chooseFile(page, "Choose another file", "fleet.csv", sample);
   await button(page, "Import 6 cars").waitFor();
-  await inspect(page, "console-import-preview");
+  await review(page, "import-preview");
   assert.equal((await imported()).length, 0);
   await button(page, "Import 6 cars").click();
   await seen(page, "Imported: 6 new cars");
@@ -98,21 +100,21 @@ test("a market gets a lot with hours, goes live and tells its waitlist", async (
   await field(page, "Closes").selectOption("8 AM");
   await button(page, "Add lot").click();
   await seen(page, "A lot closes after it opens.");
-  await inspect(page, "console-lot-new");
+  await review(page, "lot-new");
   await field(page, "Closes").selectOption("8 PM");
   await confirm(page, "Add lot");
   await button(page, "Edit South Congress").click();
   await seen(dialog(page), "Lot added");
   await field(page, "Opens").selectOption("7 AM");
-  await confirm(page, "Save changes");
+  await reviewAndConfirm(page, "Save changes");
   await seen(page, "Daily 7 AM – 8 PM");
-  await inspect(page, "console-lots");
+  await review(page, "lots");
 
   await goTo(page, "Markets");
   await button(page, "Go live").waitFor();
-  await inspect(page, "console-markets");
+  await review(page, "markets");
   await button(page, "Go live").click();
-  await confirm(page, "Go live and notify");
+  await reviewAndConfirm(page, "Go live and notify");
   assert.equal((await customer.all("/notifications"))[0].kind, "market_live");
   assert.equal((await customer.all("/lots?marketId=austin"))[0].lng, -97.7501);
 });
@@ -121,12 +123,12 @@ test("new terms are published, and the old version stays readable", async (t) =>
   const { customer, subscription } = await server.reach("signed");
   const page = await openConsole(t, "/terms");
   await button(page, "Write a new version").waitFor();
-  await inspect(page, "console-terms");
+  await review(page, "terms");
   await button(page, "Write a new version").click();
   await field(page, "Text").fill("# Care\n\nKeep the car clean.");
-  await inspect(page, "console-terms-editor");
+  await review(page, "terms-editor");
   await button(page, "Publish").click();
-  await confirm(page, "Publish terms");
+  await reviewAndConfirm(page, "Publish terms");
   await seen(page, "Version 2, in force");
   assert.equal((await customer.get(`/subscriptions/${subscription.id}`)).state, "draft");
   await button(page, "Older").click();

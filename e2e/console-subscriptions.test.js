@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { test } from "node:test";
 import { addDays } from "../rules/days.js";
-import { inspect, startWebsite } from "./support/browser.js";
+import { startWebsite } from "./support/browser.js";
 import {
   card,
   confirm,
@@ -12,6 +12,7 @@ import {
   link,
   sendPendingLicense,
 } from "./support/console.js";
+import { review, reviewAndConfirm } from "./support/console-review.js";
 import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
@@ -34,13 +35,13 @@ test("a handover shows the license beside the partner account's name", async (t)
 
   const page = await openConsole(t, "/queues/handovers");
   await link(page, "Jordan Sample").waitFor();
-  await inspect(page, "console-queue-handovers");
+  await review(page, "queue-handovers");
   await link(page, "Jordan Sample").click();
   await button(page, "Mark ready").click();
-  await confirm(page, "Mark ready");
+  await reviewAndConfirm(page, "Mark ready");
   await seen(card(page, "Timeline"), "Ready");
   await seen(card(page, "Contract"), "Car subscription agreement");
-  await inspect(page, "console-subscription");
+  await review(page, "subscription");
 
   const downloading = page.waitForEvent("download");
   await button(page, "Signed copy").click();
@@ -54,7 +55,7 @@ test("a handover shows the license beside the partner account's name", async (t)
   await field(page, "Odometer").fill("51,200");
   await button(page, "Confirm handover").click();
   await seen(page, "Compare the card with the photo first.");
-  await inspect(page, "console-handover");
+  await review(page, "handover");
   await field(page, "The card and the person match this photo").check();
   await confirm(page, "Confirm handover");
   const { state, odometer } = await customer.get(`/subscriptions/${subscription.id}`);
@@ -65,13 +66,13 @@ test("a paid subscription is cancelled only after a question, and refunded", asy
   const { read } = await reachAs("Priya Raman", "paid");
   const page = await openConsole(t, "/subscriptions");
   await link(page, "Priya Raman").waitFor();
-  await inspect(page, "console-subscriptions");
+  await review(page, "subscriptions");
   await link(page, "Priya Raman").click();
   await button(page, "Cancel and refund").click();
   await confirm(page, "Go back");
   assert.equal((await read()).state, "paid");
   await button(page, "Cancel and refund").click();
-  await confirm(page, /^Refund \$/);
+  await reviewAndConfirm(page, /^Refund \$/);
   await seen(card(page, "Payments"), "Refunded");
 });
 
@@ -94,16 +95,16 @@ test("roadside requests and maintenance visits are closed from their queues", as
 
   const page = await openConsole(t);
   await seen(page, "Flat tire on I-90");
-  await inspect(page, "console-queue-roadside");
+  await review(page, "queue-roadside");
   await button(page, "Close").click();
-  await confirm(page, "Close request");
+  await reviewAndConfirm(page, "Close request");
   await seen(page, "Nothing is waiting");
 
   await link(page, "Maintenance").click();
   await button(page, "Close").waitFor();
-  await inspect(page, "console-queue-maintenance");
+  await review(page, "queue-maintenance");
   await button(page, "Close").click();
-  await inspect(page, "console-close-maintenance");
+  await review(page, "close-maintenance");
   await confirm(page, "Close appointment");
   assert.deepEqual((await read()).appointments, []);
 });
@@ -118,29 +119,29 @@ test("an overdue car is flagged, extended and taken back", async (t) => {
   await server.advance({ minutes: 61 });
   await goTo(page, "Queues");
   await seen(page, /^Overdue$/);
-  await inspect(page, "console-queue-returns");
+  await review(page, "queue-returns");
   await link(page, "Flagged").click();
   await seen(page, "The car was not back by its return date.");
-  await inspect(page, "console-queue-flagged");
+  await review(page, "queue-flagged");
 
   await link(page, "Dana Kowalski").click();
   await button(page, "Clear flag").waitFor();
-  await inspect(page, "console-subscription-flagged");
+  await review(page, "subscription-flagged");
   await button(page, "Clear flag").click();
-  await confirm(page, "Clear flag");
+  await reviewAndConfirm(page, "Clear flag");
   const { flagged, today, odometer } = await read();
   assert.equal(flagged, false);
 
   await button(page, "Extend return date").click();
   await field(page, "New return date").fill(addDays(today, 3));
-  await confirm(page, "Extend");
+  await reviewAndConfirm(page, "Extend");
   assert.equal((await read()).returnDate, addDays(today, 3));
 
   await button(page, "Take back").click();
   await field(page, "Odometer").fill("5");
   await button(page, "Confirm return").click();
   await seen(dialog(page), /The odometer read .* at handover/);
-  await inspect(page, "console-return");
+  await review(page, "return");
   await field(page, "Odometer").fill(String(odometer + 900));
   await confirm(page, "Confirm return");
   assert.equal((await read()).odometer, odometer + 900);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { blankPhoto } from "../server/testing/journeys.js";
 import { STAFF } from "../server/testing/server.js";
-import { inspect, PHONE, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { PHONE, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
 import {
   card,
   chooseFile,
@@ -13,6 +13,7 @@ import {
   link,
   sendPendingLicense,
 } from "./support/console.js";
+import { review, reviewAndConfirm } from "./support/console-review.js";
 import { button, field, seen } from "./support/locators.js";
 
 const { server, open } = await startWebsite();
@@ -27,11 +28,11 @@ test("only staff sign in, and a dead session leads back to the form", async (t) 
   await field(page, "Password").fill(STAFF.password);
   await button(page, "Sign in").click();
   await seen(page, "The console is for staff only.");
-  await inspect(page, "console-sign-in");
+  await review(page, "sign-in");
 
   await submitSignIn(page, STAFF);
   await seen(page, "Nothing is waiting");
-  await inspect(page, "console-queues-empty");
+  await review(page, "queues-empty");
   const stored = await page.evaluate(() => ({ ...localStorage }));
   assert.deepEqual(Object.keys(stored), ["console.token"]);
 
@@ -46,31 +47,34 @@ test("a pending license is declined, then approved, and each look is recorded on
   const customer = await server.signUp({ name: "Maya Okafor" });
   await sendPendingLicense(customer);
   await link(page, "Maya Okafor").waitFor();
-  await inspect(page, "console-queue-licenses");
+  await review(page, "queue-licenses");
 
   await link(page, "Maya Okafor").click();
   await seen(page, "The confirmed fields differ from the barcode.");
   await page.getByAltText("Back of the license").waitFor();
-  await inspect(page, "console-license");
+  await review(page, "license");
+  await button(page, "Front of the license").click();
+  await page.getByAltText("Front of the license, enlarged").waitFor();
+  await reviewAndConfirm(page, "Close");
 
   await button(page, "Decline").click();
   await button(page, "Decline license").click();
   await seen(dialog(page), "Say why");
-  await inspect(page, "console-license-decline");
+  await review(page, "license-decline");
   await field(page, "Reason").fill("The photo is blurred.");
   await confirm(page, "Decline license");
   assert.equal((await customer.all("/license-scans"))[0].reason, "The photo is blurred.");
 
   await button(page, "Approve").click();
   await field(page, "Monthly limit").fill("649.50");
-  await confirm(page, "Approve license");
+  await reviewAndConfirm(page, "Approve license");
   assert.equal((await customer.get("/me")).approvedMonthlyLimitCents, 649_50);
   await seen(card(page, "Staff activity"), "Limit $649.50");
   assert.equal(await page.getByText("License photo viewed").count(), 2);
 
   await goTo(page, "Activity");
   await seen(page, "License declined");
-  await inspect(page, "console-activity");
+  await review(page, "activity");
 });
 
 test("an agent reads and answers a chat, beside the customer's car", async (t) => {
@@ -82,20 +86,24 @@ test("an agent reads and answers a chat, beside the customer's car", async (t) =
 
   const page = await openConsole(t);
   await seen(page, "Can I keep driving?");
-  await inspect(page, "console-queue-chats");
+  await review(page, "queue-chats");
   await link(page, "Luis Ortega").click();
   await page.getByAltText("Customer's photo").waitFor();
   await seen(card(page, "Payments"), "Upfront fee");
   await seen(card(page, "Driver link"), "Linked");
 
   await page.route(`**/api/staff/chats/${customer.id}`, (route) => route.abort(), { times: 1 });
+  await chooseFile(page, "Attach a photo", "wrong.jpg", await blankPhoto(400, 300));
+  await button(page, "Remove wrong.jpg").click();
+  assert.equal(await button(page, "Send").isDisabled(), true);
   await chooseFile(page, "Attach a photo", "manual.jpg", await blankPhoto(400, 300));
   await field(page, "Reply").fill("Yes. Please book a service this week.");
   await field(page, "Reply").press("Enter");
   await seen(page, "Not sent.");
+  await review(page, "chat-unsent");
   await button(page, "Send").click();
   await page.getByAltText("Support's photo").waitFor();
-  await inspect(page, "console-chat");
+  await review(page, "chat");
   const [reply, ...asked] = await customer.all("/chat");
   assert.equal(reply.body, "Yes. Please book a service this week.");
   assert.deepEqual(
@@ -109,7 +117,7 @@ test("an agent reads and answers a chat, beside the customer's car", async (t) =
   await button(page, "No answer needed").waitFor({ state: "hidden" });
   await goTo(page, "Chats");
   await seen(page, /^Answered$/);
-  await inspect(page, "console-chats");
+  await review(page, "chats");
 });
 
 test("customers are searched by the server, on a phone too", async (t) => {
@@ -117,35 +125,56 @@ test("customers are searched by the server, on a phone too", async (t) => {
   await server.reach("paid", { customer });
   const page = await openConsole(t, "/customers");
   await link(page, "José Nguyễn").waitFor();
-  await inspect(page, "console-customers");
+  await review(page, "customers");
   await field(page, "Search").fill("nobody");
   await seen(page, "Nothing matches");
   await field(page, "Search").fill("nguyen");
   await link(page, "José Nguyễn").click();
   await seen(card(page, "Payments"), "Upfront fee");
-  await inspect(page, "console-customer");
+  await review(page, "customer");
 
   await page.goBack();
   await link(page, "José Nguyễn").waitFor();
   assert.equal(await field(page, "Search").inputValue(), "nguyen");
   await page.setViewportSize(PHONE);
   await button(page, "Menu").click();
+  await review(page, "phone-menu");
   await goTo(page, "Queues");
   await seen(page, "Nothing is waiting");
-  await inspect(page, "console-phone");
+  await review(page, "phone");
   assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), PHONE.width);
+  await page.goBack();
+  await link(page, "José Nguyễn").waitFor();
+  assert.equal(await button(page, "Menu").getAttribute("aria-expanded"), "false");
 });
 
 test("a failed load offers a retry, and a missing record says so", async (t) => {
   const page = await openConsole(t, "/customers/00000000-0000-4000-8000-000000000000");
   await seen(page, "There is no such page or record");
-  await inspect(page, "console-missing");
+  await review(page, "missing");
   await page.route("**/api/staff/lots*", (route) => route.abort());
   await goTo(page, "Lots");
   await button(page, "Try again").waitFor();
-  await inspect(page, "console-failed");
+  await review(page, "failed");
   await page.unrouteAll();
   await seen(page, "West Loop");
+  await page.route("**/api/staff/terms*", (route) => route.fulfill({ json: { items: [] } }));
+  await goTo(page, "Terms");
+  await seen(page, "This page could not be shown");
+  await review(page, "broken");
   await button(page, "Sign out").click();
   await field(page, "Password").waitFor();
+});
+
+test("when a queue's second page empties, its first is shown", async (t) => {
+  let last;
+  for (let n = 1; n <= 26; n += 1) {
+    last = await server.signUp({ name: `Waiting ${n}` });
+    await last.post("/chat", { clientId: "1", body: "Hello" });
+  }
+  const page = await openConsole(t, "/queues/chats");
+  await button(page, "Next").click();
+  await link(page, "Waiting 26").waitFor();
+  await server.staff.post(`/staff/chats/${last.id}`, { body: "Hi" });
+  await link(page, "Waiting 25").waitFor();
 });

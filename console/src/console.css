@@ -33,16 +33,17 @@ h2 {
   text-transform: uppercase;
 }
 
+/* Margins are in pixels, so that larger text does not also get less room. */
 .card {
   min-width: 0;
-  padding: 1.25rem;
+  padding: 20px;
   border-radius: var(--radius-card);
   background: var(--color-card);
   box-shadow: var(--shadow-control);
 }
 
 .inset {
-  padding: 1rem;
+  padding: 16px;
   border: 1px solid var(--color-line);
   border-radius: var(--radius-panel);
   background: var(--color-panel);
@@ -53,13 +54,63 @@ h2 {
   overflow-wrap: anywhere;
 }
 
+/* A picture and its lines, which go under it if they must. A table scrolls instead. */
+.pictured {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--mantine-spacing-sm);
+}
+
+.pictured > :last-child {
+  flex: 1 1 7rem;
+  min-width: 7rem;
+}
+
+td .pictured {
+  flex-wrap: nowrap;
+}
+
+td .pictured > :last-child {
+  min-width: 9.75rem;
+}
+
+.linked-row {
+  cursor: pointer;
+}
+
 .mantine-Button-root {
-  --button-height: 2.75rem !important;
+  --button-padding-x: 22px !important;
+  display: inline-grid;
+  align-items: center;
+  max-width: 100%;
+  height: auto;
+  min-height: 2.75rem;
+  padding-block: 8px;
   font-weight: 800;
+  line-height: 1.2;
+}
+
+.mantine-Button-label:not(td *) {
+  white-space: normal;
 }
 
 .mantine-Input-wrapper {
   --input-height: 2.75rem !important;
+}
+
+/* The field inside covers the border too, which makes up its 44 points. */
+.mantine-PasswordInput-input {
+  overflow: visible;
+}
+
+.mantine-PasswordInput-visibilityToggle {
+  --psi-button-size: 44px;
+}
+
+.mantine-PasswordInput-innerInput {
+  inset-block: -1px;
+  height: auto;
 }
 
 .mantine-Input-wrapper:not([data-error], :focus-within) {
@@ -69,21 +120,53 @@ h2 {
 /* A 44-point target around a line of text, which takes no room. */
 .mantine-Anchor-root,
 .mantine-Checkbox-label,
-.mantine-Radio-label,
-.mantine-Switch-label {
+.mantine-Radio-label {
   position: relative;
   margin-block: -0.8125rem;
   border-block: 0.8125rem solid transparent;
 }
 
+/* The label's target also goes around its box. */
+.mantine-Checkbox-label,
+.mantine-Radio-label {
+  margin-left: -2.125rem;
+  border-left: 2.125rem solid transparent;
+}
+
+.mantine-Checkbox-inner,
+.mantine-Radio-inner {
+  z-index: 1;
+}
+
 /* The whole row already leads there, and the line under the link stays selectable. */
-td:first-child .mantine-Anchor-root {
+.linked-row td:first-child .mantine-Anchor-root {
   position: static;
 }
 
 .mantine-Checkbox-input:not(:checked, [data-error]),
 .mantine-Radio-radio:not(:checked) {
   border-color: var(--color-fieldEdge);
+}
+
+.mantine-Switch-input {
+  inset: 0;
+  cursor: pointer;
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--color-fieldEdge);
+}
+
+.mantine-Switch-body {
+  flex-wrap: wrap;
+}
+
+.mantine-Switch-labelWrapper {
+  flex: 1 1 8rem;
+}
+
+.mantine-SegmentedControl-root {
+  flex-wrap: wrap;
 }
 
 .mantine-SegmentedControl-label {
@@ -109,4 +192,14 @@ td:first-child .mantine-Anchor-root {
 
 .mantine-Timeline-root {
   --item-border-color: var(--color-line);
+}
+
+/* Mantine's own setting leaves out its fields, buttons and spinner. */
+@media (prefers-reduced-motion: reduce) {
+  *,
+  ::before,
+  ::after {
+    animation: none !important;
+    transition: none !important;
+  }
 }

@@ -1,15 +1,14 @@
-import { Group } from "@mantine/core";
 import { vehicleName } from "../../../rules/vehicle.js";
 import CarPhoto from "./CarPhoto.jsx";
 import TwoLines from "./TwoLines.jsx";
 
 export default function CarCell({ vehicle, to }) {
   return (
-    <Group gap="sm" wrap="nowrap" miw={220}>
+    <div className="pictured">
       <CarPhoto photo={vehicle.photos[0]} />
       <TwoLines to={to} under={vehicle.vin}>
         {vehicleName(vehicle)}
       </TwoLines>
-    </Group>
+    </div>
   );
 }

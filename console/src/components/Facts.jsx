@@ -6,11 +6,11 @@ export default function Facts({ facts }) {
   return (
     <Stack component="dl" gap="xs" m={0}>
       {known.map(([label, value]) => (
-        <Group key={label} justify="space-between" align="baseline" wrap="nowrap">
-          <Text component="dt" c="dimmed" flex="none">
+        <Group key={label} justify="space-between" align="baseline" style={{ rowGap: 0 }}>
+          <Text component="dt" c="dimmed">
             {label}
           </Text>
-          <Text component="dd" className="as-typed" fw={600} ta="right">
+          <Text component="dd" className="as-typed" fw={600} ta="right" ml="auto">
             {value}
           </Text>
         </Group>

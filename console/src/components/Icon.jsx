@@ -2,7 +2,7 @@ import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 
 export default function Icon({ name, size = 20 }) {
   return (
-    <span aria-hidden className="icon" style={{ fontSize: size }}>
+    <span aria-hidden className="icon" style={{ fontSize: `${size / 16}rem` }}>
       {String.fromCodePoint(glyphs[name])}
     </span>
   );

@@ -66,7 +66,7 @@ export default function Menu() {
         </div>
       ))}
       <div className={styles.account}>
-        <Text size="xs" c={colors.onDarkMuted} px="sm" truncate>
+        <Text size="xs" c={colors.onDarkMuted} px="sm">
           {me?.email}
         </Text>
         <UnstyledButton className={styles.link} w="100%" onClick={signOut}>

@@ -9,9 +9,9 @@ export default function Notice({ tone = "failed", action, children }) {
   const { fill, text } = tones[tone];
   const role = tone === "failed" ? "alert" : "status";
   return (
-    <Group role={role} bg={fill} c={text} bdrs="lg" px="md" py="sm" gap="sm" wrap="nowrap">
+    <Group role={role} bg={fill} c={text} bdrs="lg" px="md" py="sm" gap="sm">
       <Icon name={ICONS[tone]} />
-      <Text fw={600} flex={1} className="as-typed">
+      <Text fw={600} flex="1 1 10rem" className="as-typed">
         {children}
       </Text>
       {action}

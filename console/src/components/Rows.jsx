@@ -36,7 +36,7 @@ export default function Rows({ label, columns, items, rowLink }) {
           {items.map((item, index) => (
             <Table.Tr
               key={item.id ?? index}
-              style={rowLink && { cursor: "pointer" }}
+              className={rowLink && "linked-row"}
               onClick={rowLink && ((event) => handleClick(event, item))}
             >
               {cells.map(([heading, cell]) => (

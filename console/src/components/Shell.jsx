@@ -1,7 +1,7 @@
 import { Burger, Group } from "@mantine/core";
 import { ModalsProvider } from "@mantine/modals";
 import { Notifications } from "@mantine/notifications";
-import { useState, useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { Outlet, ScrollRestoration, useLocation } from "react-router";
 import { colors } from "../../../app/constants/theme.js";
 import { readToken, watchToken } from "../api/session.js";
@@ -12,24 +12,25 @@ import styles from "./Shell.module.css";
 
 export default function Shell() {
   const token = useSyncExternalStore(watchToken, readToken);
-  const { pathname } = useLocation();
-  const [menuOpenAt, setMenuOpenAt] = useState(null);
-  const menuOpen = menuOpenAt === pathname;
+  const { pathname, key } = useLocation();
+  const [menuOpen, setMenuOpen] = useState(false);
+  useEffect(() => setMenuOpen(false), [key]);
   if (!token) return <SignInPage />;
 
   return (
     <ModalsProvider key={token}>
       <div className={styles.shell}>
         <aside className={styles.side} data-open={menuOpen}>
-          <Group justify="space-between" px="xs">
+          <Group justify="space-between" px="xs" gap={0} wrap="nowrap">
             <Brand />
             <Burger
+              className={styles.burger}
               hiddenFrom="md"
               aria-label="Menu"
               aria-expanded={menuOpen}
               color={colors.onDark}
               opened={menuOpen}
-              onClick={() => setMenuOpenAt(menuOpen ? null : pathname)}
+              onClick={() => setMenuOpen(!menuOpen)}
             />
           </Group>
           <Menu />
@@ -39,7 +40,7 @@ export default function Shell() {
           <Outlet />
         </main>
       </div>
-      <Notifications position="bottom-center" />
+      <Notifications className="toasts" position="bottom-center" />
       <ScrollRestoration />
     </ModalsProvider>
   );

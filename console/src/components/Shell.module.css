@@ -2,9 +2,18 @@
   display: flex;
   flex-direction: column;
   gap: 1.25rem;
-  padding: 1rem 0.75rem;
+  padding: 16px 12px;
   border-radius: 0 0 var(--radius-header) var(--radius-header);
   background: var(--color-dark);
+}
+
+.burger {
+  display: grid;
+  flex: none;
+  place-content: center;
+  width: max(44px, 1.75rem);
+  height: 2.75rem;
+  padding: 0;
 }
 
 .menu {
@@ -65,7 +74,7 @@
   min-width: 0;
   max-width: 84rem;
   margin: 0 auto;
-  padding: 1.25rem 1rem;
+  padding: 20px 16px;
 }
 
 @media (min-width: 62em) {

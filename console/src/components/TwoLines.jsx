@@ -1,12 +1,12 @@
-import { Text } from "@mantine/core";
+import { Box, Text } from "@mantine/core";
 import TextLink from "./TextLink.jsx";
 
 /** A table cell's value over a quieter line. With `to`, the value is a link. */
-export default function TwoLines({ to, children, under }) {
+export default function TwoLines({ to, children, under, ...props }) {
   return (
-    <div>
+    <Box {...props}>
       {to ? (
-        <TextLink to={to} c="inherit" lineClamp={2} className="as-typed">
+        <TextLink to={to} c="inherit" display="block" className="as-typed">
           {children}
         </TextLink>
       ) : (
@@ -17,6 +17,6 @@ export default function TwoLines({ to, children, under }) {
           {under}
         </Text>
       )}
-    </div>
+    </Box>
   );
 }

@@ -46,7 +46,7 @@ export const theme = createTheme({
   radius: mapValues({ sm: radii.tag, md: radii.input, lg: radii.panel, xl: radii.dialog }, rem),
   spacing: mapValues(
     { xs: space.sm, sm: space.md, md: space.lg, lg: space.xl, xl: space.xxl },
-    rem,
+    (pixels) => `${pixels}px`,
   ),
   fontSizes: mapValues(
     { xs: type.caption, sm: type.support, md: type.body, lg: type.input },
@@ -75,7 +75,11 @@ export const theme = createTheme({
     }),
     NativeSelect: field,
     NumberInput: field,
-    PasswordInput: field,
+    PasswordInput: withDefaults({
+      ...field.defaultProps,
+      rightSectionWidth: 46,
+      visibilityToggleButtonProps: { "aria-label": "Show the password", tabIndex: 0 },
+    }),
     Textarea: field,
     TextInput: field,
   },

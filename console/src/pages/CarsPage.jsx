@@ -1,7 +1,7 @@
 import { Button } from "@mantine/core";
 import { Link } from "react-router";
 import { carColumns } from "../components/fleet/carColumns.jsx";
-import { CAR_SEARCH_HINT, fleetChoices } from "../components/fleet/fleetForms.js";
+import { CAR_SEARCH_HINT, fleetChoices } from "../components/fleet/fleetFilters.js";
 import Icon from "../components/Icon.jsx";
 import Page from "../components/Page.jsx";
 import Pill from "../components/Pill.jsx";

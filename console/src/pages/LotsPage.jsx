@@ -1,6 +1,6 @@
 import { Button } from "@mantine/core";
-import { addLot, editLot } from "../components/fleet/editLot.jsx";
-import { marketChoice } from "../components/fleet/fleetForms.js";
+import { addLot, editLot } from "../components/fleet/lotDialogs.jsx";
+import { marketChoice } from "../components/fleet/fleetFilters.js";
 import Icon from "../components/Icon.jsx";
 import Page from "../components/Page.jsx";
 import SearchableList from "../components/SearchableList.jsx";

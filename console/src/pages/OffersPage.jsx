@@ -7,7 +7,7 @@ import Card from "../components/Card.jsx";
 import DriverPrice from "../components/DriverPrice.jsx";
 import OfferEditor from "../components/drivers/OfferEditor.jsx";
 import FilterBar from "../components/FilterBar.jsx";
-import { CAR_SEARCH_HINT, fleetChoices } from "../components/fleet/fleetForms.js";
+import { CAR_SEARCH_HINT, fleetChoices } from "../components/fleet/fleetFilters.js";
 import Notice from "../components/Notice.jsx";
 import Page from "../components/Page.jsx";
 import Rows from "../components/Rows.jsx";

@@ -1,4 +1,4 @@
-import { ActionIcon, Button, FileButton, Group, Pill, Stack, Textarea } from "@mantine/core";
+import { ActionIcon, Button, FileButton, Group, Stack, Textarea } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { randomId } from "@mantine/hooks";
 import { useRef } from "react";
@@ -48,21 +48,17 @@ export default function Composer({ userId }) {
       <Notice>{send.error && `Not sent. ${send.error.message}`}</Notice>
       {photo && (
         <Group>
-          <Pill
-            size="lg"
-            withRemoveButton
-            onRemove={() => attach(null)}
-            removeButtonProps={{
-              "aria-label": "Remove the photo",
-              "aria-hidden": false,
-              tabIndex: 0,
-            }}
+          <Button
+            variant="default"
+            aria-label={`Remove ${photo.name}`}
+            rightSection={<Icon name="close" size={18} />}
+            onClick={() => attach(null)}
           >
-            {photo.name}
-          </Pill>
+            <span className="as-typed">{photo.name}</span>
+          </Button>
         </Group>
       )}
-      <Group gap="xs" align="flex-start" wrap="nowrap">
+      <Group gap="xs" align="flex-start">
         <FileButton accept={PHOTO_TYPES} resetRef={resetPicker} onChange={attach}>
           {(props) => (
             <ActionIcon
@@ -80,7 +76,7 @@ export default function Composer({ userId }) {
           aria-label="Reply"
           placeholder="Write a reply"
           description="Enter sends. Shift and Enter start a new line."
-          flex={1}
+          flex="1 1 8rem"
           radius="lg"
           autosize
           maxRows={6}

@@ -13,8 +13,8 @@
 
 .bubble {
   align-self: flex-start;
-  max-width: 72%;
-  padding: 0.75rem;
+  max-width: min(100%, max(72%, 14rem));
+  padding: 12px;
   border-radius: 1.125rem 1.125rem 1.125rem 0.25rem;
   background: var(--color-page);
 }

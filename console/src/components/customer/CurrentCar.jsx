@@ -2,12 +2,12 @@ import { Text } from "@mantine/core";
 import { formatMoney } from "../../../../rules/money.js";
 import { OPEN_STATES } from "../../../../rules/subscription-states.js";
 import useRecord from "../../hooks/useRecord.js";
+import { sentence } from "../../utils/format.js";
 import CarCell from "../CarCell.jsx";
 import Card from "../Card.jsx";
 import Facts from "../Facts.jsx";
 import Pill from "../Pill.jsx";
 import QueryState from "../QueryState.jsx";
-import { sentence } from "../../utils/format.js";
 
 function OpenSubscription({ id, vehicle, state, monthlyCents, priceBasis }) {
   return (

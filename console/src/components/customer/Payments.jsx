@@ -17,9 +17,11 @@ function PaymentRow({ payment, brief }) {
   const when = [formatMoment(payment.createdAt), ...(brief ? [] : [methodLabel, providerRef])];
   const lines = [when.filter(Boolean).join(" · "), failureMessage];
   return (
-    <Group component="li" justify="space-between" align="flex-start" wrap="nowrap">
-      <TwoLines under={lines.filter(Boolean).join("\n")}>{purpose}</TwoLines>
-      <Stack gap={2} align="flex-end">
+    <Group component="li" justify="space-between" align="flex-start">
+      <TwoLines flex="1 1 8rem" under={lines.filter(Boolean).join("\n")}>
+        {purpose}
+      </TwoLines>
+      <Stack gap={2} align="flex-end" ml="auto">
         <Text fw={800}>{formatExactMoney(payment.amountCents)}</Text>
         <Pill status={payment.processing ? "processing" : payment.status} />
       </Stack>

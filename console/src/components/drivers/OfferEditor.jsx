@@ -15,7 +15,7 @@ const WAYS = [
   { value: "withdraw", label: "Withdraw" },
 ];
 
-function confirm(request, count) {
+function askToApply(request, count) {
   const { withdraw, percentOff, amountOffCents } = request;
   const cars = countOf(count, "car");
   const effect = withdraw
@@ -82,7 +82,7 @@ export default function OfferEditor({ filter, children }) {
       {typed && !fieldProblem && <QueryState query={preview}>{children}</QueryState>}
       {count > 0 && (
         <Group justify="flex-end">
-          <Button onClick={() => confirm(JSON.parse(typed), count)}>
+          <Button onClick={() => askToApply(JSON.parse(typed), count)}>
             {verb} {countOf(count, "car")}
           </Button>
         </Group>

@@ -1,7 +1,6 @@
 import { BODY_LOOKS } from "../../../../app/constants/bodyTypes.js";
 import { fleetFieldError } from "../../../../rules/fleet.js";
-import { VEHICLE_STATUSES } from "../../../../rules/vehicle.js";
-import { optionsFrom, STATUSES } from "../../constants/statuses.js";
+import { optionsFrom } from "../../constants/statuses.js";
 
 export const BODY_OPTIONS = optionsFrom(BODY_LOOKS);
 
@@ -24,32 +23,3 @@ export const editedSince = (opened, values) =>
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name]),
     ),
   );
-
-export const marketChoice = (markets) => ({
-  name: "marketId",
-  label: "Market",
-  any: "All markets",
-  options: markets.options,
-});
-
-export const fleetChoices = (markets) => [
-  marketChoice(markets),
-  { name: "bodyType", label: "Body type", any: "All bodies", options: BODY_OPTIONS },
-  {
-    name: "status",
-    label: "Status",
-    any: "Any status",
-    options: optionsFrom(STATUSES, VEHICLE_STATUSES),
-  },
-  {
-    name: "driverOffer",
-    label: "Driver offer",
-    any: "Offer or not",
-    options: [
-      { value: "true", label: "With an offer" },
-      { value: "false", label: "With no offer" },
-    ],
-  },
-];
-
-export const CAR_SEARCH_HINT = "Search by VIN, year, make or model";

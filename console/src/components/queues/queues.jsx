@@ -1,16 +1,16 @@
-import { Button, CopyButton, Group, Radio, Stack, Text } from "@mantine/core";
+import { Button, CopyButton, Group, Text } from "@mantine/core";
 import { formatDay } from "../../../../rules/days.js";
 import { vehicleName } from "../../../../rules/vehicle.js";
-import { post } from "../../api/client.js";
 import { FLAG_CAUSES } from "../../constants/statuses.js";
-import { formatMoment, formatSlot, fromNow, nameOf, todayIn } from "../../utils/format.js";
-import askFirst from "../askFirst.jsx";
+import { formatMoment, formatSlot, fromNow, todayIn } from "../../utils/format.js";
 import CarCell from "../CarCell.jsx";
 import CustomerCell from "../CustomerCell.jsx";
 import Icon from "../Icon.jsx";
 import Pill from "../Pill.jsx";
 import TwoLines from "../TwoLines.jsx";
+import { closeMaintenance, closeRoadside } from "./closeDialogs.jsx";
 
+// Where the server stops counting.
 export const COUNT_CAP = 100;
 
 const Customer = ({ customer }, to) => <CustomerCell customer={customer} to={to} />;
@@ -45,33 +45,6 @@ function returnStatus({ returnDate, timeZone }) {
   return returnDate < today ? "overdue" : "returning";
 }
 
-const closeMaintenance = ({ id, vehicle }) =>
-  askFirst({
-    title: "Close this appointment?",
-    explanation: `The ${vehicleName(vehicle)} leaves the queue, and the booking leaves the customer's app.`,
-    values: { status: "done" },
-    fields: (form) => (
-      <Radio.Group label="What happened" {...form.getInputProps("status")}>
-        <Stack gap="xl" mt="md">
-          <Radio value="done" label="The work was done" />
-          <Radio value="cancelled" label="It did not take place" />
-        </Stack>
-      </Radio.Group>
-    ),
-    label: "Close appointment",
-    submit: (values) => post(`/staff/maintenance/${id}/close`, values),
-    done: "The appointment is closed.",
-  });
-
-const closeRoadside = ({ id, customer }) =>
-  askFirst({
-    title: "Close this request?",
-    explanation: `Close it once ${nameOf(customer)} has had help. It cannot be reopened.`,
-    label: "Close request",
-    submit: () => post(`/staff/roadside/${id}/close`),
-    done: "The request is closed.",
-  });
-
 const closeButton = (ask, item) => (
   <Button variant="light" onClick={() => ask(item)}>
     Close
@@ -80,7 +53,11 @@ const closeButton = (ask, item) => (
 
 export const THREAD_COLUMNS = {
   Customer,
-  "Last message": ({ excerpt }) => <Text lineClamp={2}>{excerpt || "Photo"}</Text>,
+  "Last message": ({ excerpt }) => (
+    <Text className="excerpt" lineClamp={2}>
+      {excerpt || "Photo"}
+    </Text>
+  ),
 };
 
 /** In order of urgency: the console opens on the first that is not empty. */

@@ -1,4 +1,4 @@
-import { Group, SimpleGrid } from "@mantine/core";
+import { Box, Group, SimpleGrid } from "@mantine/core";
 import { formatDay } from "../../../../rules/days.js";
 import { formatMoney } from "../../../../rules/money.js";
 import { HOLD_STATES } from "../../../../rules/subscription-states.js";
@@ -49,8 +49,10 @@ export default function Overview({ subscription }) {
     <Card>
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <CarCell vehicle={vehicle} to={`/cars/${vehicleId}`} />
-        <Group justify="space-between" gap="xs" wrap="nowrap">
-          <CustomerCell customer={customer} to={`/customers/${customer.id}`} under={contact} />
+        <Group justify="space-between" gap="xs">
+          <Box flex="1 1 12rem">
+            <CustomerCell customer={customer} to={`/customers/${customer.id}`} under={contact} />
+          </Box>
           <ContactLinks userId={customer.id} only={["chats"]} />
         </Group>
         {[moneyFacts, timeFacts].map((factsOf, index) => (

@@ -26,7 +26,7 @@ const lotFields = (form) => (
   <>
     <TextInput label="Name" data-autofocus {...form.getInputProps("name")} />
     <TextInput label="Address" {...form.getInputProps("address")} />
-    <SimpleGrid cols={2}>
+    <SimpleGrid cols={{ base: 1, xs: 2 }}>
       <NumberField form={form} name="lat" kind="degrees" label="Latitude" />
       <NumberField form={form} name="lng" kind="degrees" label="Longitude" />
       {hourField(form, "opensHour", "Opens", 0)}
