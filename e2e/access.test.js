@@ -115,10 +115,16 @@ test("the longest names of cities fit Browse's header", async (t) => {
   }
 });
 
-test("the sign-in gate and a missing car pass review", async (t) => {
+test("the sign-in gate, a wrong password and a missing car pass review", async (t) => {
   const page = await open(t, "/profile");
   await seen(page, "Sign in to continue");
   await review(page, "gate");
+  await button(page, "Sign in or sign up").click();
+  await field(page, "Email").fill("nobody@example.com");
+  await field(page, "Password").fill("not the one");
+  await button(page, "Sign in").click();
+  await page.getByRole("alert").waitFor();
+  await review(page, "sign-in-refused");
   await page.goto("/cars/not-a-car");
   await seen(page, "We couldn't find this car");
   await review(page, "car-missing");

@@ -133,6 +133,9 @@ test("after a restart with no connection, reads open and notice is refused", asy
   await review(page, "my-car-offline");
   await tile(page, "Roadside Help").click();
   await button(page, `Call ${(await customer.get("/settings")).hotline}`).waitFor();
+  await button(page, "Share my location").click();
+  await seen(page, "Call the hotline instead");
+  await review(page, "roadside-offline");
   await button(page, "Close").click();
 
   await tile(page, "Return Car").click();

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { formatMoney } from "../../../rules/money";
 import { colors, radii, space } from "../../constants/theme";
+import useWordRoom from "../../hooks/useWordRoom";
 import AppText from "../AppText";
 import DriverBadge from "../cars/DriverBadge";
 import MonthlyPrice from "../cars/MonthlyPrice";
@@ -9,10 +10,11 @@ export default function CarTitle({
   name,
   vehicle: { lotName, driverOffer, monthlyCents, shownMonthlyCents },
 }) {
+  const room = useWordRoom(140);
   return (
     <View style={styles.title}>
       <View style={styles.row}>
-        <View style={styles.names}>
+        <View style={[styles.names, room]}>
           <AppText variant="title" level={1}>
             {name}
           </AppText>
@@ -37,7 +39,7 @@ export default function CarTitle({
 const styles = StyleSheet.create({
   title: { gap: space.md },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: space.xs },
+  names: { minWidth: 180, gap: space.xs },
   badge: { alignSelf: "center" },
   tag: {
     paddingHorizontal: space.md,

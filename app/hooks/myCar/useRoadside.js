@@ -13,7 +13,7 @@ export default function useRoadside(subscriptionId, hotline) {
 
   const request = useServerForm({
     defaultValues: { note: "" },
-    offlineMessage: "You're offline, so we can't receive this. Call the hotline instead.",
+    offlineMessage: "You're offline. Call the hotline instead.",
     async send({ note }) {
       const { problem, lat, lng } = locationProblem ? {} : await findPosition({ precise: true });
       if (problem) setLocationProblem(problem);

@@ -15,17 +15,19 @@ const WAYS = ["pickup", "delivery"].map((value) => {
   return { value, label: title, icon };
 });
 
-export default function BookingStep({ title, subscription, onBooked, onBack }) {
+/** With `onGiveUp`, Back calls that and stays on the screen. */
+export default function BookingStep({ title, subscription, onBooked, onGiveUp }) {
   const earlier = handoverOf(subscription);
   const [kind, setKind] = useState(earlier?.kind ?? "pickup");
   const booking = useBooking({ subscription, kind, earlier, onBooked });
-  useLeaveGuard(booking.form.formState.isDirty, {
+  const mayLeave = useLeaveGuard(booking.form.formState.isDirty, {
     title: "Leave without booking?",
     message: "The address you typed will be lost.",
   });
+  const giveUp = async () => (await mayLeave()) && onGiveUp();
   return (
     <Screen
-      header={<PageHeader title={title} onBack={onBack} />}
+      header={<PageHeader title={title} onBack={onGiveUp && giveUp} />}
       footer={<BookAction kind={kind} booking={booking} />}
     >
       <SegmentedTabs label="How you get the car" options={WAYS} value={kind} onChange={setKind} />

@@ -11,7 +11,7 @@ import Screen from "../../components/Screen";
 import useMe from "../../hooks/account/useMe";
 import useAlertPermission from "../../hooks/notifications/useAlertPermission";
 import useLiveSubscription from "../../hooks/subscriptions/useLiveSubscription";
-import { goBack, goTo } from "../../navigation/navigate";
+import { goTo } from "../../navigation/navigate";
 import { ROUTES } from "../../navigation/routes";
 import BookingStep from "./BookingStep";
 
@@ -32,7 +32,7 @@ export default function DeliveryScreen({ route: { params } }) {
         title={title}
         subscription={subscription}
         onBooked={stopChanging}
-        onBack={changing && !params.change ? stopChanging : goBack}
+        onGiveUp={changing && !params.change ? stopChanging : undefined}
       />
     );
   }

@@ -35,6 +35,21 @@ test("an agent's mark moves the timeline to ready", async () => {
   expect(await screen.findByLabelText("Ready: current")).toBeOnTheScreen();
 });
 
+test("Back from changing a booking asks before it drops a typed address", async () => {
+  const { id } = await reach("scheduled");
+  await renderApp(`/delivery/${id}`);
+  await press("Change pickup");
+  await press("Delivery", "tab");
+  await fillIn("Delivery address", "1 Main St");
+  await press("Back");
+  await press("Stay");
+  expect(screen.getByLabelText("Delivery address")).toHaveDisplayValue("1 Main St");
+
+  await press("Back");
+  await press("Leave");
+  await screen.findByLabelText("Scheduled: current");
+});
+
 test("an unpaid car has nothing to arrange", async () => {
   const { id } = await reach("draft");
   await renderApp(`/delivery/${id}`);
