@@ -2,11 +2,8 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { Appearance, Platform } from "react-native";
-import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import Icon from "./components/Icon";
 import Lazy from "./components/Lazy";
-import paperTheme from "./constants/paperTheme";
 import { DialogProvider } from "./context/DialogContext";
 import useSessionWatch from "./hooks/account/useSessionWatch";
 import useLinkWatch from "./hooks/offers/useLinkWatch";
@@ -18,9 +15,10 @@ import { loadLaterScreens } from "./navigation/screens";
 import { queryClient } from "./stores/queryCache";
 import { useSession } from "./stores/session";
 
-const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 // A user's watchers come with the later screens, which keeps them out of a guest's download.
 const WATCHERS = { name: "AccountWatchers" };
+// Without these the first render is empty, which would blank the website's last view for a moment.
+const UNMEASURED = { insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
 SplashScreen.preventAutoHideAsync();
 // Android takes no notice of the config's userInterfaceStyle, and would darken its own dialogs.
@@ -36,18 +34,17 @@ function Watchers() {
   return userId && <Lazy key={userId} load={loadLaterScreens} route={WATCHERS} fallback={false} />;
 }
 
-export default function App() {
-  if (!useStartUp()) return null;
+/** `prepared` is for the website, whose entry has already seen to the fonts and the stored data. */
+export default function App({ prepared = false }) {
+  if (!useStartUp(prepared)) return null;
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={prepared ? UNMEASURED : undefined}>
       <QueryClientProvider client={queryClient}>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <DialogProvider>
-            <StatusBar style="dark" />
-            <Navigation onReady={SplashScreen.hide} />
-            <Watchers />
-          </DialogProvider>
-        </PaperProvider>
+        <DialogProvider>
+          <StatusBar style="dark" />
+          <Navigation onReady={SplashScreen.hide} />
+          <Watchers />
+        </DialogProvider>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

@@ -26,6 +26,10 @@ export function useServerQuery(options) {
   return useQuery(scopedOptions(useSession(), options));
 }
 
+/** Starts a read before the screen that shows it has rendered. */
+export const prefetchServerQuery = (options) =>
+  queryClient.prefetchQuery(scopedOptions(useSession.getState(), options));
+
 const joinPages = ({ pages }) => ({
   // A record can slip onto two pages when the list changes between them.
   items: [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()],

@@ -9,7 +9,11 @@ import SignInGate from "./SignInGate";
 // A covered screen keeps its scroll position, but a browser's keyboard must not reach into it.
 function Layer({ children }) {
   const covered = !useIsFocused() && Platform.OS === "web";
-  return <View style={[styles.layer, covered && styles.covered]}>{children}</View>;
+  return (
+    <View dataSet={{ covered }} style={[styles.layer, covered && styles.covered]}>
+      {children}
+    </View>
+  );
 }
 
 function propsFor(name) {

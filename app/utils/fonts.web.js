@@ -18,21 +18,24 @@ const FILES = {
 // The browser fetches the extended files only when a name needs one of these letters.
 const EXTENDED_LATIN = "U+0100-02FF, U+1E00-1EFF";
 
-function addFace(family, url, descriptors) {
-  const face = new FontFace(family, `url("${url}")`, descriptors);
-  document.fonts.add(face);
-  return face;
-}
+const face = (family, url, descriptors) =>
+  `@font-face { font-family: "${family}"; src: url("${url}"); ${descriptors} }`;
 
 /**
  * Never holds up the first paint. The files download while the first screen is being built, when
- * the network is idle, and text swaps if one is late.
+ * the network is idle, and text swaps if one is late. They are CSS so that the last view has them.
  */
 export async function loadFonts() {
-  const needed = [addFace("ionicons", ionicons, { display: "block" })];
-  for (const [weight, [latin, extended]] of Object.entries(FILES)) {
-    needed.push(addFace(fontNames[weight], latin, { display: "swap" }));
-    addFace(fontNames[weight], extended, { display: "swap", unicodeRange: EXTENDED_LATIN });
-  }
-  Promise.allSettled(needed.map((face) => face.load()));
+  const style = document.createElement("style");
+  style.textContent = [
+    face("ionicons", ionicons, "font-display: block"),
+    ...Object.entries(FILES).flatMap(([weight, [latin, extended]]) => [
+      face(fontNames[weight], latin, "font-display: swap"),
+      face(fontNames[weight], extended, `font-display: swap; unicode-range: ${EXTENDED_LATIN}`),
+    ]),
+  ].join("");
+  document.head.append(style);
+  // Browse has no regular text, and its first photo needs the bandwidth.
+  const families = ["ionicons", fontNames.semibold, fontNames.bold, fontNames.heavy];
+  Promise.allSettled(families.map((family) => document.fonts.load(`1em "${family}"`)));
 }

@@ -1,12 +1,16 @@
 import { api } from "../../api";
-import { useServerQuery } from "../useServerQuery";
+import { prefetchServerQuery, useServerQuery } from "../useServerQuery";
+
+const MARKETS = {
+  scope: "public",
+  key: ["markets"],
+  queryFn: async () => (await api.listMarkets()).items,
+  persist: true,
+  staleTime: 60_000,
+};
+
+export const prefetchMarkets = () => prefetchServerQuery(MARKETS);
 
 export default function useMarkets() {
-  return useServerQuery({
-    scope: "public",
-    key: ["markets"],
-    queryFn: async () => (await api.listMarkets()).items,
-    persist: true,
-    staleTime: 60_000,
-  });
+  return useServerQuery(MARKETS);
 }

@@ -1,5 +1,5 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
+import { useCallback, useEffect, useRef } from "react";
 import CarCard from "../../components/cars/CarCard";
 import CarGrid from "../../components/cars/CarGrid";
 import EmptyState from "../../components/EmptyState";
@@ -18,6 +18,7 @@ import useSaveToggle from "../../hooks/catalog/useSaveToggle";
 import useWaitlist from "../../hooks/catalog/useWaitlist";
 import { goTo } from "../../navigation/navigate";
 import { hasFilters, NO_FILTERS } from "../../utils/browseFilters";
+import { keepLastView } from "../../utils/lastView";
 
 const OFFERS_PROMPT = {
   icon: "pricetag-outline",
@@ -74,6 +75,9 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
   const { savedIds, toggleSave } = useSaveToggle();
   const grid = useRef(null);
   useScrollToTop(grid);
+  useFocusEffect(
+    useCallback(() => (cars.data && !onMap ? keepLastView() : undefined), [cars.data, onMap]),
+  );
   const clear = hasFilters(filters) ? () => onChange(NO_FILTERS) : undefined;
 
   async function handleWantOffers() {
