@@ -19,6 +19,9 @@ config.transformer.getTransformOptions = async () => ({
 config.resolver.assetExts.push("woff2", "wasm");
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // In a browser it takes a covered page out of the layout, and a list there then loses its place.
+  // The navigators take it as optional, and without it only hide the page.
+  if (platform === "web" && name === "react-native-screens") throw new Error("Not for the web");
   const subset = process.env.ICON_SUBSET_DIR && ICON_SUBSET[name.match(FULL_IONICONS)?.[1]];
   const target = subset ? path.join(process.env.ICON_SUBSET_DIR, subset) : name;
   return context.resolveRequest(context, target, platform);
