@@ -105,6 +105,18 @@ test("asked for less motion, nothing moves while loading or as a sheet or dialog
   assert.deepEqual(await page.evaluate(() => window.moved), []);
 });
 
+test("with motion reduced, a switch does not slide", async (t) => {
+  const customer = await server.signUp();
+  const page = await open(t, "/notifications", { customer, reducedMotion: "reduce" });
+  const durations = await page
+    .getByRole("switch")
+    .first()
+    .evaluate((row) =>
+      [...row.querySelectorAll("*")].map((part) => getComputedStyle(part).transitionDuration),
+    );
+  assert.deepEqual(new Set(durations), new Set(["0s"]));
+});
+
 test("the longest names of cities fit Browse's header", async (t) => {
   const page = await open(t, "/market", { customer: await server.signUp() });
   for (const name of ["Philadelphia", "San Francisco Bay Area"]) {

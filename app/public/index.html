@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#1C1C1E" />
     <meta
@@ -37,6 +40,12 @@
       @media (prefers-reduced-motion: no-preference) {
         #root:empty::before {
           animation: turn 1s linear infinite;
+        }
+      }
+      /* Paper's switch slides by a transition that no prop turns off. */
+      @media (prefers-reduced-motion: reduce) {
+        [role="switch"] * {
+          transition-duration: 0s !important;
         }
       }
       @keyframes turn {

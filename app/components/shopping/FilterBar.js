@@ -65,14 +65,16 @@ export default function FilterBar({ filters, lotName, driverLinked, onChange, on
           }
         />
       </Chips>
-      <PriceSheet
-        key={sheet.opening}
-        visible={sheet.visible}
-        minCents={filters.minCents}
-        maxCents={filters.maxCents}
-        onApply={onChange}
-        onClose={() => setSheet({ ...sheet, visible: false })}
-      />
+      {sheet.opening > 0 && (
+        <PriceSheet
+          key={sheet.opening}
+          visible={sheet.visible}
+          minCents={filters.minCents}
+          maxCents={filters.maxCents}
+          onApply={onChange}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
+      )}
     </View>
   );
 }

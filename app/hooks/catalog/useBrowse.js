@@ -37,5 +37,5 @@ export default function useBrowse(params, navigation) {
     if (market && !chosenId) useDeviceMarket.setState({ marketId: market.id });
   }, [market, params.market, chosenId, navigation]);
 
-  return { user, market, noMarket, filters, onMap, cars, lots };
+  return { user, marketId, market, noMarket, filters, onMap, cars, lots };
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
-import { useCallback, useEffect, useRef } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import CarCard from "../../components/cars/CarCard";
 import CarGrid from "../../components/cars/CarGrid";
 import EmptyState from "../../components/EmptyState";
@@ -16,6 +16,7 @@ import { useDialog } from "../../context/DialogContext";
 import useBrowse from "../../hooks/catalog/useBrowse";
 import useSaveToggle from "../../hooks/catalog/useSaveToggle";
 import useWaitlist from "../../hooks/catalog/useWaitlist";
+import useTabScroll from "../../hooks/useTabScroll";
 import { goTo } from "../../navigation/navigate";
 import { hasFilters, NO_FILTERS } from "../../utils/browseFilters";
 import { keepLastView } from "../../utils/lastView";
@@ -73,8 +74,7 @@ function Lots({ query, ...props }) {
 function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
   const dialog = useDialog();
   const { savedIds, toggleSave } = useSaveToggle();
-  const grid = useRef(null);
-  useScrollToTop(grid);
+  const grid = useTabScroll();
   useFocusEffect(
     useCallback(() => (cars.data && !onMap ? keepLastView() : undefined), [cars.data, onMap]),
   );
@@ -125,7 +125,7 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
 
 export default function BrowseScreen({ navigation, route: { params = {} } }) {
   const browse = useBrowse(params, navigation);
-  const { market, noMarket, user } = browse;
+  const { marketId, market, noMarket, user } = browse;
 
   useEffect(() => {
     if (market) navigation.setOptions({ title: `Cars in ${market.name}` });
@@ -163,7 +163,7 @@ export default function BrowseScreen({ navigation, route: { params = {} } }) {
   return (
     <Screen header={header} scroll={false}>
       <Results
-        key={params.market}
+        key={marketId}
         browse={browse}
         onChange={(changes) => navigation.setParams(changes)}
       />
