@@ -1,9 +1,5 @@
-import http from "node:http";
-import https from "node:https";
-import { text } from "node:stream/consumers";
 import { Webhook } from "standardwebhooks";
-
-const IDLE_CONNECTION_MS = 4000;
+import { Agent, request } from "undici";
 
 /**
  * The adapter for a provider that speaks the stand-in's HTTP API. docs/payments.md says what each
@@ -11,27 +7,21 @@ const IDLE_CONNECTION_MS = 4000;
  */
 export default function createPaymentsAdapter(config) {
   const webhooks = new Webhook(config.paymentsWebhookSecret, { format: "raw" });
-  // Not fetch, which is too slow for a billing day.
-  const { Agent, request } = new URL(config.paymentsUrl).protocol === "https:" ? https : http;
-  const agent = new Agent({ keepAlive: true, timeout: IDLE_CONNECTION_MS });
+  const dispatcher = new Agent();
 
   async function call(method, path, { key, body } = {}) {
-    const options = {
+    const response = await request(`${config.paymentsUrl}/v1/${path}`, {
       method,
-      agent,
+      dispatcher,
       headers: {
         authorization: `Bearer ${config.paymentsApiKey}`,
         "content-type": "application/json",
-        ...(key && { "idempotency-key": key }),
+        "idempotency-key": key,
       },
+      body: body && JSON.stringify(body),
       signal: AbortSignal.timeout(config.paymentsTimeoutMs),
-    };
-    const response = await new Promise((resolve, reject) =>
-      request(`${config.paymentsUrl}/v1/${path}`, options, resolve)
-        .on("error", reject)
-        .end(body && JSON.stringify(body)),
-    );
-    const answer = await text(response);
+    });
+    const answer = await response.body.text();
     if (response.statusCode !== 200)
       throw new Error(`The provider answered ${response.statusCode}`);
     return JSON.parse(answer);
@@ -46,6 +36,6 @@ export default function createPaymentsAdapter(config) {
     cancel: (ref) => call("POST", `${intentPath(ref)}/cancel`),
     refund: (ref) => call("POST", `${intentPath(ref)}/refund`),
     readWebhook: (body, headers) => ({ key: webhooks.verify(body, headers).key }),
-    close: () => agent.destroy(),
+    close: () => dispatcher.destroy(),
   };
 }
