@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
-import path from "node:path";
-import { inspect, PHONE, WIDE } from "./browser.js";
+import { inspect, keepPicture, PHONE, WIDE } from "./browser.js";
 import { confirm, dialog } from "./console.js";
 import { button } from "./locators.js";
 
@@ -130,10 +129,7 @@ export async function review(page, name) {
   for (const layout of LAYOUTS) {
     const label = `${layout.viewport.width}-${layout.percent}`;
     await layOut(layout);
-    if (process.env.SCREENSHOTS) {
-      const file = path.join(process.env.SCREENSHOTS, `console-${name}-${label}.png`);
-      await page.screenshot({ path: file });
-    }
+    await keepPicture(page, `console-${name}-${label}`);
     for (const measure of [textFaults, controlFaults]) {
       faults.push(...(await page.evaluate(measure)).map((fault) => `${label} ${fault}`));
     }
