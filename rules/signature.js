@@ -1,4 +1,4 @@
-export const MIN_SIGNATURE_POINTS = 20;
+const MIN_SIGNATURE_POINTS = 20;
 export const MAX_SIGNATURE_POINTS = 20_000;
 
 export const countPoints = (strokes) => strokes.reduce((sum, stroke) => sum + stroke.length, 0);

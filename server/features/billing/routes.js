@@ -1,7 +1,7 @@
 import * as s from "../../http/schema.js";
 import { payNow, readBalance } from "./balance.js";
 
-export const Balance = s.record({
+const Balance = s.record({
   method: s.nullable(s.record({ kind: s.oneOf(["card", "bank"]), label: s.string })),
   balanceDueCents: s.integer,
   paymentPending: s.boolean,
