@@ -3,28 +3,37 @@
 import DataLoader from "dataloader";
 import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
-import { cutPage, mapPage, readCursor, rowsAfter } from "../../db/paging.js";
-import { preparedQuery } from "../../db/prepared.js";
-import { MAX_PAGE_SIZE } from "../../http/schema.js";
+import { cutPage, readCursor, rowsAfter } from "../../db/paging.js";
+import { batchedQuery } from "../../db/prepared.js";
 import { compileSerializer } from "../../http/serialization.js";
 import { Vehicle } from "./schemas.js";
 import { availableVehicles, presentVehicle, shownPriceColumn, withDetails } from "./vehicles.js";
 
 const KEPT_CARS = 10_000;
-const SHORT_PAGE = 24;
 
 const serializeVehicle = compileSerializer({ schema: Vehicle });
 
 // The transaction that last wrote a row, so any change to the row changes it.
 const REVISION = sql`xmin::text::bigint`;
 
-const findCars = preparedQuery((db, { driverLinked, driverOffer, direction, count }, slots) => {
-  const { afterPrice, afterSeq, ...filters } = slots;
+const VALUE_TYPES = {
+  marketId: "text",
+  bodyType: "text",
+  lotId: "uuid",
+  minCents: "integer",
+  maxCents: "integer",
+  afterPrice: "bigint",
+  afterSeq: "bigint",
+  count: "integer",
+};
+
+function pageQuery(db, { driverLinked, driverOffer, direction }, slots) {
+  const { count, afterPrice, afterSeq, ...filters } = slots;
   const cars = availableVehicles(db, { ...filters, driverOffer }, driverLinked);
   const by = [shownPriceColumn(driverLinked), "seq"];
   const page = rowsAfter(
     cars.select(sql`array[${sql.join(by.map(sql.ref))}, ${REVISION}]`.as("car")),
-    { after: afterSeq && [afterPrice, afterSeq], count: sql.lit(count), by, direction },
+    { after: afterSeq && [afterPrice, afterSeq], count, by, direction },
   );
   const lots = db.selectFrom("lots").where("marketId", "=", filters.marketId);
   return db.selectNoFrom([
@@ -32,33 +41,29 @@ const findCars = preparedQuery((db, { driverLinked, driverOffer, direction, coun
     cars.select(sql`count(*)`.as("count")).as("total"),
     lots.select(sql`sum(${REVISION})`.as("sum")).as("lots"),
   ]);
-});
+}
 
-/** A page for the query of GET /vehicles, whose items only name each car and its revision. */
-export async function findPage(ctx, query, driverLinked) {
-  const { marketId, bodyType, lotId, minCents, maxCents, driverOffer, sort, cursor, limit } = query;
-  const [afterPrice, afterSeq] = cursor ? readCursor(cursor, 2) : [];
-  // The database would plan anew for each call if the count were a value, so it has two forms.
-  const count = (limit <= SHORT_PAGE ? SHORT_PAGE : MAX_PAGE_SIZE) + 1;
-  const [{ cars, total, lots }] = await findCars(
-    ctx,
-    {
-      driverLinked,
-      driverOffer: Boolean(driverOffer),
-      direction: sort === "price_desc" ? "desc" : "asc",
-      count,
-    },
-    { marketId, bodyType, lotId, minCents, maxCents, afterPrice, afterSeq },
-  );
-  const page = mapPage(
-    cutPage(cars, limit, ([price, seq]) => [price, seq]),
-    ([, seq, revision]) => ({
+/** Makes `findPage(query, driverLinked)`, whose page only names each car and its revision. */
+export function createPageFinder(ctx) {
+  const run = batchedQuery(ctx, VALUE_TYPES, (shape, slots) => pageQuery(ctx.db, shape, slots));
+  return async function findPage(
+    { driverOffer = false, sort, cursor, limit, ...filters },
+    driverLinked,
+  ) {
+    const [afterPrice, afterSeq] = cursor ? readCursor(cursor, 2) : [];
+    const direction = sort === "price_desc" ? "desc" : "asc";
+    const { cars, total, lots } = await run(
+      { driverLinked, driverOffer, direction },
+      { ...filters, afterPrice, afterSeq, count: limit + 1 },
+    );
+    const { items, nextCursor } = cutPage(cars, limit, ([price, seq]) => [price, seq]);
+    const named = ([, seq, revision]) => ({
       seq,
       driverLinked,
       key: `${seq} ${revision} ${lots} ${driverLinked}`,
-    }),
-  );
-  return { ...page, total };
+    });
+    return { items: items.map(named), nextCursor, total };
+  };
 }
 
 async function writeCars(db, wanted) {

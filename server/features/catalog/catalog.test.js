@@ -65,6 +65,19 @@ test("filters combine, and price bounds are inclusive", async () => {
   );
 });
 
+test("calls that arrive together each get their own answer, and a bad one fails alone", async () => {
+  const paths = ["denver", "chicago", "dallas", "nowhere"].flatMap((marketId) =>
+    [1, 3, 30].map((limit) => `/vehicles?marketId=${marketId}&minCents=${limit}000&limit=${limit}`),
+  );
+  const [, ...together] = await Promise.all([
+    guest.refused("400 invalid", "GET", "/vehicles?marketId=%00&minCents=1"),
+    ...paths.map((path) => guest.get(path)),
+  ]);
+  for (const [place, path] of paths.entries()) {
+    assert.deepEqual(together[place], await guest.get(`${path}&sort=price_asc`));
+  }
+});
+
 test("a new price and a new hold show in the very next answer", async () => {
   const customer = await server.approved({ marketId: "boston" });
   const car = await server.cheapestCar(customer);

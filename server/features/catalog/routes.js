@@ -3,7 +3,7 @@ import { dayIn } from "../../clock.js";
 import { pageOfArray } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
 import * as s from "../../http/schema.js";
-import { createPageWriter, findPage } from "./browse.js";
+import { createPageFinder, createPageWriter } from "./browse.js";
 import { createCatalogCache } from "./cache.js";
 import { Lot, Market, Vehicle, vehicleFilters } from "./schemas.js";
 import { findVehicle, listLots, presentVehicle, similarVehicles } from "./vehicles.js";
@@ -14,6 +14,7 @@ const sort = s.oneOf(["price_asc", "price_desc"]);
 export async function catalogRoutes(app, { ctx }) {
   const { db, clock } = ctx;
   const remember = createCatalogCache();
+  const findPage = createPageFinder(ctx);
   const writePage = createPageWriter(db);
   const allMarkets = (request) =>
     remember(request, "markets", () =>
@@ -52,7 +53,7 @@ export async function catalogRoutes(app, { ctx }) {
     }),
     async (request, reply) => {
       const page = await remember(request, request.url, (driverLinked) =>
-        findPage(ctx, request.query, driverLinked),
+        findPage(request.query, driverLinked),
       );
       reply.type("application/json; charset=utf-8");
       return writePage(page);

@@ -37,9 +37,6 @@ export const findVehicle = async (db, id) =>
     "car",
   );
 
-// Seeing two plain bounds, a prepared plan expects a few cars between them and sorts them all.
-const atMost = (price, cents) => sql`(${sql.ref(price)}, vehicles.seq) < (${cents}::bigint + 1, 0)`;
-
 /** The cars that a viewer can start in a live market, narrowed by Browse's filters. */
 export function availableVehicles(db, filters, driverLinked) {
   const { marketId, bodyType, lotId, minCents, maxCents, driverOffer } = filters;
@@ -53,7 +50,7 @@ export function availableVehicles(db, filters, driverLinked) {
     .$if(bodyType !== undefined, (cars) => cars.where("bodyType", "=", bodyType))
     .$if(lotId !== undefined, (cars) => cars.where("lotId", "=", lotId))
     .$if(minCents !== undefined, (cars) => cars.where(price, ">=", minCents))
-    .$if(maxCents !== undefined, (cars) => cars.where(atMost(price, maxCents)))
+    .$if(maxCents !== undefined, (cars) => cars.where(price, "<=", maxCents))
     .$if(driverOffer === true, (cars) => cars.where(hasOffer));
 }
 
