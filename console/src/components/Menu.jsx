@@ -1,12 +1,12 @@
 import { Text, UnstyledButton } from "@mantine/core";
 import { Link, useLocation } from "react-router";
+import { QUEUE_COUNT_CAP } from "../../../rules/count-caps.js";
 import { colors } from "../../../app/constants/theme.js";
 import { signOut } from "../api/client.js";
 import useRecord from "../hooks/useRecord.js";
 import useSettings from "../hooks/useSettings.js";
 import { cappedCount } from "../utils/format.js";
 import Icon from "./Icon.jsx";
-import { COUNT_CAP } from "./queues/queues.jsx";
 import styles from "./Shell.module.css";
 
 const total = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
@@ -42,7 +42,7 @@ function MenuLink({ label, icon, to, at, waiting }) {
     <Link to={to} className={styles.link} aria-current={isCurrent ? "page" : undefined}>
       <Icon name={icon} size={18} />
       {label}
-      {waiting > 0 && <span className={styles.count}>{cappedCount(waiting, COUNT_CAP)}</span>}
+      {waiting > 0 && <span className={styles.count}>{cappedCount(waiting, QUEUE_COUNT_CAP)}</span>}
     </Link>
   );
 }

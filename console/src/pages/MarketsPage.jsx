@@ -1,4 +1,5 @@
 import { Button, Text } from "@mantine/core";
+import { WAITLIST_COUNT_CAP } from "../../../rules/count-caps.js";
 import { post } from "../api/client.js";
 import askFirst from "../components/askFirst.jsx";
 import AuditTrail from "../components/AuditTrail.jsx";
@@ -11,12 +12,10 @@ import Rows from "../components/Rows.jsx";
 import TextLink from "../components/TextLink.jsx";
 import { cappedCount, countOf } from "../utils/format.js";
 
-const WAITLIST_CAP = 1000;
-
 const askToLaunch = ({ id, name, waitlistCount }) =>
   askFirst({
     title: `Go live in ${name}?`,
-    explanation: `Its cars are listed at once, and everyone on its waitlist (${cappedCount(waitlistCount, WAITLIST_CAP)}) is notified. This cannot be undone.`,
+    explanation: `Its cars are listed at once, and everyone on its waitlist (${cappedCount(waitlistCount, WAITLIST_COUNT_CAP)}) is notified. This cannot be undone.`,
     label: "Go live and notify",
     submit: () => post(`/staff/markets/${id}/launch`, undefined, { slow: true }),
     done: ({ notified }) => `${name} is live. We notified ${countOf(notified, "customer")}.`,
@@ -35,7 +34,7 @@ const COLUMNS = {
   Status: ({ status }) => <Pill status={status} />,
   Lots: ({ lotCount }) => lotCount,
   Waitlist: ({ status, waitlistCount }) =>
-    status === "live" ? "–" : cappedCount(waitlistCount, WAITLIST_CAP),
+    status === "live" ? "–" : cappedCount(waitlistCount, WAITLIST_COUNT_CAP),
   Action: nextStep,
 };
 

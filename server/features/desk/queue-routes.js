@@ -1,10 +1,11 @@
+import { QUEUE_COUNT_CAP } from "../../../rules/count-caps.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { found, wrongState } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { RoadsideRequest } from "../roadside/routes.js";
 import { Appointment } from "../subscriptions/schemas.js";
 import { withStaffAction } from "../subscriptions/subscriptions.js";
-import { COUNT_CAP, countQueues, listQueue, QUEUES } from "./queues.js";
+import { countQueues, listQueue, QUEUES } from "./queues.js";
 import { searchQuery } from "./records.js";
 
 const Counts = s.record(Object.fromEntries(Object.keys(QUEUES).map((name) => [name, s.integer])));
@@ -23,7 +24,7 @@ export async function queueRoutes(app, { ctx }) {
 
   app.get(
     "/staff/queues",
-    s.route(`How much waits in each queue, counted up to ${COUNT_CAP}`, { reply: Counts }),
+    s.route(`How much waits in each queue, counted up to ${QUEUE_COUNT_CAP}`, { reply: Counts }),
     () => countQueues(db),
   );
 

@@ -1,5 +1,6 @@
 // The work that waits for an agent. Each queue's condition and order are those of an index.
 import { sql } from "kysely";
+import { QUEUE_COUNT_CAP } from "../../../rules/count-caps.js";
 import { pageOf } from "../../db/paging.js";
 import { countUpTo, searchByCustomer } from "../../db/search.js";
 import * as s from "../../http/schema.js";
@@ -14,8 +15,6 @@ import {
   THREAD_DETAILS,
   withCustomer,
 } from "./records.js";
-
-export const COUNT_CAP = 100;
 
 const ofSubscription = (rows) =>
   rows
@@ -68,7 +67,7 @@ export const countQueues = (db) =>
   db
     .selectNoFrom(
       Object.entries(QUEUES).map(([name, queue]) =>
-        countUpTo(COUNT_CAP, waitingIn(db, queue)).as(name),
+        countUpTo(QUEUE_COUNT_CAP, waitingIn(db, queue)).as(name),
       ),
     )
     .executeTakeFirstOrThrow();

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { WAITLIST_COUNT_CAP } from "../../../rules/count-caps.js";
 import { formatHour } from "../../../rules/fleet.js";
 import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { countUpTo } from "../../db/search.js";
@@ -8,7 +9,6 @@ import { recordAudit } from "../audit/audit.js";
 import { notifyEach } from "../notifications/notify.js";
 import { changesTo } from "./vehicles.js";
 
-const WAITLIST_COUNT_CAP = 1000;
 const NAME_TAKEN = "This market already has a lot of that name.";
 
 function lotValues(lot, given) {

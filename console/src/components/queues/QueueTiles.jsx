@@ -1,9 +1,10 @@
 import { Group, Text } from "@mantine/core";
 import { NavLink } from "react-router";
+import { QUEUE_COUNT_CAP } from "../../../../rules/count-caps.js";
 import useRecord from "../../hooks/useRecord.js";
 import { cappedCount } from "../../utils/format.js";
 import Icon from "../Icon.jsx";
-import { COUNT_CAP, QUEUES } from "./queues.jsx";
+import { QUEUES } from "./queues.jsx";
 import styles from "./QueueTiles.module.css";
 
 export default function QueueTiles() {
@@ -19,7 +20,7 @@ export default function QueueTiles() {
         >
           <Group justify="space-between" wrap="nowrap">
             <Text fz={28} fw={800} lh={1.2}>
-              {counts ? cappedCount(counts[name], COUNT_CAP) : "–"}
+              {counts ? cappedCount(counts[name], QUEUE_COUNT_CAP) : "–"}
             </Text>
             <Icon name={icon} />
           </Group>

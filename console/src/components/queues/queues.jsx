@@ -10,9 +10,6 @@ import Pill from "../Pill.jsx";
 import TwoLines from "../TwoLines.jsx";
 import { closeMaintenance, closeRoadside } from "./closeDialogs.jsx";
 
-// Where the server stops counting.
-export const COUNT_CAP = 100;
-
 const Customer = ({ customer }, to) => <CustomerCell customer={customer} to={to} />;
 const Car = ({ vehicle }) => <CarCell vehicle={vehicle} />;
 const since = (instant) => <TwoLines under={formatMoment(instant)}>{fromNow(instant)}</TwoLines>;
