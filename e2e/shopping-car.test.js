@@ -58,9 +58,15 @@ test("a thumb on the photo turns it sideways and still scrolls the page", async 
   await page.locator('img[alt$="photo 3 of 3"]').waitFor({ state: "attached" });
   await review(page, "car");
   const devtools = await page.context().newCDPSession(page);
-  async function swipe(right, down) {
+  // The swipe's speed decides where it ends, so it must not depend on how busy the machine is.
+  async function swipe(right, down, stepMs = 40) {
+    let timestamp = Date.now() / 1000;
     const touch = (type, touchPoints) =>
-      devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+      devtools.send("Input.dispatchTouchEvent", {
+        type,
+        touchPoints,
+        timestamp: (timestamp += stepMs / 1000),
+      });
     await touch("touchStart", [{ x: 330, y: 200 }]);
     for (let step = 1; step <= 10; step += 1) {
       await touch("touchMove", [{ x: 330 + (right * step) / 10, y: 200 + (down * step) / 10 }]);
@@ -70,6 +76,9 @@ test("a thumb on the photo turns it sideways and still scrolls the page", async 
 
   await swipe(-290, 0);
   await page.getByRole("status", { name: "Photo 2 of 3" }).waitFor();
+  await swipe(-290, 0, 5);
+  await page.getByRole("status", { name: "Photo 3 of 3" }).waitFor();
+  await page.waitForFunction(() => document.elementFromPoint(195, 150).alt?.endsWith("3 of 3"));
   await swipe(0, -150);
   const title = await page.getByRole("heading", { level: 1 }).elementHandle();
   await page.waitForFunction((element) => element.getBoundingClientRect().top < 220, title);

@@ -31,6 +31,8 @@ export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
         // Paging springs back from a drag that ends at rest, however far it went.
         snapMode="nearest"
         snapMomentum={0.15}
+        // A hard fling would otherwise settle past the last photo, and count as the first.
+        overscrollEnabled={false}
         renderItem={({ index: position }) => renderPhoto(position)}
         onScrollStart={() => setDragged(true)}
         onSnapToItem={onIndexChange}
