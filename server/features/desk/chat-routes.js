@@ -1,7 +1,6 @@
 import { pageOf } from "../../db/paging.js";
-import { findRow } from "../../db/rows.js";
 import { searchByCustomer } from "../../db/search.js";
-import { conflict, found } from "../../errors.js";
+import { conflict } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
@@ -15,7 +14,6 @@ export async function deskChatRoutes(app, { ctx }) {
 
   // `work` answers whether it changed anything, and only then is it recorded.
   async function actOnThread({ user, params: { userId } }, action, work) {
-    found(await findRow(db, "users", userId), "customer");
     await withUserLock(ctx, userId, async (trx) => {
       const [{ numUpdatedRows }] = await work(trx, userId);
       if (numUpdatedRows > 0) await recordAudit(ctx, trx, user, action, ["user", userId]);
