@@ -41,6 +41,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.header,
   },
   content: { paddingHorizontal: space.lg },
-
   titles: { gap: 2 },
 });

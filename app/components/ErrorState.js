@@ -7,7 +7,6 @@ export default function ErrorState({ error, onRetry }) {
       icon={offline ? "cloud-offline-outline" : "alert-circle-outline"}
       title={offline ? "You're offline" : "This didn't load"}
       message={error.message}
-
       action={{ label: "Try again", icon: "refresh", variant: "dark", onPress: onRetry }}
     />
   );

@@ -7,15 +7,7 @@ import useReducedMotion from "../hooks/useReducedMotion";
 const FADE = { animationIn: "fadeIn", animationOut: "fadeOut" };
 
 /** What a sheet and a dialog share: the scrim and the ways out. It fades in, unless it `rises`. */
-export default function Overlay({
-  label,
-  visible,
-  rises = false,
-  onClose,
-
-  style,
-  children,
-}) {
+export default function Overlay({ label, visible, rises = false, onClose, style, children }) {
   const { width } = useWindowDimensions();
   const still = useReducedMotion();
   const timing = (ms) => (still ? 1 : ms);
@@ -31,7 +23,6 @@ export default function Overlay({
       isVisible={visible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-
       deviceWidth={width}
       backdropColor={colors.scrim}
       backdropOpacity={1}

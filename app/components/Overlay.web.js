@@ -3,15 +3,7 @@ import { colors, motion, space } from "../constants/theme";
 import useReducedMotion from "../hooks/useReducedMotion";
 
 // react-native-modal logs an error in a browser and animates there from script, so this is CSS.
-export default function Overlay({
-  label,
-  visible,
-  rises = false,
-  onClose,
-
-  style,
-  children,
-}) {
+export default function Overlay({ label, visible, rises = false, onClose, style, children }) {
   const moving = !useReducedMotion();
   return (
     <Modal transparent aria-label={label} visible={visible} onRequestClose={onClose}>

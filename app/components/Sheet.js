@@ -15,15 +15,7 @@ import Overlay from "./Overlay";
 const LARGE_TITLE_FROM = 360;
 
 /** A bottom sheet, centred on wide screens. With `scroll={false}` the children go in unpadded. */
-export default function Sheet({
-  visible,
-  title,
-  onClose,
-
-  footer,
-  scroll = true,
-  children,
-}) {
+export default function Sheet({ visible, title, onClose, footer, scroll = true, children }) {
   // The browser's Back button can leave a screen while its sheet is open.
   const shown = useIsFocused() && visible;
   const wide = useWide();
@@ -31,14 +23,7 @@ export default function Sheet({
   const typing = useKeyboardOpen();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay
-      label={title}
-      visible={shown}
-      onClose={onClose}
-
-      rises={!wide}
-      style={styles.overlay}
-    >
+    <Overlay label={title} visible={shown} onClose={onClose} rises={!wide} style={styles.overlay}>
       <KeyboardSpace inOverlay style={[styles.frame, wide && styles.centred, { paddingTop: top }]}>
         <View
           style={[

@@ -37,12 +37,7 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
               <AppText variant="tiny" color={colors.onDarkMuted}>
                 Cars in
               </AppText>
-
-              <AppText
-                variant={wide ? "title" : "cardTitle"}
-
-                color={colors.onDark}
-              >
+              <AppText variant={wide ? "title" : "cardTitle"} color={colors.onDark}>
                 {place}
               </AppText>
             </View>

@@ -32,7 +32,6 @@ export default function PriceSheet({ visible, minCents, maxCents, onApply, onClo
   return (
     <Sheet
       visible={visible}
-
       title="Monthly price"
       onClose={onClose}
       footer={<Button label="Show cars" onPress={handleSubmit} />}
