@@ -11,7 +11,7 @@ const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 export default {
   name: APP_NAME,
   slug: "car-subscription",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "carsubscription",
   orientation: "portrait",
   userInterfaceStyle: "light",
