@@ -1,8 +1,8 @@
 import { registerRootComponent } from "expo";
-import prefetchFirstPage from "./hooks/catalog/prefetchFirstPage";
+import { prefetchFirstPage } from "./hooks/catalog/browse";
+import { dropLastViewWithViewer } from "./stores/lastView";
 import restoreDevice from "./stores/restoreDevice";
 import { loadFonts } from "./utils/fonts";
-import { dropLastViewWithViewer } from "./utils/lastView";
 
 // Building the page twice, first with skeletons, takes a slow phone longer than this wait.
 const PATIENCE_MS = 300;

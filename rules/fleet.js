@@ -21,24 +21,61 @@ const price = (least) =>
     `Enter an amount from ${formatMoney(least)} to ${formatMoney(MAX_PRICE_CENTS)}.`,
   );
 
+const required = (label, rule, more) => ({ label, rule, required: true, ...more });
+const optional = (label, rule, more) => ({ label, rule, required: false, ...more });
+const IN_CONTRACT = { inContract: true };
+
+/**
+ * A car's fields. The API's schemas, the import's columns, the console's form and the specs on a
+ * car's page all derive from this, so a new field needs only a line here and a migration.
+ * - `inContract`: a hold keeps a copy of it.
+ * - `unit`: how its number is typed: "money", or "plain" for no separators.
+ */
+export const CAR_FIELDS = {
+  vin: required(
+    "VIN",
+    {
+      type: "string",
+      pattern: "^[A-HJ-NPR-Za-hj-npr-z0-9]{17}$",
+      message: "A VIN has 17 letters and digits, and no I, O or Q.",
+    },
+    IN_CONTRACT,
+  ),
+  make: required("Make", text(80, "Enter the make."), IN_CONTRACT),
+  model: required("Model", text(120, "Enter the model."), IN_CONTRACT),
+  year: required("Year", whole(1981, 2100, "Enter a year of four digits, from 1981."), {
+    ...IN_CONTRACT,
+    unit: "plain",
+  }),
+  mileage: required(
+    "Mileage",
+    whole(0, 2_000_000, "Enter whole miles, from 0 to 2,000,000."),
+    IN_CONTRACT,
+  ),
+  bodyType: required(
+    "Body type",
+    { type: "string", enum: BODY_TYPES, message: `Use one of ${BODY_TYPES.join(", ")}.` },
+    IN_CONTRACT,
+  ),
+  upfrontCents: required("Upfront", price(0), { unit: "money" }),
+  monthlyCents: required("Monthly", price(1), { unit: "money" }),
+  driverMonthlyCents: optional("Driver price", price(1), { unit: "money" }),
+  color: optional("Color", text(60, "Enter the color."), IN_CONTRACT),
+  transmission: optional("Transmission", text(60, "Enter the transmission.")),
+  fuel: optional("Fuel", text(60, "Enter the fuel.")),
+  seats: optional("Seats", whole(1, 15, "Enter from 1 to 15 seats.")),
+};
+
+/** The names of the car's fields that pass `test(field)`. */
+export const carFieldNames = (test = () => true) =>
+  Object.keys(CAR_FIELDS).filter((name) => test(CAR_FIELDS[name]));
+
+/** An object with `derive(field, name)` for each of these fields of a car. */
+export const mapCarFields = (names, derive) =>
+  Object.fromEntries(names.map((name) => [name, derive(CAR_FIELDS[name], name)]));
+
 export const FLEET_FIELDS = {
-  vin: {
-    type: "string",
-    pattern: "^[A-HJ-NPR-Za-hj-npr-z0-9]{17}$",
-    message: "A VIN has 17 letters and digits, and no I, O or Q.",
-  },
-  make: text(80, "Enter the make."),
-  model: text(120, "Enter the model."),
-  year: whole(1981, 2100, "Enter a year of four digits, from 1981."),
-  mileage: whole(0, 2_000_000, "Enter whole miles, from 0 to 2,000,000."),
-  bodyType: { type: "string", enum: BODY_TYPES, message: `Use one of ${BODY_TYPES.join(", ")}.` },
-  color: text(60, "Enter the color."),
-  transmission: text(60, "Enter the transmission."),
-  fuel: text(60, "Enter the fuel."),
-  seats: whole(1, 15, "Enter from 1 to 15 seats."),
-  upfrontCents: price(0),
-  monthlyCents: price(1),
-  driverMonthlyCents: price(1),
+  ...mapCarFields(carFieldNames(), ({ rule }) => rule),
   photo: {
     ...text(2000, "A photo's address starts with https://."),
     pattern: "^(https:/|)/\\w\\S*$",

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, space } from "../constants/theme";
-import useTopClearance from "../navigation/useTopClearance";
+import useTopClearance from "../hooks/device/useTopClearance";
 import AppText from "./AppText";
 import Column from "./Column";
 

@@ -4,6 +4,8 @@ import AppText from "./AppText";
 import Button from "./Button";
 import IconBox from "./IconBox";
 import Overlay from "./Overlay";
+import Panel from "./Panel";
+import ValueRow from "./ValueRow";
 
 const DANGER = { color: colors.danger, fill: tones.failed.fill };
 
@@ -11,6 +13,7 @@ const DANGER = { color: colors.danger, fill: tones.failed.fill };
 export default function Dialog({
   title,
   message,
+  facts,
   content,
   icon = "information-circle-outline",
   confirmLabel,
@@ -27,6 +30,13 @@ export default function Dialog({
             {title}
           </AppText>
           {message ? <AppText center>{message}</AppText> : null}
+          {facts && (
+            <Panel>
+              {facts.map((fact) => (
+                <ValueRow key={fact.label} {...fact} />
+              ))}
+            </Panel>
+          )}
           {content}
           <View style={styles.buttons}>
             <Button

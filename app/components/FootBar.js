@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, shadows, space } from "../constants/theme";
-import useBottomClearance from "../navigation/useBottomClearance";
+import useBottomClearance from "../hooks/device/useBottomClearance";
 import Column from "./Column";
 
 export default function FootBar({ maxWidth, children }) {

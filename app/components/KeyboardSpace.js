@@ -3,7 +3,7 @@ import { useContext } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../constants/theme";
-import useWide from "../hooks/useWide";
+import useWide from "../hooks/device/useWide";
 
 /**
  * A view that ends where the keyboard begins. Android needs it as much as iOS, because a window

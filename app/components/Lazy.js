@@ -1,4 +1,4 @@
-import useLazyComponent from "../hooks/useLazyComponent";
+import useLazyComponent from "../hooks/device/useLazyComponent";
 import ErrorState from "./ErrorState";
 import LoadingState from "./LoadingState";
 

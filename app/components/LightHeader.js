@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../constants/theme";
-import useTopClearance from "../navigation/useTopClearance";
+import useTopClearance from "../hooks/device/useTopClearance";
 import AppText from "./AppText";
 import Column from "./Column";
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { colors, motion } from "../constants/theme";
-import useReducedMotion from "../hooks/useReducedMotion";
+import useReducedMotion from "../hooks/device/useReducedMotion";
 
 const FADE = { animationIn: "fadeIn", animationOut: "fadeOut" };
 

@@ -1,6 +1,6 @@
 import { Modal, StyleSheet, View } from "react-native";
 import { colors, motion, space } from "../constants/theme";
-import useReducedMotion from "../hooks/useReducedMotion";
+import useReducedMotion from "../hooks/device/useReducedMotion";
 
 // react-native-modal logs an error in a browser and animates there from script, so this is CSS.
 export default function Overlay({ label, visible, rises = false, onClose, style, children }) {

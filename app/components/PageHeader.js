@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, layout, space } from "../constants/theme";
-import { goBack } from "../navigation/navigate";
-import useTopClearance from "../navigation/useTopClearance";
+import useTopClearance from "../hooks/device/useTopClearance";
+import { goBack } from "../routing/navigate";
 import AppText from "./AppText";
 import Column from "./Column";
 import IconButton from "./IconButton";

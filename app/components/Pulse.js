@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { Animated, Platform } from "react-native";
 import { motion } from "../constants/theme";
-import useReducedMotion from "../hooks/useReducedMotion";
+import useReducedMotion from "../hooks/device/useReducedMotion";
 
 /** A view that fades in and out, or rests when the user asks for less motion. */
 export default function Pulse({ active = true, style, ...props }) {

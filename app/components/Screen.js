@@ -1,7 +1,7 @@
 import { Platform, StyleSheet } from "react-native";
 import { colors, space } from "../constants/theme";
-import usePullToRefresh from "../hooks/usePullToRefresh";
-import useBottomClearance from "../navigation/useBottomClearance";
+import useBottomClearance from "../hooks/device/useBottomClearance";
+import usePullToRefresh from "../hooks/device/usePullToRefresh";
 import Column from "./Column";
 import FootBar from "./FootBar";
 import FormScroller from "./FormScroller";

@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from "react-native";
 import { colors } from "../constants/theme";
-import useReducedMotion from "../hooks/useReducedMotion";
+import useReducedMotion from "../hooks/device/useReducedMotion";
 import Icon from "./Icon";
 
 const CENTRED = { alignItems: "center", justifyContent: "center" };

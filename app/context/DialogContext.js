@@ -7,7 +7,8 @@ const ShownContext = createContext(null);
 
 /**
  * `alert(options)` and `confirm(options)` return promises; confirm's is true or false. Options:
- * title, message, content (a node under the message), icon, confirmLabel, cancelLabel, danger.
+ * title, message, facts (rows of `{ label, value }`) or content (a node) under the message, icon,
+ * confirmLabel, cancelLabel, danger.
  */
 export function useDialog() {
   const actions = useContext(ActionsContext);

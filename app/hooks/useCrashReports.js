@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { Platform } from "react-native";
 import { useSession } from "../stores/session";
-import useSettings from "./useSettings";
+import { useSettings } from "./settings";
 
 async function start(dsn) {
   const { startCrashReports, setCrashUser } = await import("../utils/crashReports");

@@ -3,7 +3,7 @@ import { keepCache } from "../stores/queryCache";
 import restoreDevice from "../stores/restoreDevice";
 import { followOtherTabs } from "../stores/session";
 import { loadFonts } from "../utils/fonts";
-import { followMotionSetting } from "./useReducedMotion";
+import { followMotionSetting } from "./device/useReducedMotion";
 
 /** True once the fonts, the session and that viewer's cache are in place. Needs no network. */
 export default function useStartUp(prepared) {

@@ -1,5 +1,5 @@
-import useOutboxWatch from "../hooks/chat/useOutboxWatch";
-import useNotificationWatch from "../hooks/notifications/useNotificationWatch";
+import { useOutboxWatch } from "../hooks/chat/outbox";
+import { useNotificationWatch } from "../hooks/notifications/notifications";
 
 /** What runs for a signed-in user, whichever screen is open. It is mounted anew for each user. */
 export default function AccountWatchers() {

@@ -2,7 +2,7 @@ import EmptyState from "../components/EmptyState";
 import LightHeader from "../components/LightHeader";
 import PageHeader from "../components/PageHeader";
 import Screen from "../components/Screen";
-import { goTo } from "./navigate";
+import { goTo } from "../routing/navigate";
 
 /** What a guest sees in place of a screen that needs an account. */
 export default function SignInGate({ route: { title, tab, account } }) {

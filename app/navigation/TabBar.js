@@ -4,7 +4,7 @@ import Icon from "../components/Icon";
 import IconBox from "../components/IconBox";
 import Touchable from "../components/Touchable";
 import { colors, layout, radii, shadows, space } from "../constants/theme";
-import useKeyboardOpen from "../hooks/useKeyboardOpen";
+import useKeyboardOpen from "../hooks/device/useKeyboardOpen";
 
 const DISC = 62;
 

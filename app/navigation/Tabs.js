@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DRIVING_STATES } from "../../rules/subscription-states";
-import useCurrentSubscription from "../hooks/subscriptions/useCurrentSubscription";
-import useWide from "../hooks/useWide";
-import { ROUTES, TAB_NAMES } from "./routes";
+import useWide from "../hooks/device/useWide";
+import { useCurrentSubscription } from "../hooks/subscriptions/subscriptions";
+import { ROUTES, TAB_NAMES } from "../routing/routes";
 import { screenProps } from "./screenProps";
 import SiteBar from "./SiteBar";
 import TabBar from "./TabBar";

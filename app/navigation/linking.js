@@ -1,5 +1,5 @@
 import { createURL } from "expo-linking";
-import { PAGE_NAMES, ROUTES, TAB_NAMES } from "./routes";
+import { PAGE_NAMES, ROUTES, TAB_NAMES } from "../routing/routes";
 
 const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, ROUTES[name].path]));
 

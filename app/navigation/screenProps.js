@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Platform, StyleSheet, View } from "react-native";
 import Lazy from "../components/Lazy";
+import { ROUTES } from "../routing/routes";
 import { useSignedIn } from "../stores/session";
-import { ROUTES } from "./routes";
 import { FIRST_SCREENS, loadLaterScreens } from "./screens";
 import SignInGate from "./SignInGate";
 

@@ -1,7 +1,7 @@
-import BrowseScreen from "../screens/shopping/BrowseScreen";
-import CarDetailScreen from "../screens/shopping/CarDetailScreen";
-import MarketScreen from "../screens/welcome/MarketScreen";
-import WelcomeScreen from "../screens/welcome/WelcomeScreen";
+import WelcomeScreen from "../screens/accounts/WelcomeScreen";
+import BrowseScreen from "../screens/catalog/BrowseScreen";
+import CarDetailScreen from "../screens/catalog/CarDetailScreen";
+import MarketScreen from "../screens/catalog/MarketScreen";
 
 /** What a guest needs to look at cars: the website's first download. */
 export const FIRST_SCREENS = {

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { preloadComponent } from "../hooks/useLazyComponent";
+import { preloadComponent } from "../hooks/device/useLazyComponent";
 import { loadLaterScreens } from "./screens";
 
 const AFTER_MS = 3000;

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
-import signOut from "../hooks/account/signOut";
-import { refreshMe } from "../hooks/account/useMe";
-import refreshCars from "../hooks/catalog/refreshCars";
+import { refreshMe } from "../hooks/accounts/me";
+import { endSession } from "../hooks/accounts/session";
+import { refreshCars } from "../hooks/catalog/vehicles";
 import { currentRoute, fake, press, renderApp, signInAs } from "../testing/renderApp";
 import { queryClient } from "./queryCache";
 import { acceptUser, currentUser } from "./user";
@@ -53,7 +53,7 @@ test("a slow answer from before an unlink cannot bring a driver price back", asy
 test("signing out, even offline, leaves nothing of the user", async () => {
   const user = await browseAsDriver();
   fake.offline = true;
-  await act(signOut);
+  await act(endSession);
 
   expect(currentRoute().name).toBe("Welcome");
   expect(await getItemAsync("session")).toBe(null);

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { Linking } from "react-native";
 import { api } from "../api";
 import App from "../App";
-import { navigationRef } from "../navigation/navigate";
+import { navigationRef } from "../routing/navigate";
 import { openSession } from "../stores/user";
 
 /** The fake server's controls: see api/fake/index.js. It is reset before each test. */

@@ -3,10 +3,10 @@ import { formatMoney } from "../../../rules/money";
 import { centsOverLimit } from "../../../rules/price";
 import { vehicleName } from "../../../rules/vehicle";
 import { colors, space } from "../../constants/theme";
-import useWordRoom from "../../hooks/useWordRoom";
+import useWordRoom from "../../hooks/device/useWordRoom";
 import AppText from "../AppText";
 import Card from "../Card";
-import CarPhoto from "../cars/CarPhoto";
+import CarPhoto from "../catalog/CarPhoto";
 
 const PHOTO_WIDTH = 104;
 

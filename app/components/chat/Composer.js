@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { colors, layout, radii, space, type } from "../../constants/theme";
-import useWide from "../../hooks/useWide";
+import useWide from "../../hooks/device/useWide";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
 import ChatPhoto from "./ChatPhoto";

@@ -1,7 +1,7 @@
 import { HOLD_STATES } from "../../../rules/subscription-states";
 import { vehicleName } from "../../../rules/vehicle";
-import useSecondsLeft from "../../hooks/checkout/useSecondsLeft";
-import { goTo } from "../../navigation/navigate";
+import useSecondsLeft from "../../hooks/device/useSecondsLeft";
+import { goTo } from "../../routing/navigate";
 import PromoBanner from "../PromoBanner";
 
 const wholeMinutes = (seconds) => Math.ceil(seconds / 60);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { radii, space, tones } from "../../constants/theme";
-import useSecondsLeft from "../../hooks/checkout/useSecondsLeft";
+import useSecondsLeft from "../../hooks/device/useSecondsLeft";
 import AppText from "../AppText";
 import Icon from "../Icon";
 

@@ -3,11 +3,11 @@ import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { formatMiles, vehicleName } from "../../../rules/vehicle";
 import { space } from "../../constants/theme";
-import useWordRoom from "../../hooks/useWordRoom";
+import useWordRoom from "../../hooks/device/useWordRoom";
 import AppText from "../AppText";
 import Card from "../Card";
-import CarPhoto from "../cars/CarPhoto";
-import LockedDriverPrice from "../cars/LockedDriverPrice";
+import CarPhoto from "../catalog/CarPhoto";
+import LockedDriverPrice from "../catalog/LockedDriverPrice";
 import PriceSummary from "../PriceSummary";
 
 const PHOTO_WIDTH = 104;

@@ -1,7 +1,7 @@
 import { useId } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { colors, radii, space } from "../../constants/theme";
-import useLazyComponent from "../../hooks/useLazyComponent";
+import useLazyComponent from "../../hooks/device/useLazyComponent";
 import AppText from "../AppText";
 import Button from "../Button";
 import Icon from "../Icon";

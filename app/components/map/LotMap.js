@@ -9,17 +9,11 @@ const loadCanvas = () => import("./MapCanvas");
  * Lots as pins. `pinText(lot)` puts a few characters on each. Android has no map without a Google
  * key, so list the lots as well.
  */
-export default function LotMap({ lots, selectedId, onSelect, pinText, style }) {
+export default function LotMap({ lots, style, ...canvas }) {
   if (!MAP_AVAILABLE || lots.length === 0) return null;
   return (
     <View style={[styles.frame, style]}>
-      <Lazy
-        load={loadCanvas}
-        lots={lots}
-        selectedId={selectedId}
-        onSelect={onSelect}
-        pinText={pinText}
-      />
+      <Lazy load={loadCanvas} lots={lots} {...canvas} />
     </View>
   );
 }

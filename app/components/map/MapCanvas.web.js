@@ -3,8 +3,7 @@ import "leaflet/dist/leaflet.css";
 import { useEffect, useRef, useState } from "react";
 import { createPortal } from "react-dom";
 import { colors, fonts } from "../../constants/theme";
-import useReducedMotion from "../../hooks/useReducedMotion";
-import useSettings from "../../hooks/useSettings";
+import useReducedMotion from "../../hooks/device/useReducedMotion";
 import Touchable from "../Touchable";
 import addBaseLayer from "./addBaseLayer";
 import "./leaflet.css";
@@ -31,10 +30,9 @@ function Pin({ map, lot: { lat, lng, name }, children }) {
   return createPortal(children, html);
 }
 
-export default function MapCanvas({ lots, selectedId, onSelect, pinText }) {
+export default function MapCanvas({ lots, selectedId, onSelect, pinText, tileUrl }) {
   const element = useRef(null);
   const [map, setMap] = useState(null);
-  const tileUrl = useSettings()?.mapTileUrl ?? null;
   const moving = !useReducedMotion();
   const { latitude, longitude, latitudeDelta, longitudeDelta } = regionAround(lots);
 

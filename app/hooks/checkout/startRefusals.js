@@ -1,8 +1,7 @@
 import { formatMoney } from "../../../rules/money";
 import { vehicleName } from "../../../rules/vehicle";
 import { api } from "../../api";
-import PriceChange from "../../components/checkout/PriceChange";
-import { goTo } from "../../navigation/navigate";
+import { goTo } from "../../routing/navigate";
 
 const NOT_NOW = { cancelLabel: "Not now" };
 
@@ -27,12 +26,20 @@ async function offerSwap({ dialog, error, choice }) {
   return agreed ? { ...choice, replace: true } : null;
 }
 
+const AMOUNTS = { monthlyCents: "Monthly", upfrontCents: "Upfront" };
+
+const changeText = (seen, now) =>
+  seen === now ? `Still ${formatMoney(now)}` : `Was ${formatMoney(seen)}, now ${formatMoney(now)}`;
+
 async function offerNewPrice({ dialog, error, choice }) {
   const { upfrontCents, monthlyCents, priceBasis, overLimitCents } = error.extras;
   const news = {
     icon: "pricetag-outline",
     title: "The price has changed",
-    content: <PriceChange seen={choice} now={error.extras} />,
+    facts: Object.entries(AMOUNTS).map(([field, label]) => ({
+      label,
+      value: changeText(choice[field], error.extras[field]),
+    })),
   };
   const price = priceBasis === "driver" ? "driver" : "standard";
   if (overLimitCents > 0) {

@@ -2,8 +2,7 @@ import { useState } from "react";
 import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
-import useIsExpired from "../../hooks/approval/useIsExpired";
-import useLatestScan from "../../hooks/approval/useLatestScan";
+import { useIsExpired, useLatestScan } from "../../hooks/approval/scans";
 import DecisionStep from "./DecisionStep";
 import ScanStep from "./ScanStep";
 

@@ -4,8 +4,8 @@ import Button from "../../components/Button";
 import LastUpdated from "../../components/LastUpdated";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
-import useVehicle from "../../hooks/catalog/useVehicle";
-import { backTo, goTo } from "../../navigation/navigate";
+import { useVehicle } from "../../hooks/catalog/vehicles";
+import { backTo, goTo } from "../../routing/navigate";
 
 export default function DecisionStep({ latest, vehicleId, onScanAgain }) {
   const scan = latest.data;

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../../rules/days";
-import AppText from "../../components/AppText";
 import LicenseFields from "../../components/approval/LicenseFields";
 import PhotoSlot from "../../components/approval/PhotoSlot";
 import ReadingNotice from "../../components/approval/ReadingNotice";
 import SampleLicenses from "../../components/approval/SampleLicenses";
+import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ErrorNotice from "../../components/ErrorNotice";
@@ -13,9 +13,9 @@ import Notice from "../../components/Notice";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 import { space } from "../../constants/theme";
-import useLicenseForm from "../../hooks/approval/useLicenseForm";
+import { useLicenseForm } from "../../hooks/approval/scans";
+import { useSettings } from "../../hooks/settings";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
-import useSettings from "../../hooks/useSettings";
 import CameraStep from "./CameraStep";
 
 const SIDES = ["front", "back"];

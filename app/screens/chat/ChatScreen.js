@@ -1,6 +1,6 @@
 import { useState } from "react";
-import Composer from "../../components/chat/Composer";
 import ChatPhoto from "../../components/chat/ChatPhoto";
+import Composer from "../../components/chat/Composer";
 import MessageList from "../../components/chat/MessageList";
 import EmptyState from "../../components/EmptyState";
 import LightHeader from "../../components/LightHeader";
@@ -8,10 +8,10 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import Sheet from "../../components/Sheet";
 import ShowMore from "../../components/ShowMore";
-import useCurrentMarket from "../../hooks/catalog/useCurrentMarket";
-import useDraft from "../../hooks/chat/useDraft";
-import useStayAtEnd from "../../hooks/chat/useStayAtEnd";
-import useThread from "../../hooks/chat/useThread";
+import { useCurrentMarket } from "../../hooks/catalog/markets";
+import { useDraft } from "../../hooks/chat/outbox";
+import { useThread } from "../../hooks/chat/thread";
+import useStayAtEnd from "../../hooks/device/useStayAtEnd";
 import { useOnline } from "../../stores/connection";
 
 // The draft lives here, so that typing does not redraw the thread.

@@ -1,8 +1,8 @@
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import EmptyState from "../../components/EmptyState";
 import QueryState from "../../components/QueryState";
-import useCheckout from "../../hooks/checkout/useCheckout";
-import { goTo } from "../../navigation/navigate";
+import { useCheckout } from "../../hooks/checkout/checkout";
+import { goTo } from "../../routing/navigate";
 import EndedStep from "./EndedStep";
 import PaidStep from "./PaidStep";
 import PayStep from "./PayStep";

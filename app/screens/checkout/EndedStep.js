@@ -1,12 +1,12 @@
 import { HOLD_MINUTES } from "../../../rules/subscription-states";
 import { vehicleName } from "../../../rules/vehicle";
 import Button from "../../components/Button";
-import CarPhoto from "../../components/cars/CarPhoto";
+import CarPhoto from "../../components/catalog/CarPhoto";
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
-import SignedContractRow from "../../components/checkout/SignedContractRow";
 import Verdict from "../../components/checkout/Verdict";
-import useHoldCar from "../../hooks/checkout/useHoldCar";
-import { goTo, replaceWith } from "../../navigation/navigate";
+import { useHoldCar } from "../../hooks/checkout/holds";
+import { goTo, replaceWith } from "../../routing/navigate";
+import SignedContractRow from "./SignedContractRow";
 
 const PHOTO_WIDTH = 280;
 const PHOTO = { width: "100%", maxWidth: PHOTO_WIDTH, alignSelf: "center" };

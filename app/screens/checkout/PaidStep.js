@@ -2,9 +2,9 @@ import { formatMoney } from "../../../rules/money";
 import Button from "../../components/Button";
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import OrderCard from "../../components/checkout/OrderCard";
-import SignedContractRow from "../../components/checkout/SignedContractRow";
 import Verdict from "../../components/checkout/Verdict";
-import { goTo, replaceWith } from "../../navigation/navigate";
+import { goTo, replaceWith } from "../../routing/navigate";
+import SignedContractRow from "./SignedContractRow";
 
 export default function PaidStep({ subscription }) {
   const { id, state, vehicle, upfrontCents } = subscription;

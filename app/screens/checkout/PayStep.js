@@ -1,19 +1,19 @@
 import { formatMoney } from "../../../rules/money";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
-import CancelHold from "../../components/checkout/CancelHold";
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import HoldTimer from "../../components/checkout/HoldTimer";
 import OrderCard from "../../components/checkout/OrderCard";
-import RestartOffer from "../../components/checkout/RestartOffer";
-import SignedContractRow from "../../components/checkout/SignedContractRow";
 import ListRow from "../../components/ListRow";
 import Notice from "../../components/Notice";
 import PaymentSheet from "../../components/payments/PaymentSheet";
 import TotalAction from "../../components/TotalAction";
-import useScrollToNews from "../../hooks/checkout/useScrollToNews";
-import useUpfrontPayment from "../../hooks/checkout/useUpfrontPayment";
+import { useUpfrontPayment } from "../../hooks/checkout/checkout";
+import useScrollToNews from "../../hooks/device/useScrollToNews";
 import { useOnline } from "../../stores/connection";
+import CancelHold from "./CancelHold";
+import RestartOffer from "./RestartOffer";
+import SignedContractRow from "./SignedContractRow";
 
 const METHODS = {
   any: {

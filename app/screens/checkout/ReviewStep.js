@@ -2,11 +2,9 @@ import { useEffect, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
-import CancelHold from "../../components/checkout/CancelHold";
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import OrderCard from "../../components/checkout/OrderCard";
 import Promises from "../../components/checkout/Promises";
-import RestartOffer from "../../components/checkout/RestartOffer";
 import SignatureField from "../../components/checkout/SignatureField";
 import TermsReader from "../../components/checkout/TermsReader";
 import ChoiceRow from "../../components/ChoiceRow";
@@ -14,11 +12,12 @@ import Notice from "../../components/Notice";
 import QueryState from "../../components/QueryState";
 import Section from "../../components/Section";
 import { space } from "../../constants/theme";
-import useContract from "../../hooks/checkout/useContract";
-import useScrollToNews from "../../hooks/checkout/useScrollToNews";
-import useSigning from "../../hooks/checkout/useSigning";
-import useWide from "../../hooks/useWide";
+import { useContract, useSigning } from "../../hooks/checkout/contract";
+import useScrollToNews from "../../hooks/device/useScrollToNews";
+import useWide from "../../hooks/device/useWide";
 import { useOnline } from "../../stores/connection";
+import CancelHold from "./CancelHold";
+import RestartOffer from "./RestartOffer";
 
 const TWO_COLUMNS = 1000;
 

@@ -1,11 +1,11 @@
 import Button from "../../components/Button";
 import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import OrderCard from "../../components/checkout/OrderCard";
-import SignedContractRow from "../../components/checkout/SignedContractRow";
 import Verdict from "../../components/checkout/Verdict";
 import LoadingState from "../../components/LoadingState";
-import { goTo } from "../../navigation/navigate";
+import { goTo } from "../../routing/navigate";
 import { useOnline } from "../../stores/connection";
+import SignedContractRow from "./SignedContractRow";
 
 export function DebitStep({ subscription }) {
   return (

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
-import { goBack, navigationRef } from "../../navigation/navigate";
+import { goBack, navigationRef } from "../../routing/navigate";
 import {
   draw,
   findPad,

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { vehicleName } from "../../../rules/vehicle";
-import SignedContractRow from "../../components/checkout/SignedContractRow";
 import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import LoadingState from "../../components/LoadingState";
@@ -14,10 +13,10 @@ import Screen from "../../components/Screen";
 import Section from "../../components/Section";
 import ShowMore from "../../components/ShowMore";
 import { space } from "../../constants/theme";
-import useCurrentMarket from "../../hooks/catalog/useCurrentMarket";
-import { refreshBilling } from "../../hooks/payments/useBilling";
-import usePayments from "../../hooks/payments/usePayments";
-import useSubscriptionHistory from "../../hooks/subscriptions/useSubscriptionHistory";
+import { useCurrentMarket } from "../../hooks/catalog/markets";
+import { refreshBilling, usePayments } from "../../hooks/payments/billing";
+import { useSubscriptionHistory } from "../../hooks/subscriptions/subscriptions";
+import SignedContractRow from "../checkout/SignedContractRow";
 
 const Unloaded = ({ query }) =>
   query.isError ? <ErrorState error={query.error} onRetry={refreshBilling} /> : <LoadingState />;

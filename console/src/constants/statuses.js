@@ -1,4 +1,4 @@
-import { LINK_PILLS as APP_LINK_PILLS } from "../../../app/components/offers/linkStatuses.js";
+import { LINK_PILLS as APP_LINK_PILLS } from "../../../app/components/driver-link/linkStatuses.js";
 import { STATUSES as APP_STATUSES } from "../../../app/constants/statuses.js";
 
 const pill = (tone, label) => ({ tone, label });

@@ -1,10 +1,10 @@
+import { ADULT_AGE, isAdult } from "../../../rules/approval.js";
 import { formatMoney } from "../../../rules/money.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { found, wrongState } from "../../errors.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { notify } from "../notifications/notify.js";
-import { ADULT_AGE, isAdult } from "./policy.js";
 import { applyToUser, licenseToday } from "./standing.js";
 
 // An agent who approves without naming a limit keeps the one that this user had before.

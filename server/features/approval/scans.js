@@ -1,3 +1,4 @@
+import { decide, squash } from "../../../rules/approval.js";
 import { parseLicenseBarcode } from "../../../rules/license-barcode.js";
 import { insertRow } from "../../db/rows.js";
 import { lockName } from "../../db/transaction.js";
@@ -5,7 +6,6 @@ import { invalid, unprocessable } from "../../errors.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
 import { findOwnUpload, keepUpload } from "../uploads/uploads.js";
-import { decide, squash } from "./policy.js";
 import { applyToUser, licenseToday } from "./standing.js";
 
 const EXPIRED = "This is an expired license. Scan a current one to continue.";

@@ -1,3 +1,4 @@
+import { carFieldNames, mapCarFields } from "../../../rules/fleet.js";
 import { BODY_TYPES, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
 import * as s from "../../http/schema.js";
 
@@ -25,31 +26,26 @@ export const Lot = s.record({
   fromCents: s.nullable(s.integer),
 });
 
+const carFields = (test) =>
+  mapCarFields(carFieldNames(test), ({ rule, required }) => {
+    const schema = rule.enum ? s.oneOf(rule.enum) : s[rule.type];
+    return required ? schema : s.nullable(schema);
+  });
+
 export const vehicleDescription = {
-  vin: s.string,
   marketId: s.string,
   lotId: s.id,
-  make: s.string,
-  model: s.string,
-  year: s.integer,
-  mileage: s.integer,
-  bodyType: s.oneOf(BODY_TYPES),
-  color: s.nullable(s.string),
+  ...carFields(({ inContract }) => inContract),
   photos: s.arrayOf(s.string),
 };
 
 export const Vehicle = s.record({
   id: s.id,
   ...vehicleDescription,
+  ...carFields(),
   lotName: s.string,
-  transmission: s.nullable(s.string),
-  fuel: s.nullable(s.string),
-  seats: s.nullable(s.integer),
-  upfrontCents: s.integer,
-  monthlyCents: s.integer,
   shownMonthlyCents: s.integer,
   driverOffer: s.boolean,
-  driverMonthlyCents: s.nullable(s.integer),
   status: s.oneOf(VEHICLE_STATUSES),
 });
 

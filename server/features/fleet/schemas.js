@@ -1,4 +1,4 @@
-import { FLEET_FIELDS, MAX_CAR_PHOTOS } from "../../../rules/fleet.js";
+import { carFieldNames, FLEET_FIELDS, MAX_CAR_PHOTOS } from "../../../rules/fleet.js";
 import { BODY_TYPES, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
 import * as s from "../../http/schema.js";
 
@@ -12,12 +12,14 @@ const fieldsNamed = (names, wrap = (schema) => schema) =>
 
 export const carEssentials = {
   lotId: { ...s.id, description: "Choose a lot." },
-  ...fieldsNamed(["vin", "make", "model", "year", "mileage", "bodyType"]),
-  ...fieldsNamed(["upfrontCents", "monthlyCents"]),
+  ...fieldsNamed(carFieldNames(({ required }) => required)),
 };
 
 export const carExtras = {
-  ...fieldsNamed(["driverMonthlyCents", "color", "transmission", "fuel", "seats"], s.nullable),
+  ...fieldsNamed(
+    carFieldNames(({ required }) => !required),
+    s.nullable,
+  ),
   photos: s.arrayOf(fleetField("photo"), { maxItems: MAX_CAR_PHOTOS }),
   status: s.oneOf(VEHICLE_STATUSES),
 };

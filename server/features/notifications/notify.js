@@ -1,7 +1,13 @@
+import assert from "node:assert";
 import { sql } from "kysely";
+import { NOTIFICATION_SCREENS } from "../../../rules/notifications.js";
+
+const requireKnown = (kind) =>
+  assert(kind in NOTIFICATION_SCREENS, `Unknown notification: ${kind}`);
 
 /** Stores a notification with the change that caused it. The sweep emails it afterwards. */
 export async function notify(ctx, trx, user, { kind, title, body }) {
+  requireKnown(kind);
   if (user.deletedAt) return;
   const now = ctx.clock.now();
   const emailAt = ctx.config.smtpUrl && user.notifyByEmail ? now : null;
@@ -13,6 +19,7 @@ export async function notify(ctx, trx, user, { kind, title, body }) {
 
 /** The same for everyone whose id the query `userIds` answers, in one statement. Answers how many. */
 export async function notifyEach(ctx, trx, userIds, { kind, title, body }) {
+  requireKnown(kind);
   const now = ctx.clock.now();
   const emailAt = ctx.config.smtpUrl ? now : null;
   const { numAffectedRows } = await sql`

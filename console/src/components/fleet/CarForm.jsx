@@ -2,6 +2,7 @@ import { Divider, NativeSelect, SimpleGrid, Stack, TextInput, Title } from "@man
 import { isNotEmpty } from "@mantine/form";
 import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
+import { CAR_FIELDS, carFieldNames } from "../../../../rules/fleet.js";
 import { patch, post } from "../../api/client.js";
 import ActionForm from "../ActionForm.jsx";
 import Card from "../Card.jsx";
@@ -11,23 +12,17 @@ import { BODY_OPTIONS, editedSince, rulesFor } from "./fleetForms.js";
 import LotField from "./LotField.jsx";
 import PhotosField from "./PhotosField.jsx";
 
-const TEXTS = [
-  "vin",
-  "make",
-  "model",
-  "bodyType",
-  "color",
-  "transmission",
-  "fuel",
-  "marketId",
-  "lotId",
-];
-const NUMBERS = ["year", "mileage", "seats", "upfrontCents", "monthlyCents"];
+const DETAILS = carFieldNames(({ unit }) => unit !== "money");
+const PRICES = ["upfrontCents", "monthlyCents"];
+const NAMES = [...DETAILS, ...PRICES];
+const NUMBERS = NAMES.filter((name) => CAR_FIELDS[name].rule.type !== "string");
+const TEXTS = [...NAMES.filter((name) => !NUMBERS.includes(name)), "marketId", "lotId"];
+const CHOICES = { bodyType: BODY_OPTIONS };
 
 const RULES = {
   ...rulesFor(
-    ["vin", "make", "model", "year", "mileage", "upfrontCents", "monthlyCents"],
-    ["color", "transmission", "fuel", "seats"],
+    NAMES.filter((name) => CAR_FIELDS[name].required),
+    NAMES.filter((name) => !CAR_FIELDS[name].required),
   ),
   bodyType: isNotEmpty("Choose a body type."),
   lotId: isNotEmpty("Choose a lot."),
@@ -47,39 +42,31 @@ const asBody = ({ marketId, ...values }) =>
     ]),
   );
 
+function CarField({ form, name }) {
+  const { label: words, required, unit } = CAR_FIELDS[name];
+  const label = required ? words : `${words} (optional)`;
+  if (NUMBERS.includes(name)) {
+    return <NumberField form={form} name={name} label={label} kind={unit} />;
+  }
+  if (!CHOICES[name]) return <TextInput label={label} {...form.getInputProps(name)} />;
+  const data = [{ value: "", label: "Choose" }, ...CHOICES[name]];
+  return <NativeSelect label={label} data={data} {...form.getInputProps(name)} />;
+}
+
 function Fields({ form }) {
-  const text = (name, label) => <TextInput label={label} {...form.getInputProps(name)} />;
-  const number = (name, label, kind) => (
-    <NumberField form={form} name={name} label={label} kind={kind} />
-  );
+  const fields = (names) => names.map((name) => <CarField key={name} form={form} name={name} />);
   const columns = { base: 1, xs: 2, md: 3 };
   return (
     <Stack>
       <LeaveGuard form={form} />
       <Title order={2}>Car</Title>
       <SimpleGrid cols={columns}>
-        {text("vin", "VIN")}
-        {text("make", "Make")}
-        {text("model", "Model")}
-        {number("year", "Year", "plain")}
-        {number("mileage", "Mileage")}
-        <NativeSelect
-          label="Body type"
-          data={[{ value: "", label: "Choose" }, ...BODY_OPTIONS]}
-          {...form.getInputProps("bodyType")}
-        />
-        {text("color", "Color (optional)")}
-        {text("transmission", "Transmission (optional)")}
-        {text("fuel", "Fuel (optional)")}
-        {number("seats", "Seats (optional)")}
+        {fields(DETAILS)}
         <LotField form={form} />
       </SimpleGrid>
       <Divider variant="dashed" />
       <Title order={2}>Price</Title>
-      <SimpleGrid cols={columns}>
-        {number("upfrontCents", "Upfront", "money")}
-        {number("monthlyCents", "Monthly", "money")}
-      </SimpleGrid>
+      <SimpleGrid cols={columns}>{fields(PRICES)}</SimpleGrid>
       <Divider variant="dashed" />
       <Title order={2}>Photos</Title>
       <PhotosField form={form} />

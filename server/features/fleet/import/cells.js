@@ -1,4 +1,9 @@
-import { fleetFieldError, MAX_CAR_PHOTOS } from "../../../../rules/fleet.js";
+import {
+  CAR_FIELDS,
+  carFieldNames,
+  fleetFieldError,
+  MAX_CAR_PHOTOS,
+} from "../../../../rules/fleet.js";
 import { BadValue, readCents, readMiles, readWhole, simplify } from "./values.js";
 
 const SHOWN_LENGTH = 60;
@@ -9,7 +14,25 @@ const checked = (field, value) => {
   return message ? new BadValue(message) : value;
 };
 
-const column = (field, read = String) => ({ field, read: (text) => checked(field, read(text)) });
+function readerFor({ rule, unit }) {
+  if (rule.type === "integer") return unit === "money" ? readCents : readWhole;
+  return rule.enum ? simplify : String;
+}
+
+/** "driverMonthlyCents" is the column "driver_monthly". */
+const headerOf = (field) =>
+  field
+    .replace(/Cents$/, "")
+    .replace(/[A-Z]/g, "_$&")
+    .toLowerCase();
+
+const column = (field, read = readerFor(CAR_FIELDS[field])) => ({
+  field,
+  read: (text) => checked(field, read(text)),
+});
+
+const columnsFor = (test) =>
+  Object.fromEntries(carFieldNames(test).map((field) => [headerOf(field), column(field)]));
 
 function readPhotos(text) {
   const photos = text.split(BETWEEN_PHOTOS).filter(Boolean);
@@ -18,27 +41,21 @@ function readPhotos(text) {
   return read.find((photo) => photo instanceof BadValue) ?? photos;
 }
 
+const { vin, ...essentials } = columnsFor(({ required }) => required);
+
 const REQUIRED = {
-  vin: column("vin", (text) => text.toUpperCase()),
+  vin: { ...vin, read: (text) => vin.read(text.toUpperCase()) },
   market: { field: "market", read: String },
   lot: { field: "lot", read: String },
-  make: column("make"),
-  model: column("model"),
-  year: column("year", readWhole),
+  ...essentials,
   mileage: column("mileage", readMiles),
-  body_type: column("bodyType", simplify),
-  upfront: column("upfrontCents", readCents),
-  monthly: column("monthlyCents", readCents),
 };
 
 // An empty cell leaves the car's value as it is, except that it withdraws an offer.
 const OPTIONAL = {
-  driver_monthly: { ...column("driverMonthlyCents", readCents), empty: null },
+  ...columnsFor(({ required }) => !required),
+  driver_monthly: { ...column("driverMonthlyCents"), empty: null },
   photos: { field: "photos", read: readPhotos },
-  color: column("color"),
-  transmission: column("transmission"),
-  fuel: column("fuel"),
-  seats: column("seats", readWhole),
 };
 
 export const COLUMNS = { ...REQUIRED, ...OPTIONAL };

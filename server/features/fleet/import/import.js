@@ -1,6 +1,11 @@
 import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
-import { driverPriceMessage, MAX_IMPORT_ROWS } from "../../../../rules/fleet.js";
+import {
+  carFieldNames,
+  driverPriceMessage,
+  mapCarFields,
+  MAX_IMPORT_ROWS,
+} from "../../../../rules/fleet.js";
 import { formatMoney } from "../../../../rules/money.js";
 import { isValidDriverPrice } from "../../../../rules/price.js";
 import { lockName, transaction } from "../../../db/transaction.js";
@@ -13,22 +18,10 @@ const BATCH = 500;
 
 // All that an import writes. A car's status is not among them.
 const WRITTEN = Object.entries({
-  vin: "text",
+  ...mapCarFields(carFieldNames(), ({ rule }) => (rule.type === "string" ? "text" : "integer")),
   marketId: "text",
   lotId: "uuid",
-  make: "text",
-  model: "text",
-  year: "integer",
-  mileage: "integer",
-  bodyType: "text",
-  color: "text",
-  transmission: "text",
-  fuel: "text",
-  seats: "integer",
   photos: "text[]",
-  upfrontCents: "integer",
-  monthlyCents: "integer",
-  driverMonthlyCents: "integer",
 });
 const NAMES = WRITTEN.map(([name]) => name);
 const COLUMN_LIST = sql.join(NAMES.map(sql.ref));

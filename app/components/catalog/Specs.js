@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import { CAR_FIELDS, carFieldNames } from "../../../rules/fleet";
+import { formatMiles } from "../../../rules/vehicle";
+import { BODY_LOOKS } from "../../constants/bodyTypes";
+import { colors, space } from "../../constants/theme";
+import AppText from "../AppText";
+import Panel from "../Panel";
+import Section from "../Section";
+import ValueRow from "../ValueRow";
+
+/** The three facts that a shopper looks for first. */
+export function FactStrip({ vehicle }) {
+  const facts = {
+    Mileage: formatMiles(vehicle.mileage),
+    Body: BODY_LOOKS[vehicle.bodyType].label,
+    Year: vehicle.year,
+  };
+  return (
+    <Panel style={styles.strip}>
+      {Object.entries(facts).map(([label, value], index) => (
+        <View key={label} accessible style={[styles.fact, index > 0 && styles.divided]}>
+          <AppText variant="caption">{label}</AppText>
+          <AppText variant="strong" center>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+const SPECS = [...carFieldNames(({ required, unit }) => !required && unit !== "money"), "vin"];
+
+export default function Specs({ vehicle, style }) {
+  return (
+    <Section title="Specs" style={style}>
+      <Panel>
+        {SPECS.filter((name) => vehicle[name]).map((name) => (
+          <ValueRow key={name} label={CAR_FIELDS[name].label} value={vehicle[name]} />
+        ))}
+      </Panel>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 0,
+    rowGap: space.md,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+  },
+  fact: { flexGrow: 1, minWidth: "33%", alignItems: "center", gap: 2, paddingHorizontal: space.xs },
+  // A fact that large text pushes to a new line has its divider on the panel's own edge.
+  divided: { marginLeft: -1, borderLeftWidth: 1, borderLeftColor: colors.line },
+});

@@ -1,7 +1,0 @@
-import useCancelHold from "../../hooks/checkout/useCancelHold";
-import Button from "../Button";
-
-export default function CancelHold({ subscription }) {
-  const cancel = useCancelHold(subscription);
-  return <Button variant="link" label="Cancel this hold" busy={cancel.busy} onPress={cancel.run} />;
-}

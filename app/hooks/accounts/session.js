@@ -1,0 +1,159 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { api } from "../../api";
+import { useDialog } from "../../context/DialogContext";
+import { goTo, resetTo } from "../../routing/navigate";
+import { useDeviceMarket } from "../../stores/market";
+import { eraseOthersMessages, readOutbox } from "../../stores/outbox";
+import { clearSession, useSignedIn, watchUserLeaving } from "../../stores/session";
+import { openSession } from "../../stores/user";
+import { countOf } from "../../utils/format";
+import useAction from "../useAction";
+import useServerForm from "../useServerForm";
+import { useMe } from "./me";
+
+/** One form for both ways in, so that switching between them keeps what was typed. */
+export function useSignIn({ signingUp, onSignedIn }) {
+  return useServerForm({
+    defaultValues: { name: "", email: "", password: "", phone: "" },
+    fieldForCode: { email_taken: "email" },
+    offlineMessage: "You're offline. Signing in needs a connection.",
+    send: ({ name, email, password, phone }) =>
+      signingUp
+        ? api.signUp({
+            name,
+            email: email.trim(),
+            password,
+            phone: phone.trim() || undefined,
+            marketId: useDeviceMarket.getState().marketId ?? undefined,
+          })
+        : api.signIn({ email: email.trim(), password }),
+    async onSuccess(session) {
+      await openSession(session);
+      await onSignedIn(session.user);
+    },
+  });
+}
+
+/** Two steps in one form: ask for a code, then send it with the new password. */
+export function usePasswordReset({ onSignedIn }) {
+  const [sentTo, setSentTo] = useState(null);
+
+  const reset = useServerForm({
+    defaultValues: { email: "", code: "", password: "" },
+    fieldForCode: { bad_code: "code" },
+    async send({ email, code, password }) {
+      if (!sentTo) {
+        await api.requestPasswordReset({ email: email.trim() });
+        setSentTo(email.trim());
+        return;
+      }
+      const session = await api.confirmPasswordReset({ email: sentTo, code, password });
+      await openSession(session);
+      await onSignedIn(session.user);
+    },
+  });
+
+  return { ...reset, sentTo, startOver: () => setSentTo(null) };
+}
+
+/**
+ * Wraps an action that needs an account. A guest is asked to sign in, and the action then runs
+ * with the same arguments. Call it in the screen itself, which stays mounted meanwhile.
+ * `reason` picks the sign-in page's wording: "start", "save", "waitlist" or "link".
+ */
+export function useWithAccount(action, reason) {
+  const signedIn = useSignedIn();
+  const focused = useIsFocused();
+  const waiting = useRef(null);
+
+  useEffect(() => {
+    if (!waiting.current) return;
+    if (!focused) waiting.current.left = true;
+    else if (waiting.current.left) {
+      const { args } = waiting.current;
+      waiting.current = null;
+      if (signedIn) action(...args);
+    }
+  });
+
+  return (...args) => {
+    if (signedIn) return action(...args);
+    waiting.current = { args, left: false };
+    return goTo("SignIn", { reason });
+  };
+}
+
+const POLL_MS = 15_000;
+
+/** Keeps the user fresh, and leaves none of their screens behind when their session ends. */
+export function useSessionWatch() {
+  useMe({ refetchInterval: POLL_MS });
+
+  useEffect(() => watchUserLeaving((nextId) => resetTo(nextId ? "Browse" : "Welcome")), []);
+}
+
+/** Always works. Offline, the device forgets the token and the server lets it expire. */
+export function endSession() {
+  api.signOut().catch(() => {});
+  return clearSession();
+}
+
+const NEXT_STEPS = {
+  subscription_active: { confirmLabel: "Go to My Car", screen: "MyCar" },
+  balance_due: { confirmLabel: "Go to Payments", screen: "Payments" },
+};
+
+/** Signing out and deleting the account. Neither leaves an unsent message on the device. */
+export function useLeaveAccount() {
+  const dialog = useDialog();
+
+  async function signOut() {
+    const unsent = (await readOutbox()).length;
+    const sure =
+      unsent === 0 ||
+      (await dialog.confirm({
+        icon: "chatbubble-outline",
+        title: `Discard ${countOf(unsent, "unsent message")}?`,
+        message: "Signing out removes what has not reached support yet.",
+        confirmLabel: "Discard and sign out",
+        danger: true,
+      }));
+    if (!sure) return;
+    await endSession();
+    await eraseOthersMessages();
+  }
+
+  const deletion = useAction(() => api.deleteMe(), {
+    errorTitle: "Your account was not deleted",
+    offlineMessage: "Deleting your account needs a connection.",
+    async onSuccess() {
+      await clearSession();
+      await eraseOthersMessages();
+      dialog.alert({ icon: "checkmark-circle-outline", title: "Your account is deleted" });
+    },
+    async onError({ code, message }) {
+      if (!NEXT_STEPS[code]) return false;
+      const { confirmLabel, screen } = NEXT_STEPS[code];
+      const title = "We can't delete your account yet";
+      if (await dialog.confirm({ title, message, confirmLabel, cancelLabel: "Close" }))
+        goTo(screen);
+      return true;
+    },
+  });
+
+  async function deleteAccount() {
+    const sure = await dialog.confirm({
+      icon: "trash-outline",
+      title: "Delete your account?",
+      message:
+        "This erases your profile, license, chat, saved cars and driver link for good, and releases a car on hold. We keep signed contracts and payment records, but you won't be able to open them.",
+      confirmLabel: "Delete for good",
+      cancelLabel: "Keep my account",
+      danger: true,
+    });
+    if (sure) await deletion.run();
+  }
+
+  return { signOut, deleteAccount, deleting: deletion.busy };
+}

@@ -1,0 +1,112 @@
+import { useState } from "react";
+import { api } from "../../api";
+import { queryClient } from "../../stores/queryCache";
+import { accountKey } from "../../stores/queryKeys";
+import { currentUser } from "../../stores/user";
+import { parseTypedDay, toTypedDay } from "../../utils/typedDay";
+import { refreshMe, useMe } from "../accounts/me";
+import { useMarkets } from "../catalog/markets";
+import useServerForm from "../useServerForm";
+import { useServerQuery } from "../useServerQuery";
+import { useLicensePhotos } from "./licensePhotos";
+
+const KEY = "latest-license-scan";
+const PENDING_POLL_MS = 3000;
+
+/** The user comes first, so that Start already works when a decision shows. */
+async function fetchLatestScan() {
+  const [scan = null] = (await api.listLicenseScans({ limit: 1 })).items;
+  if (scan && scan.decision !== currentUser()?.approvalStatus) await refreshMe();
+  return scan;
+}
+
+export async function rememberScan(scan) {
+  const key = accountKey(KEY);
+  await refreshMe();
+  await queryClient.cancelQueries({ queryKey: key });
+  queryClient.setQueryData(key, scan);
+}
+
+/** The user's newest LicenseScan or null, watched while it is pending. Never kept on the device. */
+export function useLatestScan() {
+  return useServerQuery({
+    key: [KEY],
+    queryFn: fetchLatestScan,
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.decision === "pending" && PENDING_POLL_MS,
+  });
+}
+
+const FALLBACK_MARKET = "chicago";
+
+/** Tells whether an expiry day has passed in the user's market. The device's clock has no say. */
+export function useIsExpired() {
+  const marketId = useMe().data?.marketId ?? FALLBACK_MARKET;
+  const today = useMarkets().data?.find(({ id }) => id === marketId)?.today;
+  return (expiry) => expiry < today;
+}
+
+const BLANK = { fullName: "", licenseNumber: "", dob: "", expiry: "", issuingState: "" };
+
+/** One attempt at approval: the photos, the details read or typed, and sending them. */
+export function useLicenseForm({ onSubmitted }) {
+  const [typing, setTyping] = useState(false);
+  const isExpired = useIsExpired();
+
+  const license = useLicensePhotos({
+    onRead({ fullName, licenseNumber, dob, expiry, issuingState }) {
+      details.clearError();
+      details.form.reset({
+        fullName,
+        licenseNumber,
+        dob: toTypedDay(dob),
+        expiry: toTypedDay(expiry),
+        issuingState,
+      });
+    },
+  });
+
+  async function send(values) {
+    const [frontImageRef, backImageRef] = await license.uploadBoth();
+    const scan = await api.submitLicenseScan({
+      frontImageRef,
+      backImageRef,
+      barcode: license.photos.back.barcode,
+      fullName: values.fullName.trim(),
+      licenseNumber: values.licenseNumber.trim(),
+      dob: parseTypedDay(values.dob),
+      expiry: parseTypedDay(values.expiry),
+      issuingState: values.issuingState.trim().toUpperCase(),
+    });
+    await rememberScan(scan);
+  }
+
+  const details = useServerForm({
+    defaultValues: BLANK,
+    send,
+    onSuccess: onSubmitted,
+    fieldForCode: { license_expired: "expiry" },
+    offlineMessage: "You're offline. Reconnect and submit again.",
+  });
+
+  const { fields, refuse } = license.reading ?? {};
+  const expired = Boolean(fields) && isExpired(fields.expiry);
+  const blocked = expired || refuse === "id_card";
+  const showsDetails = !blocked && (Boolean(fields) || typing);
+
+  return {
+    ...license,
+    details,
+    isExpired,
+    expired,
+    blocked,
+    showsDetails,
+    typing,
+    startOver() {
+      license.clear();
+      details.form.reset(BLANK);
+      setTyping(false);
+    },
+    startTyping: () => setTyping(true),
+  };
+}

@@ -1,5 +1,0 @@
-import useSettings from "../useSettings";
-
-export default function usePartnerName() {
-  return useSettings()?.partnerName ?? "Your driver app";
-}

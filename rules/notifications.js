@@ -1,0 +1,23 @@
+// Every kind of notification, and the screen of the app where it can be acted on.
+export const NOTIFICATION_SCREENS = {
+  car_active: "MyCar",
+  car_ready: "MyCar",
+  car_returned: "MyCar",
+  chat_reply: "Chat",
+  driver_link_lapsed: "Offers",
+  driver_link_restored: "Offers",
+  driver_link_revoked: "Offers",
+  license_approved: "Approval",
+  license_declined: "Approval",
+  market_live: "Market",
+  payment_failed: "Payments",
+  payment_refunded: "Payments",
+  payment_succeeded: "MyCar",
+  return_extended: "MyCar",
+  return_overdue: "MyCar",
+  subscription_cancelled: "MyCar",
+  terms_changed: "MyCar",
+};
+
+/** A phone's app can be older than the server, and so meet a kind that it does not know. */
+export const screenFor = (kind) => NOTIFICATION_SCREENS[kind] ?? "Notifications";
