@@ -10,9 +10,23 @@ const FEATURE_LAYERS = [
   ["catalog", "approval", "payments"],
   ["subscriptions"],
   ["driver-link", "contracts", "billing", "appointments", "roadside", "chat"],
+  ["overview"],
   ["checkout", "fleet", "handover"],
   ["settlement", "account-deletion", "desk"],
 ];
+// The same for the app's folders. Pieces take props, so of the hooks they get only the device's.
+const APP_LAYERS = {
+  constants: [],
+  utils: ["constants"],
+  stores: ["constants", "utils"],
+  routing: ["constants", "utils"],
+  api: ["constants", "utils", "stores"],
+  hooks: ["constants", "utils", "stores", "routing", "api", "context"],
+  components: ["constants", "utils", "stores/connection", "routing", "context", "hooks/device"],
+  context: ["stores", "components"],
+  screens: ["constants", "utils", "stores", "routing", "context", "hooks", "components"],
+  navigation: ["constants", "stores", "routing", "hooks", "components", "screens"],
+};
 const TESTS = ["**/*.test.{js,jsx}", "**/testing/**"];
 const NO_DEMO = { regex: "(^|/)demo/", message: "Production never loads demo/." };
 
@@ -25,10 +39,17 @@ const forbidImports = (files, ...patterns) => ({
 const layerRules = FEATURE_LAYERS.flatMap((layer, depth) =>
   layer.map((feature) =>
     forbidImports([`server/features/${feature}/**`], NO_DEMO, {
-      regex: `^\\.\\./(${FEATURE_LAYERS.slice(depth).flat().join("|")})/`,
+      regex: `^(\\.\\./)+(${FEATURE_LAYERS.slice(depth).flat().join("|")})/`,
       message: "A feature imports only from lower layers.",
     }),
   ),
+);
+
+const appRules = Object.entries(APP_LAYERS).map(([folder, allowed]) =>
+  forbidImports([`app/${folder}/**`], {
+    regex: `^(\\.\\./)+(?!${[folder, ...allowed].join("|")})(${Object.keys(APP_LAYERS).join("|")})(/|$)`,
+    message: `${folder}/ imports only from: ${allowed.join(", ")}.`,
+  }),
 );
 
 export default [
@@ -90,9 +111,10 @@ export default [
   { files: ["app/**/*.test.js", "app/testing/**"], languageOptions: { globals: globals.jest } },
   forbidImports(["rules/**"], { regex: "^(\\.\\./|node:)", message: "Rules are pure." }),
   forbidImports(["server/**"], NO_DEMO),
-  ...layerRules,
-  forbidImports(["app/screens/**", "app/components/**"], {
-    regex: "^(\\.\\./)+api/",
-    message: "Reach the server through a hook.",
+  forbidImports(["server/{db,http,providers}/**"], NO_DEMO, {
+    regex: "/features[/.]",
+    message: "What features stand on imports none of them.",
   }),
+  ...layerRules,
+  ...appRules,
 ];

@@ -23,10 +23,10 @@ import { returnRoutes } from "./features/handover/routes.js";
 import { handoverStaffRoutes } from "./features/handover/staff-routes.js";
 import { notificationJobs } from "./features/notifications/due.js";
 import { notificationRoutes } from "./features/notifications/routes.js";
+import { subscriptionRoutes } from "./features/overview/routes.js";
 import { paymentJobs } from "./features/payments/due.js";
 import { paymentRoutes } from "./features/payments/routes.js";
 import { roadsideRoutes } from "./features/roadside/routes.js";
-import { subscriptionRoutes } from "./features/subscriptions/routes.js";
 import { uploadRoutes } from "./features/uploads/routes.js";
 
 /** Fastify plugins, mounted under /api and handed `{ ctx }`. */

@@ -2,7 +2,6 @@ import { setTimeout } from "node:timers/promises";
 import DataLoader from "dataloader";
 import { runPrepared } from "../db/prepared.js";
 import { Refusal, signedOut } from "../errors.js";
-import { expireOverdueHolds } from "../features/checkout/holds.js";
 import { sha256 } from "../secrets.js";
 
 const STAFF_PATHS = /^\/api\/(staff|demo)\//;
@@ -31,7 +30,7 @@ async function lookUp({ pool, clock }, tokenHashes) {
  * What happens before every API call: finds who is calling, checks that they may, and ends holds
  * whose time is up, so that no answer depends on when the sweep last ran.
  */
-export function addGate(app, ctx) {
+export function addGate(app, ctx, expireOverdueHolds) {
   const loader = new DataLoader((hashes) => lookUp(ctx, hashes), {
     cache: false,
     batchScheduleFn: setImmediate,

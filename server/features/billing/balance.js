@@ -1,9 +1,15 @@
+import { remainingBills } from "../../../rules/billing.js";
 import { findRow } from "../../db/rows.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
 import { pendingPayments, syncPayments } from "../payments/payments.js";
-import { unbilledCents } from "../subscriptions/present.js";
 import { chargeDebts, collectableBills, raiseBills } from "./bills.js";
+
+/** Days of a returned car that no bill covers yet. */
+export const unbilledCents = (subscription) =>
+  subscription.state === "returned"
+    ? remainingBills(subscription).reduce((sum, bill) => sum + bill.amountCents, 0)
+    : 0;
 
 const returnedUnbilled = (db, userId) =>
   db

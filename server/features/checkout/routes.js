@@ -1,7 +1,7 @@
 import { publicUrl } from "../../http/origin.js";
 import * as s from "../../http/schema.js";
-import { Sheet } from "../payments/records.js";
-import { describeSubscription } from "../subscriptions/present.js";
+import { Sheet } from "../payments/routes.js";
+import { describeSubscription } from "../overview/present.js";
 import { Subscription, subscriptionRoute } from "../subscriptions/schemas.js";
 import { cancelHold } from "./holds.js";
 import { sign } from "./sign.js";

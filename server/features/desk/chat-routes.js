@@ -31,7 +31,7 @@ export async function deskChatRoutes(app, { ctx }) {
         .selectFrom("chatThreads as queue")
         .selectAll()
         .select([CUSTOMER, ...THREAD_DETAILS])
-        .$call(await searchByCustomer(db, query.q));
+        .$call(searchByCustomer(query.q));
       return pageOf(threads, query, { by: ["lastSeq"] });
     },
   );

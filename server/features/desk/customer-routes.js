@@ -43,7 +43,7 @@ export async function customerRoutes(app, { ctx }) {
         .selectAll()
         .where("role", "=", "customer")
         .where("deletedAt", "is", null)
-        .$call(await searchUsers(db, query.q));
+        .$call(searchUsers(query.q));
       return pageOf(customers, query);
     },
   );

@@ -73,11 +73,11 @@ export const countQueues = (db) =>
     .executeTakeFirstOrThrow();
 
 /** One page of a queue, with what has waited longest or is due soonest first. */
-export async function listQueue(db, queue, query) {
+export function listQueue(db, queue, query) {
   const { table, rank, seq = "seq", details = [], join = (rows) => rows } = queue;
   const rows = join(waitingIn(db, queue).selectAll(table))
     .$if(Boolean(rank), (unranked) => unranked.select(rank.as("rank")))
-    .$call(await searchByCustomer(db, query.q));
+    .$call(searchByCustomer(query.q));
   const page = db
     .selectFrom(rows.as("queue"))
     .selectAll()

@@ -8,8 +8,7 @@ after(server.close);
 const { staff } = server;
 const { db } = server.ctx;
 
-// A search samples the lowest ids. So it takes Ana and Zed for common, though Zed is only there,
-// and has to learn from the index that there are over a thousand Lees and a few Okafors.
+// A third of the customers are Anas, over a thousand are Lees, and a few are Zeds or Okafors.
 await sql`
   with customers as (
     insert into users (id, name, email, created_at)

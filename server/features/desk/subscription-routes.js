@@ -6,8 +6,8 @@ import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { contractOf, sendPdf, signedPdf } from "../contracts/contracts.js";
 import { Contract } from "../contracts/routes.js";
-import { Payment, paymentRecords } from "../payments/records.js";
-import { presentSubscription, subscriptionRecords } from "../subscriptions/present.js";
+import { Payment, paymentRecords } from "../billing/payment-records.js";
+import { presentSubscription, subscriptionRecords } from "../overview/present.js";
 import { Subscription } from "../subscriptions/schemas.js";
 import { CUSTOMER, flags, searchQuery, SubscriptionSummary, withCustomer } from "./records.js";
 
@@ -30,7 +30,7 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
         .selectAll()
         .select(CUSTOMER)
         .$call(matching({ state: query.state, userId: query.userId, vehicleId: query.vehicleId }))
-        .$call(await searchByCustomer(db, query.q));
+        .$call(searchByCustomer(query.q));
       return pageOf(subscriptions, query);
     },
   );

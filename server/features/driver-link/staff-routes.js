@@ -27,11 +27,11 @@ const StaffLinkDetail = s.record({
 const detailRoute = (summary) =>
   s.route(summary, { params: s.input({ userId: s.id }), reply: StaffLinkDetail });
 
-const searchLinks = async (db, { status, q }) =>
+const searchLinks = (db, { status, q }) =>
   links(db)
     .select(["users.name as userName", "users.email as userEmail", "users.licenseName"])
     .$call(matching({ status }))
-    .$call(await searchByDriver(db, q));
+    .$call(searchByDriver(q));
 
 async function describeLink(db, userId) {
   const user = found(await findRow(db, "users", userId), "customer");
@@ -66,9 +66,8 @@ export async function driverLinkStaffRoutes(app, { ctx }) {
       reply: s.listOf(StaffLink),
     }),
     async ({ query }) =>
-      mapPage(
-        await pageOf(await searchLinks(db, query), query, { by: ["driverLinks.seq"] }),
-        (link) => presentLink(link),
+      mapPage(await pageOf(searchLinks(db, query), query, { by: ["driverLinks.seq"] }), (link) =>
+        presentLink(link),
       ),
   );
 

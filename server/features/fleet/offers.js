@@ -42,9 +42,9 @@ async function preview(cars, terms) {
 /** Sets or withdraws the offer of every car that the filter matches. Drafts keep their prices. */
 export async function changeOffers(ctx, staff, { filter, expectedCount, ...offer }, dryRun) {
   const terms = termsOf(offer);
-  if (dryRun) return preview(await fleetVehicles(ctx.db, filter), terms);
+  if (dryRun) return preview(fleetVehicles(ctx.db, filter), terms);
   return transaction(ctx.db, async (trx) => {
-    const cars = await fleetVehicles(trx, filter);
+    const cars = fleetVehicles(trx, filter);
     const outcome = await preview(cars, terms);
     const changed = await trx
       .updateTable("vehicles")

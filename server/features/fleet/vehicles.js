@@ -11,20 +11,17 @@ import { findVehicle, presentToStaff, withDetails } from "../catalog/vehicles.js
 const NEW_CAR = { status: "available", driverMonthlyCents: null };
 const VIN_TAKEN = "Another car has this VIN.";
 
-export const fleetVehicles = async (
-  db,
-  { q, driverOffer, vehicleId, marketId, status, bodyType },
-) =>
+export const fleetVehicles = (db, { q, driverOffer, vehicleId, marketId, status, bodyType }) =>
   db
     .selectFrom("vehicles")
     .$call(matching({ id: vehicleId, marketId, status, bodyType }))
-    .$call(await searchVehicles(db, q))
+    .$call(searchVehicles(q))
     .$if(driverOffer !== undefined, (cars) =>
       cars.where("driverMonthlyCents", driverOffer ? "is not" : "is", null),
     );
 
 export const listFleet = async (db, { vehicleId, ...query }) =>
-  mapPage(await pageOf(withDetails(await fleetVehicles(db, query)), query), presentToStaff);
+  mapPage(await pageOf(withDetails(fleetVehicles(db, query)), query), presentToStaff);
 
 /** The entries of `wanted` that differ from the record's. */
 export const changesTo = (record, wanted) =>

@@ -5,7 +5,7 @@ import { midnightIn } from "../../clock.js";
 import { conflict, invalid, unprocessable } from "../../errors.js";
 import { closeAppointments } from "../appointments/appointments.js";
 import { billingSchedule } from "../billing/bills.js";
-import { noticeCancelDeadline } from "../subscriptions/present.js";
+import { noticeCancelDeadline } from "../overview/present.js";
 import {
   moveTo,
   requireState,

@@ -1,5 +1,5 @@
 import * as s from "../../http/schema.js";
-import { describeSubscription } from "../subscriptions/present.js";
+import { describeSubscription } from "../overview/present.js";
 import { subscriptionRoute } from "../subscriptions/schemas.js";
 import { findOwnSubscription } from "../subscriptions/subscriptions.js";
 import { cancelNotice, giveNotice, quoteReturn } from "./notice.js";

@@ -10,13 +10,8 @@ import { findOwnUpload } from "./uploads.js";
 export async function uploadRoutes(app, { ctx }) {
   async function openAsStaff(staff, ref) {
     const upload = found(await findRow(ctx.db, "uploads", ref), "photo");
-    const isLicense = await ctx.db
-      .selectFrom("licenseScans")
-      .select("id")
-      .where((scan) => scan.or([scan("frontImageRef", "=", ref), scan("backImageRef", "=", ref)]))
-      .executeTakeFirst();
     // A photo with no use yet may be a license too.
-    if (isLicense || (!upload.purpose && upload.userId !== staff.id)) {
+    if (upload.purpose === "license" || (!upload.purpose && upload.userId !== staff.id)) {
       await recordAudit(ctx, ctx.db, staff, "license_photo_viewed", ["user", upload.userId], {
         ref,
       });

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { chargeDate, nextBill, remainingBills } from "../../../rules/billing.js";
+import { chargeDate, nextBill } from "../../../rules/billing.js";
 import {
   earliestReturnDate,
   latestReturnDate,
@@ -8,16 +8,11 @@ import {
 import { priceFor } from "../../../rules/price.js";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
 import { HOUR, later, midnightIn } from "../../clock.js";
-import { todayFor } from "./subscriptions.js";
+import { unbilledCents } from "../billing/balance.js";
+import { todayFor } from "../subscriptions/subscriptions.js";
 
 export const noticeCancelDeadline = ({ timeZone, returnDate }) =>
   later(midnightIn(timeZone, returnDate), -NOTICE_CANCEL_HOURS * HOUR);
-
-/** Days of a returned car that no bill covers yet. */
-export const unbilledCents = (subscription) =>
-  subscription.state === "returned"
-    ? remainingBills(subscription).reduce((sum, bill) => sum + bill.amountCents, 0)
-    : 0;
 
 /** Subscriptions with all that `presentSubscription` needs, in one query. */
 export const subscriptionRecords = (db) =>

@@ -16,8 +16,6 @@ export const Payment = s.record({
   createdAt: s.instant,
 });
 
-export const Sheet = { clientSecret: s.string, sheetUrl: s.string };
-
 /** Payments with all the fields of `Payment`. */
 export const paymentRecords = (db) =>
   db

@@ -2,7 +2,7 @@ import { mapPage, pageOf } from "../../db/paging.js";
 import { ownedBy } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { presentSubscription, subscriptionRecords } from "./present.js";
-import { Subscription, subscriptionRoute } from "./schemas.js";
+import { Subscription, subscriptionRoute } from "../subscriptions/schemas.js";
 
 export async function subscriptionRoutes(app, { ctx }) {
   app.get(
