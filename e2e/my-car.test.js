@@ -116,6 +116,6 @@ test("Roadside Help shares the position, and works with location denied", async 
   await page.context().grantPermissions(["geolocation"]);
   await button(page, "Close").click();
   await tile(page, "Roadside Help").click();
-  assert.deepEqual(await request("Share my location"), [41.9, -87.7, ""]);
+  assert.deepEqual(await request("Share my location"), [41.9, -87.7, "Flat tire, I-90 exit 45"]);
   await seen(page, "We have your location");
 });

@@ -64,6 +64,16 @@ async function driving(enter) {
 
 for (const [name, enter] of Object.entries(PAID)) {
   describe(`the ${name} client`, () => {
+    test("adds to the open roadside request", async () => {
+      const { api, id: subscriptionId } = await driving(enter);
+      const ask = (details) => api.requestRoadside({ subscriptionId, ...details });
+      const { id } = await ask({ note: "Flat tire", lat: 1, lng: 2 });
+      await ask({ lat: 3, lng: 4 });
+      await ask({ note: " No spare " });
+      const open = await ask({ note: "No spare" });
+      assert.deepEqual([open.id, open.note, open.lat, open.lng], [id, "Flat tire\nNo spare", 3, 4]);
+    });
+
     test("books one handover, which can be moved but not cancelled", async () => {
       const user = await enter();
       await assert.rejects(book(user, "maintenance"), { code: "wrong_state" });

@@ -1,8 +1,8 @@
 import { DRIVING_STATES } from "../../../rules/subscription-states.js";
-import { insertRow } from "../../db/rows.js";
 import { invalid } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { requireState, withOwnSubscription } from "../subscriptions/subscriptions.js";
+import { askForHelp } from "./requests.js";
 
 const position = { lat: s.nullable(s.latitude), lng: s.nullable(s.longitude) };
 
@@ -18,7 +18,7 @@ export const RoadsideRequest = s.record({
 export async function roadsideRoutes(app, { ctx }) {
   app.post(
     "/roadside",
-    s.route("Ask for roadside help, with or without a position", {
+    s.route("Ask for roadside help, or add a note or position to my open request", {
       body: s.input({ subscriptionId: s.id }, { ...position, note: s.field("note") }),
       reply: RoadsideRequest,
     }),
@@ -27,8 +27,10 @@ export async function roadsideRoutes(app, { ctx }) {
         requireState(subscription, DRIVING_STATES, "ask for roadside help");
         if ((lat === null) !== (lng === null))
           throw invalid("lat", "Send both lat and lng, or neither.");
-        const request = { subscriptionId, lat, lng, note: note.trim(), createdAt: ctx.clock.now() };
-        return insertRow(trx, "roadsideRequests", request);
+        return askForHelp(ctx, trx, subscriptionId, {
+          note,
+          position: lat === null ? {} : { lat, lng },
+        });
       }),
   );
 }

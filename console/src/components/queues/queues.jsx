@@ -70,7 +70,7 @@ export const QUEUES = {
       ),
       Problem: ({ note, vehicle }) => (
         <TwoLines under={[vehicle.color, vehicleName(vehicle)].join(" ").trim()}>
-          {note || "No note"}
+          <span className="as-typed">{note || "No note"}</span>
         </TwoLines>
       ),
       Position: ({ lat, lng }) =>
