@@ -4,7 +4,13 @@ import {
   fleetFieldError,
   MAX_CAR_PHOTOS,
 } from "../../../../rules/fleet.js";
-import { BadValue, readCents, readMiles, readWhole, simplify } from "./values.js";
+import {
+  BadValue,
+  readCents,
+  readMiles,
+  readWhole,
+  simplify,
+} from "../../../../rules/typed-values.js";
 
 const SHOWN_LENGTH = 60;
 const BETWEEN_PHOTOS = /[,;]?[\s|]+|[,;](?=https?:|\/)/;

@@ -2,7 +2,7 @@
 import { MAX_IMPORT_ROWS } from "../../../../rules/fleet.js";
 import { cellProblem, readCells } from "./cells.js";
 import { readTable } from "./table.js";
-import { simplify } from "./values.js";
+import { simplify } from "../../../../rules/typed-values.js";
 
 const LINE_WITH_VIN = /^(?:.*?[,;\t])?"?[a-z\d]{17}"?(?=[,;\t]|$)/gim;
 const TOO_WIDE =

@@ -6,7 +6,7 @@ import { formatExactMoney } from "../../../../rules/money.js";
 import { FLEET_HEADER, fleetFile, fleetRow } from "../../../testing/fleet.js";
 import readFleetFile from "./read-file.js";
 import { SAMPLE_FILE } from "./routes.js";
-import { BadValue, readCents, readMiles } from "./values.js";
+import { BadValue, readCents, readMiles } from "../../../../rules/typed-values.js";
 
 const market = (name, ...lots) => ({
   id: name,

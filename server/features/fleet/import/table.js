@@ -4,7 +4,7 @@ import jschardet from "jschardet";
 import Papa from "papaparse";
 import { MAX_IMPORT_ROWS } from "../../../../rules/fleet.js";
 import { COLUMNS, REQUIRED_COLUMNS } from "./cells.js";
-import { simplify } from "./values.js";
+import { simplify } from "../../../../rules/typed-values.js";
 
 // Given every encoding to choose from, the detector reads "Cañón" as Cyrillic.
 const SPREADSHEET_ENCODINGS = {
