@@ -35,6 +35,11 @@ function makeVin({ maker, model }, year, serial) {
   return `${start}${"0123456789X"[sum % 11]}${end}`;
 }
 
+function makePlate(name) {
+  const letter = (place) => VIN_LETTERS[numberBelow(VIN_LETTERS.length, `${name} plate ${place}`)];
+  return `${[1, 2, 3].map(letter).join("")}-${1000 + numberBelow(9000, `${name} plate`)}`;
+}
+
 function pricesFor(spec, age, hasOffer) {
   const isShowcase = SHOWCASE_MODELS.includes(spec);
   const monthly = isShowcase ? spec.monthly : spec.monthly - age * DOLLARS_LESS_A_YEAR;
@@ -49,26 +54,24 @@ function pricesFor(spec, age, hasOffer) {
 
 function marketVehicles(marketId, lots, marketIndex) {
   return [...EVERYDAY_MODELS, ...PREMIUM_MODELS, ...SHOWCASE_MODELS].map((spec, index) => {
-    const { make, model, bodyType, transmission, fuel, seats } = spec;
+    const { maker, monthly, driverMonthly, ...facts } = spec;
+    const { model, bodyType } = facts;
     const choose = (what, limit) => numberBelow(limit, `${marketId} ${model} ${what}`);
     const age = choose("age", 4);
     const year = NEWEST_YEAR - age;
     const paint = PAINT_NAMES[(index * 3 + marketIndex) % PAINT_NAMES.length];
     // Ride-hailing needs four doors and a back seat for passengers.
-    const hasOffer = !["coupe", "truck"].includes(bodyType) && (index + marketIndex) % 2 === 0;
+    const hasOffer =
+      !["coupe", "convertible", "truck"].includes(bodyType) && (index + marketIndex) % 2 === 0;
     return {
       vin: makeVin(spec, year, 204_000 + marketIndex * 1_000 + index * 13),
       marketId,
       lotId: lots[index % lots.length].id,
-      make,
-      model,
+      ...facts,
       year,
       mileage: 6_000 + age * 10_500 + choose("mileage", 9_000),
-      bodyType,
       color: PAINTS[paint].label,
-      transmission,
-      fuel,
-      seats,
+      plate: makePlate(`${marketId} ${model}`),
       photos: VIEW_NAMES.map((view) => `/demo/cars/${bodyType}-${paint}-${view}.svg`),
       ...pricesFor(spec, age, hasOffer),
     };

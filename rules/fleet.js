@@ -2,7 +2,7 @@
 // and the fleet import. Each rule is JSON Schema with the message for a value that breaks it.
 import { tooLongMessage } from "./fields.js";
 import { formatMoney, MAX_PRICE_CENTS } from "./money.js";
-import { BODY_TYPES } from "./vehicle.js";
+import { BODY_TYPES, FUEL_LABELS } from "./vehicle.js";
 
 export const MAX_IMPORT_ROWS = 50_000;
 export const MAX_IMPORT_BYTES = 20 * 2 ** 20;
@@ -30,6 +30,8 @@ const IN_CONTRACT = { inContract: true };
  * car's page all derive from this, so a new field needs only a line here and a migration.
  * - `inContract`: a hold keeps a copy of it.
  * - `unit`: how its number is typed: "money", or "plain" for no separators.
+ * - `suggestions`: the usual values of a field that takes any text.
+ * - `secret`: left out of what shoppers are sent.
  */
 export const CAR_FIELDS = {
   vin: required(
@@ -43,6 +45,7 @@ export const CAR_FIELDS = {
   ),
   make: required("Make", text(80, "Enter the make."), IN_CONTRACT),
   model: required("Model", text(120, "Enter the model."), IN_CONTRACT),
+  trim: optional("Trim", text(80, "Enter the trim.")),
   year: required("Year", whole(1981, 2100, "Enter a year of four digits, from 1981."), {
     ...IN_CONTRACT,
     unit: "plain",
@@ -62,8 +65,18 @@ export const CAR_FIELDS = {
   driverMonthlyCents: optional("Driver price", price(1), { unit: "money" }),
   color: optional("Color", text(60, "Enter the color."), IN_CONTRACT),
   transmission: optional("Transmission", text(60, "Enter the transmission.")),
-  fuel: optional("Fuel", text(60, "Enter the fuel.")),
+  drivetrain: optional("Drivetrain", text(60, "Enter the drivetrain."), {
+    suggestions: ["FWD", "RWD", "AWD", "4WD"],
+  }),
+  fuel: optional("Fuel", text(60, "Enter the fuel."), { suggestions: Object.values(FUEL_LABELS) }),
+  mpg: optional("MPG", whole(1, 200, "Enter the combined miles a gallon, from 1 to 200.")),
+  rangeMiles: optional("Electric range", whole(1, 1000, "Enter whole miles, from 1 to 1,000.")),
   seats: optional("Seats", whole(1, 15, "Enter from 1 to 15 seats.")),
+  plate: optional(
+    "Plate",
+    { ...text(16, "A plate has letters or digits."), pattern: "[A-Za-z0-9]" },
+    { secret: true },
+  ),
 };
 
 /** The names of the car's fields that pass `test(field)`. */

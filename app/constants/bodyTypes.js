@@ -1,3 +1,4 @@
+import convertible from "../assets/body-types/convertible.webp";
 import coupe from "../assets/body-types/coupe.webp";
 import hatchback from "../assets/body-types/hatchback.webp";
 import minivan from "../assets/body-types/minivan.webp";
@@ -14,4 +15,5 @@ export const BODY_LOOKS = {
   truck: { label: "Truck", picture: truck },
   coupe: { label: "Coupe", picture: coupe },
   wagon: { label: "Wagon", picture: wagon },
+  convertible: { label: "Convertible", picture: convertible },
 };

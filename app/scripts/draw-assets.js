@@ -14,6 +14,7 @@ const PAINT_OF = {
   truck: "graphite",
   coupe: "black",
   wagon: "green",
+  convertible: "red",
 };
 // Each tower's left edge, width and height.
 const SKYLINE = [

@@ -1,4 +1,4 @@
-// The seven body types, in centimetres. In `side`, x runs from tail to nose and y up from the road.
+// The body types, in centimetres. In `side`, x runs from tail to nose and y up from the road.
 //   top      the outline from behind the rear wheel, over the roof, to ahead of the front wheel
 //   windows  the side glass as one opening; `pillars` divide it, each as [x below, x above, width]
 //   screens  the windscreen and rear window, which bulge past the outline
@@ -53,6 +53,28 @@ export const BODIES = {
       taillamp: "M7 91L48 91Q36 81 22 80L7.5 79Z",
     },
     end: { half: 95, roof: 54, belt: 95, nose: 71, deck: 103, grille: 17 },
+  },
+  convertible: {
+    length: 462,
+    height: 130,
+    sill: 16,
+    wheelRadius: 35.5,
+    spokes: 10,
+    open: true,
+    side: {
+      axles: [98, 372],
+      belt: [99, 93],
+      top: "L22 25Q6 28 3 42L1 58Q2 66 8 72L7 90L3 99Q50 104 112 102Q130 97 160 96L284 94L243 127L249 130L304 97C365 97 418 89 448 77Q459 72 459 62L460 44L457 27L462 18Q440 15 415 16",
+      windows: "",
+      screens: "M246 130C270 124 296 110 321 96L295 94Z",
+      seats: [128, 196],
+      doors: [160, 300],
+      handles: [170],
+      mirror: 268,
+      headlamp: "M410 82Q434 79 451 74Q458 71 458 65L440 66Q422 71 410 82Z",
+      taillamp: "M7 90L48 90Q36 81 22 80L7.5 79Z",
+    },
+    end: { half: 95, roof: 62, belt: 95, nose: 71, deck: 96, grille: 17 },
   },
   hatchback: {
     length: 425,

@@ -2,10 +2,13 @@
 import { CHROME, DARK_METAL, TRIM, WHITE } from "./paints.js";
 import { box, line, onBothSides, oval, rounded, shape, svg, symmetric } from "./svg.js";
 
-export function shell({ end: { half, roof, belt }, height, sill, wheelRadius, rails, bed }, paint) {
+export function shell(body, paint) {
+  const { end, height, sill, wheelRadius, rails, bed, open } = body;
+  const { half, roof, belt } = end;
+  const top = open ? belt + 5 : height;
   const outline = symmetric([
-    [0, height + 1, 40],
-    [roof, height - 2, 16],
+    [0, top + 1, 40],
+    [roof, top - 2, 16],
     [half - 11, belt, 3],
     [half, belt - 15, 14],
     [half + 1, sill + 26, 16],

@@ -102,7 +102,7 @@ export function drawRear(body, paint) {
       box(4 - roof, body.height - 11, 2 * roof - 8, 5, 2.5, paint.base),
       line(svg`M0 ${deck + 4}l30 3`, TRIM, 1.6),
     ],
-    box(-13, body.height - 9, 26, 2.2, 1, "url(#red)"),
+    box(-13, body.open ? deck : body.height - 9, 26, 2.2, 1, "url(#red)"),
     body.bed ? tailgate(body, paint) : bootAndBumper(body, paint),
   ];
 }

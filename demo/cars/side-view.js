@@ -32,20 +32,28 @@ function wheel(x, { wheelRadius, spokes, cladding }) {
   ]);
 }
 
+const seat = (x, belt, opacity) => [
+  shape(svg`M${x + 2} ${belt + 12}l-3 12q0 4 4 4q4 0 5 -4l2 -9q0 -3 -8 -3Z`, TRIM, opacity),
+  shape(svg`M${x + 4} ${belt}l-2 8q6 5 12 1l4 -9Z`, TRIM, opacity),
+];
+
+/** With the roof down: its folded cover, the seats and the wheel. */
+const cockpit = ({ seats, belt: [deck, belt], mirror }) => [
+  box(58, deck, 62, 8, 4, TRIM),
+  seats.map((x) => [seat(x, belt, 1), line(svg`M${x + 8} ${belt + 8}l-1 6`, TRIM, 2)]),
+  line(svg`M${mirror - 20} ${belt}l-7 14`, TRIM, 3),
+];
+
 /** What shows through the window opening. The body, drawn over it, trims its edges. */
 function cabin({ windows, pillars, glassTop, belt: [, belt], mirror }) {
   const upright = ([below, above, width, top = glassTop]) =>
     svg`M${below - width / 2} ${belt}h${width}L${above + width / 2} ${top}h${-width}Z`;
   const [frontPillar] = pillars[0];
-  const seat = (x) => [
-    shape(svg`M${x + 2} ${belt + 12}l-3 12q0 4 4 4q4 0 5 -4l2 -9q0 -3 -8 -3Z`, TRIM, 0.6),
-    shape(svg`M${x + 4} ${belt}l-2 8q6 5 12 1l4 -9Z`, TRIM, 0.6),
-  ];
   const gleam = (x, width) => svg`M${x} ${belt}h${width}l22 ${glassTop - belt - 1}h${-width}Z`;
   return [
     shape(windows, "url(#glass)"),
-    seat(frontPillar + 10),
-    pillars.length > 1 && seat(pillars[1][1] + 12),
+    seat(frontPillar + 10, belt, 0.6),
+    pillars.length > 1 && seat(pillars[1][1] + 12, belt, 0.6),
     line(svg`M${mirror - 14} ${belt}l-7 14`, TRIM, 3, 0.6),
     shape(
       gleam(frontPillar + 18, 17) + gleam(frontPillar + 39, 5) + gleam(frontPillar - 46, 13),
@@ -195,7 +203,7 @@ export function drawSide(body, paint) {
     box(rear, sill - 5, front - rear, 10, 0, "#08090b"),
     body.rails && roofRails(body),
     shape(side.screens, "url(#glass)"),
-    cabin(side),
+    body.open ? cockpit(side) : cabin(side),
     line(outline, paint.shade, 1.2),
     paintwork("url(#paint)"),
     paintwork("url(#curve)"),

@@ -10,7 +10,9 @@ const searching = (condition) => (typed) => (query) =>
 const usersWith = (typed) => sql`select id from users where ${hasWords("users", typed)}`;
 
 export const searchUsers = searching((typed) => hasWords("users", typed));
-export const searchVehicles = searching((typed) => hasWords("vehicles", typed));
+export const searchVehicles = searching(
+  (typed) => sql`vehicles.words @@ (search_for(${typed}) || plate_word(${typed})::tsquery)`,
+);
 
 /** For any query with a `userId` column. */
 export const searchByCustomer = searching((typed) => sql`user_id in (${usersWith(typed)})`);

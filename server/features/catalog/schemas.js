@@ -1,5 +1,5 @@
 import { carFieldNames, mapCarFields } from "../../../rules/fleet.js";
-import { BODY_TYPES, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
+import { BODY_TYPES, FUELS, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
 import * as s from "../../http/schema.js";
 
 export const Market = s.record({
@@ -39,15 +39,19 @@ export const vehicleDescription = {
   photos: s.arrayOf(s.string),
 };
 
-export const Vehicle = s.record({
+const listing = {
   id: s.id,
   ...vehicleDescription,
-  ...carFields(),
+  ...carFields(({ secret }) => !secret),
   lotName: s.string,
   shownMonthlyCents: s.integer,
   driverOffer: s.boolean,
   status: s.oneOf(VEHICLE_STATUSES),
-});
+};
+
+export const Vehicle = s.record({ ...listing, fuelKind: s.nullable(s.oneOf(FUELS)) });
+
+export const StaffVehicle = s.record({ ...listing, ...carFields() });
 
 const priceBound = { type: "integer", minimum: 0, maximum: 2 ** 31 - 1 };
 

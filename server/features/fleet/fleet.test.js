@@ -52,6 +52,41 @@ test("a car is added, found by any word or the end of its VIN, and moved", async
   assert.deepEqual(await actionsOn(car.id), ["vehicle_changed", "vehicle_added"]);
 });
 
+test("staff find a plate in any spelling, and shoppers never see it", async () => {
+  const car = await addCar({ plate: "7KQO-418", trim: "Sportline" });
+  assert.equal(car.plate, "7KQO-418");
+  for (const q of ["7KQO-418", "7kqo418", "7 kqo 418", "7.KQ0·418", "octavia sportl"]) {
+    assert.deepEqual(await staff.all(`/staff/vehicles?q=${q}`), [car], q);
+  }
+  for (const q of ["7kq", "'\\!", "%23"]) {
+    assert.deepEqual(await staff.all(`/staff/vehicles?q=${q}`), [], q);
+  }
+  const shown = [
+    await guest.get(`/vehicles/${car.id}`),
+    await guest.all("/vehicles?marketId=seattle"),
+  ];
+  assert.doesNotMatch(JSON.stringify(shown), /plate|7KQO/);
+});
+
+test("a fuel is kept as typed, and read as one of five kinds", async () => {
+  const spellings = {
+    gasoline: ["Gas", "GASOLINE FUEL", "Premium Unleaded", "Flex Fuel", "petrol"],
+    hybrid: ["hybrid", "Gas/Electric Hybrid", "Gasoline / Electric", "HEV"],
+    "plug-in hybrid": ["Plug-in hybrid", "PHEV", "Plug-In Electric/Gas", "PLUGIN_HYBRID"],
+    electric: ["Electric", "EV", "Battery electric", "Electric Fuel System"],
+    diesel: ["Diesel Fuel", "Biodiesel"],
+    null: ["Hydrogen", "Compressed natural gas", null],
+  };
+  const { id } = await addCar();
+  for (const [kind, fuels] of Object.entries(spellings)) {
+    for (const fuel of fuels) {
+      await staff.patch(`/staff/vehicles/${id}`, { fuel });
+      const car = await guest.get(`/vehicles/${id}`);
+      assert.deepEqual([car.fuel, String(car.fuelKind)], [fuel, kind]);
+    }
+  }
+});
+
 test("a bad car is refused, naming its field", async () => {
   const { vin } = await addCar();
   const refusals = [

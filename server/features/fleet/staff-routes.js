@@ -1,5 +1,5 @@
 import * as s from "../../http/schema.js";
-import { Vehicle, vehicleDescription } from "../catalog/schemas.js";
+import { StaffVehicle, vehicleDescription } from "../catalog/schemas.js";
 import { findVehicle, presentToStaff } from "../catalog/vehicles.js";
 import { importRoutes } from "./import/routes.js";
 import { changeOffers } from "./offers.js";
@@ -44,10 +44,13 @@ export async function fleetStaffRoutes(app, { ctx }) {
 
   app.get(
     "/staff/vehicles",
-    s.route("Cars in any status, newest first. `q` searches VIN, year, make and model", {
-      querystring: s.listQuery({}, fleetFilters),
-      reply: s.listOf(Vehicle),
-    }),
+    s.route(
+      "Cars in any status, newest first. `q` searches VIN, plate, year, make, model and trim",
+      {
+        querystring: s.listQuery({}, fleetFilters),
+        reply: s.listOf(StaffVehicle),
+      },
+    ),
     ({ query }) => listFleet(ctx.db, query),
   );
 
@@ -55,14 +58,14 @@ export async function fleetStaffRoutes(app, { ctx }) {
     "/staff/vehicles",
     s.route("Add a car. Its market is its lot's", {
       body: s.input(carEssentials, carExtras),
-      reply: Vehicle,
+      reply: StaffVehicle,
     }),
     ({ user, body }) => addVehicle(ctx, user, body),
   );
 
   app.get(
     "/staff/vehicles/:id",
-    s.route("One car, with its real driver price", { params: s.idParams, reply: Vehicle }),
+    s.route("One car, with its real driver price", { params: s.idParams, reply: StaffVehicle }),
     async ({ params }) => presentToStaff(await findVehicle(ctx.db, params.id)),
   );
 
@@ -71,7 +74,7 @@ export async function fleetStaffRoutes(app, { ctx }) {
     s.route("Change a car. Drafts and contracts keep the amounts that they have", {
       params: s.idParams,
       body: s.input({}, { ...carEssentials, ...carExtras }),
-      reply: Vehicle,
+      reply: StaffVehicle,
     }),
     ({ user, params, body }) => changeVehicle(ctx, user, params.id, body),
   );

@@ -1,4 +1,12 @@
-import { Divider, NativeSelect, SimpleGrid, Stack, TextInput, Title } from "@mantine/core";
+import {
+  Autocomplete,
+  Divider,
+  NativeSelect,
+  SimpleGrid,
+  Stack,
+  TextInput,
+  Title,
+} from "@mantine/core";
 import { isNotEmpty } from "@mantine/form";
 import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
@@ -43,10 +51,13 @@ const asBody = ({ marketId, ...values }) =>
   );
 
 function CarField({ form, name }) {
-  const { label: words, required, unit } = CAR_FIELDS[name];
+  const { label: words, required, unit, suggestions } = CAR_FIELDS[name];
   const label = required ? words : `${words} (optional)`;
   if (NUMBERS.includes(name)) {
     return <NumberField form={form} name={name} label={label} kind={unit} />;
+  }
+  if (suggestions) {
+    return <Autocomplete label={label} data={suggestions} {...form.getInputProps(name)} />;
   }
   if (!CHOICES[name]) return <TextInput label={label} {...form.getInputProps(name)} />;
   const data = [{ value: "", label: "Choose" }, ...CHOICES[name]];

@@ -29,4 +29,4 @@ export const fleetChoices = (markets) => [
   },
 ];
 
-export const CAR_SEARCH_HINT = "Search by VIN, year, make or model";
+export const CAR_SEARCH_HINT = "Search by VIN, plate, year, make or model";

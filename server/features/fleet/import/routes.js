@@ -1,14 +1,14 @@
 import fs from "node:fs/promises";
 import { MAX_IMPORT_BYTES } from "../../../../rules/fleet.js";
 import * as s from "../../../http/schema.js";
-import { Vehicle } from "../../catalog/schemas.js";
+import { StaffVehicle } from "../../catalog/schemas.js";
 import { dryRunQuery, isDryRun } from "../schemas.js";
 import { importFleet } from "./import.js";
 
 export const SAMPLE_FILE = new URL("../../../../docs/sample-fleet.csv", import.meta.url);
 
 const ImportedVehicle = s.record({
-  ...Vehicle.properties,
+  ...StaffVehicle.properties,
   id: s.nullable(s.id),
   outcome: s.oneOf(["new", "changed", "unchanged"]),
 });
