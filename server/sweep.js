@@ -1,65 +1,41 @@
 import { sql } from "kysely";
-import pMap from "p-map";
-import { later, MINUTE } from "./clock.js";
+import { MINUTE } from "./clock.js";
+import { createLane } from "./sweep-lane.js";
 
-const BATCH = 100;
-const CONCURRENCY = 10;
-const LEASE_MS = MINUTE;
-
-// Claiming pushes the due time ahead, so work that a crash interrupts falls due again.
-async function claim({ db, clock }, { table, column }) {
-  const now = clock.now();
-  const due = db
-    .selectFrom(table)
-    .select("id")
-    .where(column, "<=", now)
-    .orderBy(column)
-    .limit(BATCH)
-    .forUpdate()
-    .skipLocked();
-  return db
-    .updateTable(table)
-    .set(column, later(now, LEASE_MS))
-    .where(sql`id = any(array(${due}))`)
-    .returning("id")
-    .execute();
-}
+const UNANSWERED_MS = MINUTE;
 
 /**
  * Runs timed work. A job is `{ table, column, run(ctx, id) }`: a row is due once its column has
  * passed. `run` must be safe to repeat, and must leave the column empty or at its next time.
+ * The sweep only starts work: each job has a lane of its own, and lanes run side by side.
  */
 export function createSweeper(ctx, jobs) {
+  const lanes = jobs.map((job) => createLane(ctx, job));
   let turn = Promise.resolve();
   let timer;
   let stopped = false;
+  let askingSince;
 
   async function dueTimes() {
     const times = jobs.map(
       ({ table, column }) => sql`(select min(${sql.ref(column)}) from ${sql.table(table)})`,
     );
+    askingSince ??= ctx.clock.wall();
     const { rows } = await sql`select array[${sql.join(times)}] as times`.execute(ctx.db);
+    askingSince = undefined;
     return rows[0].times;
   }
 
-  async function runBatch(job) {
-    const rows = await claim(ctx, job);
-    const run = ({ id }) =>
-      job.run(ctx, id).catch((err) => ctx.log.error({ err, table: job.table, id }, "job failed"));
-    await pMap(rows, run, { concurrency: CONCURRENCY });
-    return rows.length;
-  }
+  const takeDue = (times) => Promise.all(lanes.map((lane, index) => lane.take(times[index])));
+  const finishWorkInHand = () => Promise.all(lanes.map((lane) => lane.finish()));
 
   /** Finishes all that is due, and answers when the next work falls due. */
   async function drain() {
+    await finishWorkInHand();
     while (!stopped) {
       const times = await dueTimes();
-      const now = ctx.clock.now();
-      let claimed = 0;
-      for (const [index, job] of jobs.entries()) {
-        if (times[index] && times[index] <= now && !stopped) claimed += await runBatch(job);
-      }
-      if (claimed === 0) return times.filter(Boolean).sort((a, b) => a - b)[0];
+      const taken = await takeDue(times).finally(finishWorkInHand);
+      if (!taken.some(Boolean)) return times.filter(Boolean).sort((a, b) => a - b)[0];
     }
   }
 
@@ -71,8 +47,9 @@ export function createSweeper(ctx, jobs) {
   }
 
   function start(everyMs) {
+    const report = (err) => ctx.log.error({ err }, "sweep failed");
     timer = setTimeout(async () => {
-      await exclusively(drain).catch((err) => ctx.log.error({ err }, "sweep failed"));
+      await exclusively(async () => void takeDue(await dueTimes()).catch(report)).catch(report);
       if (!stopped) start(everyMs);
     }, everyMs);
   }
@@ -80,8 +57,16 @@ export function createSweeper(ctx, jobs) {
   async function stop() {
     stopped = true;
     clearTimeout(timer);
+    for (const lane of lanes) lane.close();
     await turn;
+    await finishWorkInHand();
   }
 
-  return { exclusively, start, stop };
+  /** Whether work cannot be found, taken or ended. A backlog that moves is not a stall. */
+  const isStalled = () =>
+    [askingSince, ...lanes.map((lane) => lane.claimingSince())].some(
+      (since) => since && ctx.clock.wall() - since > UNANSWERED_MS,
+    ) || lanes.some((lane) => lane.isStuck());
+
+  return { exclusively, start, stop, isStalled };
 }

@@ -1,3 +1,4 @@
+import { Refusal } from "../errors.js";
 import * as s from "./schema.js";
 
 const Settings = s.record({
@@ -17,11 +18,16 @@ export async function serviceRoutes(app, { ctx }) {
 
   app.get(
     "/health",
-    s.route("Answers once the server and its database can serve", {
+    s.route("Answers while the server and its database can serve, and timed work runs", {
       open: true,
       reply: s.record({ status: s.string }),
     }),
-    async () => ({ status: "ok" }),
+    async () => {
+      if (ctx.sweeper.isStalled()) {
+        throw new Refusal(503, "timed_work_stalled", "Timed work has stalled. See the log.");
+      }
+      return { status: "ok" };
+    },
   );
 
   app.get(

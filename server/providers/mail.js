@@ -1,4 +1,4 @@
-// The sweep waits for mail, and by default a silent server would hold it up for ten minutes.
+// By default a silent server would hold up each message for ten minutes.
 const SILENCE_MS = 30_000;
 
 /** Sends plain-text mail through the operator's SMTP server. */

@@ -28,3 +28,17 @@ export async function providerStatus({ staff }, { providerRef }) {
   const charges = await staff.all("/demo/provider-charges");
   return charges.find((charge) => charge.providerRef === providerRef).status;
 }
+
+/** Makes some of an adapter's calls hang until `release` or the test's end, and then go through. */
+export function hangProvider(t, provider, calls) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  t.after(() => release());
+  const mocks = calls.map((call) => {
+    const real = provider[call];
+    const hang = t.mock.fn(() => released);
+    t.mock.method(provider, call, (...given) => hang().then(() => real(...given)));
+    return hang.mock;
+  });
+  return { release, isAsked: () => mocks.some((mock) => mock.callCount() > 0) };
+}
