@@ -10,12 +10,14 @@ export const NOTIFICATION_SCREENS = {
   license_approved: "Approval",
   license_declined: "Approval",
   market_live: "Market",
+  odometer_corrected: "MyCar",
   payment_failed: "Payments",
   payment_refunded: "Payments",
   payment_succeeded: "MyCar",
   return_extended: "MyCar",
   return_overdue: "MyCar",
   subscription_cancelled: "MyCar",
+  subscription_ended: "Payments",
   terms_changed: "MyCar",
 };
 

@@ -3,7 +3,7 @@ const NEXT_STATES = {
   signed: ["paid", "draft", "cancelled"],
   paid: ["scheduled", "cancelled"],
   scheduled: ["active", "cancelled"],
-  active: ["returning"],
+  active: ["returning", "returned"],
   returning: ["returned", "active"],
   returned: [],
   cancelled: [],

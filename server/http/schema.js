@@ -60,6 +60,12 @@ export const listQuery = (required = {}, optional = {}) =>
     cursor: text(100),
   });
 
+/** Fields of a record as the agent saw them, for `requireUnchanged`. */
+export const seen = (names) => input({}, Object.fromEntries(names.map((name) => [name, {}])));
+
+/** Why staff did something that the customer is told of. */
+export const reason = { ...filledText(500), description: "Give the reason." };
+
 export const idParams = input({ id });
 
 const answerNoContent = (request, reply, done) => {

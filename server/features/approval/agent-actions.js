@@ -1,6 +1,7 @@
 import { ADULT_AGE, isAdult } from "../../../rules/approval.js";
 import { formatMoney } from "../../../rules/money.js";
 import { findRow, updateRow } from "../../db/rows.js";
+import { requireUnchanged } from "../../db/stale.js";
 import { found, wrongState } from "../../errors.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
@@ -19,11 +20,13 @@ async function earlierLimit(trx, userId) {
   return scan?.limitCents;
 }
 
-export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, reason }) {
+export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, reason, seen }) {
   const { userId } = found(await findRow(ctx.db, "licenseScans", scanId), "license scan");
   return withUserLock(ctx, userId, async (trx, user) => {
-    const { superseded, dob } = found(await findRow(trx, "licenseScans", scanId), "license scan");
+    const before = found(await findRow(trx, "licenseScans", scanId), "license scan");
+    const { superseded, dob } = before;
     if (superseded) throw wrongState("This customer has sent a newer scan. Decide on that one.");
+    requireUnchanged(before, seen);
     const approved = decision === "approved";
     if (approved && !isAdult(dob, await licenseToday(ctx, trx, user))) {
       throw wrongState(

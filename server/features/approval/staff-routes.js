@@ -9,7 +9,11 @@ export async function approvalStaffRoutes(app, { ctx }) {
       params: s.idParams,
       body: s.input(
         { decision: s.oneOf(["approved", "declined"]) },
-        { limitCents: s.positiveCents, reason: s.text(500) },
+        {
+          limitCents: s.positiveCents,
+          reason: s.text(500),
+          seen: s.seen(["decision", "limitCents", "reason"]),
+        },
       ),
       reply: LicenseScan,
     }),

@@ -24,6 +24,11 @@ export const messageFields = {
 export const threadOf = (db, userId) =>
   db.selectFrom("chatMessages").selectAll().where("userId", "=", userId);
 
+export async function lastMessageIdOf(db, userId) {
+  const last = await threadOf(db, userId).orderBy("seq", "desc").limit(1).executeTakeFirst();
+  return last?.id ?? null;
+}
+
 /** Marks what one side wrote as read by the other. */
 export const markRead = (db, userId, { fromAgent }) =>
   db

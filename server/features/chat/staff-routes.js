@@ -1,16 +1,25 @@
+import { requireUnchanged } from "../../db/stale.js";
 import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { notify } from "../notifications/notify.js";
-import { addMessage, ChatMessage, findRepeat, markRead, messageFields } from "./chat.js";
+import {
+  addMessage,
+  ChatMessage,
+  findRepeat,
+  lastMessageIdOf,
+  markRead,
+  messageFields,
+} from "./chat.js";
 
-const answer = (ctx, staff, userId, content) =>
+const answer = (ctx, staff, userId, { seen, ...content }) =>
   withUserLock(ctx, userId, async (trx, user) => {
     found(!user.deletedAt, "customer");
     const message = { ...content, userId, fromAgent: true };
     const repeat = await findRepeat(trx, message);
     if (repeat) return repeat;
+    requireUnchanged({ lastMessageId: await lastMessageIdOf(trx, userId) }, seen);
     const added = await addMessage(ctx, trx, staff.id, message);
     await markRead(trx, userId, { fromAgent: false });
     await recordAudit(ctx, trx, staff, "chat_answered", ["user", userId]);
@@ -27,7 +36,7 @@ export async function chatStaffRoutes(app, { ctx }) {
     "/staff/chats/:userId",
     s.route("Answer a customer", {
       params: s.input({ userId: s.id }),
-      body: s.input({}, messageFields),
+      body: s.input({}, { ...messageFields, seen: s.seen(["lastMessageId"]) }),
       reply: ChatMessage,
     }),
     ({ user, params, body }) => answer(ctx, user, params.userId, body),

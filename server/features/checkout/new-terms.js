@@ -33,9 +33,10 @@ export async function applyNewTerms(ctx, id) {
   );
 }
 
-export async function publishTerms(ctx, staff, text) {
+export async function publishTerms(ctx, staff, draft) {
   const terms = await transaction(ctx.db, async (trx) => {
-    const added = await addTerms(ctx, trx, text);
+    const added = await addTerms(ctx, trx, draft);
+    if (!added) return currentTerms(trx);
     await recordAudit(ctx, trx, staff, "terms_published", ["terms", added.version]);
     return added;
   });

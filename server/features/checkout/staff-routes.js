@@ -19,11 +19,11 @@ export async function checkoutStaffRoutes(app, { ctx }) {
   app.post(
     "/staff/terms",
     s.route("Publish new terms. Whoever has signed but not paid must sign again", {
-      body: s.input({ text: s.filledText(MAX_TERMS_LENGTH) }),
+      body: s.input({ text: s.filledText(MAX_TERMS_LENGTH) }, { seen: s.seen(["termsVersion"]) }),
       reply: s.record({ termsVersion: s.string, text: s.string, publishedAt: s.instant }),
     }),
     async ({ user, body }) => {
-      const terms = await publishTerms(ctx, user, body.text);
+      const terms = await publishTerms(ctx, user, body);
       return { ...terms, termsVersion: String(terms.version) };
     },
   );

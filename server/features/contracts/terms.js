@@ -1,14 +1,19 @@
 import fs from "node:fs";
 import { insertRow } from "../../db/rows.js";
+import { requireUnchanged } from "../../db/stale.js";
 import { lockName } from "../../db/transaction.js";
 
 export const currentTerms = (db) =>
   db.selectFrom("terms").selectAll().orderBy("version", "desc").limit(1).executeTakeFirstOrThrow();
 
-export async function addTerms(ctx, trx, text) {
+/** Answers the new version, or nothing when this repeats a call that has published it. */
+export async function addTerms(ctx, trx, { text, seen }) {
   await lockName(trx, "terms");
-  const version = (await currentTerms(trx)).version + 1;
+  const current = await currentTerms(trx);
   const tidy = text.replace(/\r\n?/g, "\n").trim();
+  if (seen && tidy === current.text) return undefined;
+  requireUnchanged({ termsVersion: String(current.version) }, seen);
+  const version = current.version + 1;
   return insertRow(trx, "terms", { version, text: tidy, publishedAt: ctx.clock.now() });
 }
 

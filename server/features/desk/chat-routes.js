@@ -4,7 +4,7 @@ import { conflict } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
-import { ChatMessage, markRead, threadOf } from "../chat/chat.js";
+import { ChatMessage, lastMessageIdOf, markRead, threadOf } from "../chat/chat.js";
 import { CUSTOMER, searchQuery, Thread, THREAD_DETAILS } from "./records.js";
 
 const params = s.input({ userId: s.id });
@@ -63,8 +63,7 @@ export async function deskChatRoutes(app, { ctx }) {
     }),
     (request) =>
       actOnThread(request, "chat_closed", async (trx, userId) => {
-        const last = await threadOf(trx, userId).orderBy("seq", "desc").limit(1).executeTakeFirst();
-        if (last?.id !== request.body.lastMessageId) {
+        if ((await lastMessageIdOf(trx, userId)) !== request.body.lastMessageId) {
           throw conflict("new_message", "A new message has arrived. Read it first.");
         }
         return trx

@@ -30,6 +30,10 @@ const booked = (kinds) => ({
   item: withCustomer(Appointment, { ...aboutSubscription, readyAt: s.nullable(s.instant) }),
 });
 
+const bookedReturn = (column) =>
+  sql`(select ${column} from appointments join lots on lots.id = lot_id
+    where subscription_id = queue.id and kind = 'return' and status = 'booked')`;
+
 export const QUEUES = {
   chats: {
     table: "chatThreads",
@@ -49,7 +53,14 @@ export const QUEUES = {
     table: "subscriptions",
     waiting: sql`state = 'returning'`,
     rank: sql`(return_date - date '1970-01-01')`,
-    item: SubscriptionSummary,
+    details: [
+      bookedReturn(sql`slot_start`).as("slotStart"),
+      bookedReturn(sql`lots.name`).as("lotName"),
+    ],
+    item: withCustomer(SubscriptionSummary, {
+      slotStart: s.nullable(s.instant),
+      lotName: s.nullable(s.string),
+    }),
   },
   maintenance: booked(sql`kind = 'maintenance'`),
   roadside: {

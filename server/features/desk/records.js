@@ -54,6 +54,15 @@ export const ScanSummary = withCustomer(
 export const flags = s.arrayOf(s.oneOf(["unpaid", "reversed", "slow_debit", "overdue"]));
 
 export const SubscriptionSummary = withCustomer(
-  only(Subscription, ["id", "state", "monthlyCents", "priceBasis", "returnDate", "createdAt"]),
+  only(Subscription, [
+    "id",
+    "state",
+    "monthlyCents",
+    "priceBasis",
+    "startDate",
+    "returnDate",
+    "returnedOn",
+    "createdAt",
+  ]),
   { ...aboutSubscription, flags },
 );

@@ -70,3 +70,21 @@ test("a search follows a new name, and no word of a deleted account stays", asyn
   const stored = db.selectFrom("users").select("words").where("id", "=", customer.id);
   assert.deepEqual(await stored.execute(), [{ words: "" }]);
 });
+
+test("a customer is found by what a caller says", async () => {
+  const { id } = await server.approved(
+    { name: "Søren O’Brien‑Weiß", phone: "+1 (773) 555-0199" },
+    { firstName: "MAGNUS", lastName: "DANGELO" },
+  );
+  const finds = async (q) =>
+    (await staff.all(`/staff/customers?q=${encodeURIComponent(q)}`)).map((found) => found.id);
+  for (const q of [
+    ...["soren", "SØREN", "O'Brien", "o’brien", "obrien", "O Brien", "weiss", "brien-weiß"],
+    ...["Magnus", "D'Angelo", "magnus d’angelo"],
+    ...["7735550199", "773-555-0199", "(773) 555 0199", "773.555.0199", "1-773-555-0199"],
+    ...["+17735550199", "555-0199", "0199", "77 35 55 01 99", "soren 773-555"],
+  ]) {
+    assert.deepEqual(await finds(q), [id], q);
+  }
+  for (const q of ["773-555-0198", "O'Bryan", "'"]) assert.deepEqual(await finds(q), [], q);
+});

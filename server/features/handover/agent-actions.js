@@ -1,4 +1,5 @@
 import { formatDay } from "../../../rules/days.js";
+import { DRIVING_STATES } from "../../../rules/subscription-states.js";
 import { formatMiles, vehicleName } from "../../../rules/vehicle.js";
 import { updateRow } from "../../db/rows.js";
 import { invalid } from "../../errors.js";
@@ -16,9 +17,6 @@ import {
   withStaffAction,
 } from "../subscriptions/subscriptions.js";
 import { requireWithinAYear, returnSchedule } from "./notice.js";
-
-const recordOdometer = (trx, subscription, mileage) =>
-  updateRow(trx, "vehicles", subscription.vehicleId, { mileage });
 
 export const markReady = (ctx, staff, id) =>
   withStaffAction(ctx, staff, id, "marked_ready", {}, async (trx, subscription, user) => {
@@ -40,7 +38,7 @@ export const confirmHandover = (ctx, staff, id, details) =>
     const startDate = todayFor(ctx, subscription);
     const schedule = billingSchedule({ ...subscription, startDate });
     await moveTo(ctx, trx, subscription, "active", { startDate, odometer, ...schedule });
-    await recordOdometer(trx, subscription, odometer);
+    await updateRow(trx, "vehicles", subscription.vehicleId, { mileage: odometer });
     await closeAppointments(trx, subscription, HANDOVER_KINDS, "done");
     await notify(ctx, trx, user, {
       kind: "car_active",
@@ -49,51 +47,41 @@ export const confirmHandover = (ctx, staff, id, details) =>
     });
   });
 
-export const confirmReturn = (ctx, staff, id, details) =>
-  withStaffAction(ctx, staff, id, "returned", details, async (trx, subscription, user) => {
-    requireState(subscription, ["returning"], "confirm the return");
-    const today = todayFor(ctx, subscription);
-    const { returnedOn = today, odometer = subscription.odometer } = details;
-    if (returnedOn > today || returnedOn < subscription.startDate) {
-      throw invalid(
-        "returnedOn",
-        `Choose a day from ${formatDay(subscription.startDate)} to today.`,
-      );
-    }
-    if (odometer < subscription.odometer) {
-      throw invalid(
-        "odometer",
-        `The odometer read ${formatMiles(subscription.odometer)} at handover.`,
-      );
-    }
-    // A car back early is billed to the return date, and a late one for its extra days.
-    const billedTo = returnedOn > subscription.returnDate ? returnedOn : subscription.returnDate;
-    const returned = await moveTo(ctx, trx, subscription, "returned", {
-      ...returnSchedule(subscription, billedTo),
-      overdueAt: null,
-      flags: withoutFlag("overdue"),
-      returnedOn,
-      odometer,
-    });
-    await recordOdometer(trx, subscription, odometer);
-    await closeAppointments(trx, subscription, ["return"], "done");
-    await closeAppointments(trx, subscription, ["maintenance"], "cancelled");
-    await notify(ctx, trx, user, {
-      kind: "car_returned",
-      title: `We have the ${vehicleName(subscription.vehicle)} back`,
-      body: returned.nextChargeDate
-        ? "Thank you. You can see your last bill in Payments."
-        : "Thank you. There are no more days to bill.",
-    });
-  });
+export const correctOdometer = (ctx, staff, id, details) =>
+  withStaffAction(
+    ctx,
+    staff,
+    id,
+    "odometer_corrected",
+    details,
+    async (trx, subscription, user) => {
+      requireState(subscription, [...DRIVING_STATES, "returned"], "correct the odometer");
+      const { odometer, reason } = details;
+      if (odometer === subscription.odometer)
+        throw invalid("odometer", "That is the reading on record.");
+      await amend(trx, subscription, { odometer });
+      // A car that has been read again since keeps that later reading.
+      await trx
+        .updateTable("vehicles")
+        .set({ mileage: odometer })
+        .where("id", "=", subscription.vehicleId)
+        .where("mileage", "=", subscription.odometer)
+        .execute();
+      await notify(ctx, trx, user, {
+        kind: "odometer_corrected",
+        title: `We corrected the ${vehicleName(subscription.vehicle)}'s odometer reading`,
+        body: `It is ${formatMiles(odometer)}, not ${formatMiles(subscription.odometer)}. Reason: ${reason.trim()}`,
+      });
+    },
+  );
 
-export const extendReturn = (ctx, staff, id, { returnDate }) =>
+export const extendReturn = (ctx, staff, id, { returnDate, seen }) =>
   withStaffAction(
     ctx,
     staff,
     id,
     "return_extended",
-    { returnDate },
+    { returnDate, seen },
     async (trx, subscription, user) => {
       requireState(subscription, ["returning"], "extend the return date");
       if (returnDate <= subscription.returnDate || returnDate < todayFor(ctx, subscription)) {
@@ -114,7 +102,7 @@ export const extendReturn = (ctx, staff, id, { returnDate }) =>
     },
   );
 
-export const clearFlags = (ctx, staff, id) =>
-  withStaffAction(ctx, staff, id, "flag_cleared", {}, (trx, subscription) =>
+export const clearFlags = (ctx, staff, id, details) =>
+  withStaffAction(ctx, staff, id, "flag_cleared", details, (trx, subscription) =>
     amend(trx, subscription, { flags: [] }),
   );

@@ -58,6 +58,7 @@ export const Subscription = s.record({
   noticeCancelDeadline: s.nullable(s.instant),
   returnDate: s.nullable(s.day),
   returnedOn: s.nullable(s.day),
+  endReason: s.nullable(s.string),
   flagged: s.boolean,
   createdAt: s.instant,
 });

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { canMove } from "../../../rules/subscription-states.js";
 import { dayIn } from "../../clock.js";
 import { findRow, insertRow, updateRow } from "../../db/rows.js";
+import { requireUnchanged } from "../../db/stale.js";
 import { found, ownedBy, wrongState } from "../../errors.js";
 import { withAccount, withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
@@ -45,8 +46,9 @@ export const withOwnSubscription = (ctx, userId, id, work) =>
   );
 
 /** The same for an agent's action, which is recorded with it. */
-export const withStaffAction = (ctx, staff, id, action, detail, work) =>
+export const withStaffAction = (ctx, staff, id, action, { seen, ...detail }, work) =>
   withSubscription(ctx, id, async (trx, subscription, user) => {
+    requireUnchanged(subscription, seen);
     await recordAudit(ctx, trx, staff, action, ["subscription", id], detail);
     return work(trx, subscription, user);
   });

@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { addDays } from "../../../rules/days.js";
+import { startServer } from "../../testing/server.js";
+
+const server = await startServer();
+after(server.close);
+const { staff } = server;
+
+const refusedAsStale = async (...call) => (await staff.refused("409 stale", ...call)).current;
+
+test("a decline is not overturned by an agent who has not seen it", async () => {
+  const customer = await server.approved();
+  const [scan] = await customer.all("/license-scans");
+  const path = `/staff/license-scans/${scan.id}/decision`;
+  const seen = { decision: "approved" };
+  await staff.post(path, { decision: "declined", reason: "Forged", seen });
+  const raise = { decision: "approved", limitCents: 900_00 };
+  const current = await refusedAsStale("POST", path, { ...raise, seen });
+  assert.deepEqual(current, { decision: "declined" });
+  assert.equal((await customer.get("/me")).approvalStatus, "declined");
+  await staff.post(path, { ...raise, seen: current });
+});
+
+test("terms written from an older version are refused, and a retry publishes once", async () => {
+  const seen = { termsVersion: "1" };
+  const publish = () => staff.post("/staff/terms", { text: "No smoking.\r\n", seen });
+  const answers = await Promise.all([publish(), publish()]);
+  assert.deepEqual(
+    answers.map(({ termsVersion }) => termsVersion),
+    ["2", "2"],
+  );
+  const current = await refusedAsStale("POST", "/staff/terms", { text: "No pets.", seen });
+  assert.deepEqual(current, { termsVersion: "2" });
+  assert.equal((await staff.all("/staff/terms")).length, 2);
+});
+
+test("a message that arrives just before a reply stays unanswered", async () => {
+  const customer = await server.signUp();
+  const path = `/staff/chats/${customer.id}`;
+  const first = await customer.post("/chat", { clientId: "1", body: "When is my pickup?" });
+  await customer.post("/chat", { clientId: "2", body: "Also, my card was stolen" });
+  const reply = { clientId: "a", body: "At noon." };
+  const seen = await refusedAsStale("POST", path, { ...reply, seen: { lastMessageId: first.id } });
+  assert.equal((await staff.get("/staff/queues")).chats, 1);
+
+  const sent = await staff.post(path, { ...reply, seen });
+  assert.deepEqual(await staff.post(path, { ...reply, seen }), sent);
+  assert.equal((await staff.get("/staff/queues")).chats, 0);
+});
+
+test("a flag raised since the agent looked is not cleared", async () => {
+  const { subscription } = await server.reach("returning");
+  const path = `/staff/subscriptions/${subscription.id}`;
+  await server.moveClock(`${addDays(subscription.returnDate, 2)}T12:00:00Z`);
+  const current = await refusedAsStale("POST", `${path}/clear-flag`, { seen: { flags: [] } });
+  assert.deepEqual(current, { flags: ["overdue"] });
+  assert.equal((await staff.post(`${path}/clear-flag`, { seen: current })).flagged, false);
+});
