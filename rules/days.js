@@ -1,6 +1,6 @@
 // Calendar days are "YYYY-MM-DD" strings, which compare in order. They have no time zone, so the
 // arithmetic runs in UTC, where every day is equally long.
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 const toDay = (time) => new Date(time).toISOString().slice(0, 10);
 

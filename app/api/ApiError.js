@@ -13,6 +13,15 @@ export const offlineError = (
 export const timeoutError = () =>
   new ApiError({ code: "timeout", message: "The server is taking too long to answer. Try again." });
 
+export const unknownOutcomeError = () =>
+  new ApiError({
+    code: "unknown_outcome",
+    message: "No answer came, so this may have gone through. You'll see as soon as we know.",
+  });
+
+/** No answer came, or a proxy's in its place. */
+export const mayHaveArrived = (error) => error.status === 0 || error.code === "unexpected";
+
 /** A wrong password is a 401 too, but says nothing about the session. */
 export const endsSession = (error) => error.status === 401 && error.code !== "wrong_credentials";
 

@@ -59,3 +59,30 @@ test("a refusal's extra fields are kept", async (t) => {
     extras: { overLimitCents: 100_00 },
   });
 });
+
+test("a write whose answer is lost is looked up, and fails only if it was not made", async (t) => {
+  let record;
+  const { api } = await clientOf(t, (request, response) =>
+    request.method === "GET" && record
+      ? response.end(JSON.stringify(record))
+      : request.socket.destroy(),
+  );
+  const hold = { state: "draft", vehicleId: "car", monthlyCents: 1 };
+  const writes = [
+    [() => api.linkDriver({}), { driverLinked: true }, { driverLinked: false }],
+    [() => api.unlinkDriver(), { status: "unlinked" }, { status: "lapsed" }],
+    [() => api.startSubscription(hold), { subscription: hold }, { subscription: null }],
+    [() => api.signContract("id", {}), { signedAt: "2027-03-01T18:00:00Z" }, { signedAt: null }],
+    [() => api.cancelSubscription("id"), { state: "cancelled" }, { state: "paid" }],
+    [() => api.giveNotice("id", "2027-03-06"), { returnDate: "2027-03-06" }, { returnDate: null }],
+    [() => api.cancelNotice("id"), { state: "active" }, { state: "returning" }],
+  ];
+  for (const [write, made, notMade] of writes) {
+    record = made;
+    assert.deepEqual(await write(), made.subscription ?? made);
+    record = notMade;
+    await assert.rejects(write(), { code: "offline" });
+    record = null;
+    await assert.rejects(write(), { code: "unknown_outcome" });
+  }
+});

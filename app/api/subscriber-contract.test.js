@@ -149,6 +149,7 @@ test("the fake's records have the server's fields", async () => {
       subscription: await newest(api),
       roadside: await api.requestRoadside({ subscriptionId }),
       billing: await api.getBilling(),
+      standing: await api.getStanding(),
       payment: (await api.listPayments()).items[0],
       message: (await api.listChat()).items[0],
       notification: (await api.listNotifications()).items[0],

@@ -3,6 +3,11 @@ import { offlineError } from "../api/ApiError";
 import { useDialog } from "../context/DialogContext";
 import { isOnline } from "../stores/connection";
 
+const NO_REFUSAL = {
+  offline: { icon: "cloud-offline-outline", title: "You're offline" },
+  unknown_outcome: { icon: "hourglass-outline", title: "We're checking" },
+};
+
 /**
  * Every write goes through here. `run(...args)` ignores a second tap, refuses offline, and never
  * rejects: it resolves to `{ ok, data, error }`. A failure opens a dialog, unless `inline` says
@@ -45,11 +50,8 @@ export default function useAction(
     const { error = null } = outcome;
     setState({ busy: running.current.size > 0, error });
     if (error && (await onError?.(error, ...args)) !== true && !inline && error.status !== 401) {
-      dialog.alert(
-        error.code === "offline"
-          ? { icon: "cloud-offline-outline", title: "You're offline", message: error.message }
-          : { icon: "alert-circle-outline", title: errorTitle, message: error.message },
-      );
+      const heading = NO_REFUSAL[error.code] ?? { icon: "alert-circle-outline", title: errorTitle };
+      dialog.alert({ ...heading, message: error.message });
     }
     return outcome;
   }

@@ -9,7 +9,7 @@ function scopedOptions(
 ) {
   return {
     queryKey: scopedKey(scope, session, key),
-    enabled: enabled && (scope !== "account" || session.userId !== null),
+    enabled: (scope !== "account" || session.userId !== null) && enabled,
     ...(persist && { meta: { persist }, gcTime: Infinity }),
     ...options,
   };

@@ -5,6 +5,7 @@ import Column from "../components/Column";
 import Icon from "../components/Icon";
 import Touchable from "../components/Touchable";
 import { colors, layout, radii, space } from "../constants/theme";
+import NewsDot from "./NewsDot";
 
 /** The same tabs across the top of a wide window, where a website's visitors look for them. */
 export default function SiteBar({ tabs, insets }) {
@@ -13,11 +14,13 @@ export default function SiteBar({ tabs, insets }) {
       <Column maxWidth={layout.site} style={styles.row}>
         <Brand />
         <View role="tablist" style={styles.tabs}>
-          {tabs.map(({ title, icon, current, control }) => {
+          {tabs.map(({ title, icon, current, marked, control }) => {
             const color = current ? colors.accentText : colors.textMuted;
             return (
               <Touchable key={title} {...control} style={[styles.tab, current && styles.current]}>
-                <Icon name={icon} size={18} color={color} />
+                <NewsDot marked={marked}>
+                  <Icon name={icon} size={18} color={color} />
+                </NewsDot>
                 <AppText variant="strong" color={color}>
                   {title}
                 </AppText>

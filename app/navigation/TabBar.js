@@ -5,6 +5,7 @@ import IconBox from "../components/IconBox";
 import Touchable from "../components/Touchable";
 import { colors, layout, radii, shadows, space } from "../constants/theme";
 import useKeyboardOpen from "../hooks/device/useKeyboardOpen";
+import NewsDot from "./NewsDot";
 
 const DISC = 62;
 
@@ -18,7 +19,7 @@ export default function TabBar({ tabs, insets }) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.row}>
-        {tabs.map(({ title, icon, raised, current, control }) => {
+        {tabs.map(({ title, icon, raised, current, marked, control }) => {
           const color = current ? colors.accentText : colors.textMuted;
           return (
             <Touchable key={title} {...control} style={styles.slot}>
@@ -32,7 +33,9 @@ export default function TabBar({ tabs, insets }) {
                   style={styles.disc}
                 />
               ) : (
-                <Icon name={icon} size={24} color={color} />
+                <NewsDot marked={marked}>
+                  <Icon name={icon} size={24} color={color} />
+                </NewsDot>
               )}
               <AppText variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
                 {title}

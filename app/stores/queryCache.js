@@ -55,7 +55,7 @@ const persistence = {
     throttleTime: 250,
     serialize,
   }),
-  buster: "1",
+  buster: "2",
   maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   dehydrateOptions: {

@@ -1,10 +1,23 @@
+import { isLive } from "../../../rules/driver-link.js";
+import { orLookUp } from "./orLookUp.js";
+
 export default ({ get, post, remove }) => ({
   getDriverLink: () => get("/driver-link"),
-  linkDriver: (credentials) => post("/driver-link", credentials),
+  linkDriver: (credentials) =>
+    orLookUp(
+      post("/driver-link", credentials),
+      () => get("/driver-link"),
+      (link) => link.driverLinked,
+    ),
   startDriverConsent: (returnTo) => post("/driver-link/consent", { returnTo }),
   checkDriverLink: () => post("/driver-link/check"),
   previewUnlink: () => get("/driver-link/unlink-preview"),
-  unlinkDriver: () => remove("/driver-link"),
+  unlinkDriver: () =>
+    orLookUp(
+      remove("/driver-link"),
+      () => get("/driver-link"),
+      (link) => !isLive(link.status),
+    ),
   listDriverLinkHistory: (query) => get("/driver-link/history", query),
   listDriverOffers: (query) => get("/driver-offers", query),
 });

@@ -34,6 +34,11 @@ const PROBLEMS = {
     title: `${partner} isn't answering`,
     message: "The trouble is on their side, and nothing has changed. Try again in a few minutes.",
   }),
+  unknown_outcome: () => ({
+    icon: "hourglass-outline",
+    title: "We're checking your link",
+    message: "No answer came. If it was made, your driver prices appear as soon as we know.",
+  }),
 };
 
 /** What went wrong with linking and what to do next, for an error of any kind. */

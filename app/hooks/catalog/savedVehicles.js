@@ -1,18 +1,23 @@
 import { useCallback, useEffect, useMemo, useRef } from "react";
+import { asOwnCar } from "../../../rules/standing";
 import { api } from "../../api";
 import { queryClient } from "../../stores/queryCache";
 import { pricedKey } from "../../stores/queryKeys";
 import { useSignedIn } from "../../stores/session";
 import { useWithAccount } from "../accounts/session";
+import { useCurrentSubscription } from "../subscriptions/subscriptions";
 import useAction from "../useAction";
 import { useServerQuery } from "../useServerQuery";
 
+/** The saved cars. The one that the user holds or drives has its subscription's price. */
 export function useSavedVehicles() {
+  const subscription = useCurrentSubscription().data;
   return useServerQuery({
     scope: "priced",
     key: ["saved"],
     queryFn: async () => (await api.listSavedVehicles()).items,
     enabled: useSignedIn(),
+    select: useCallback((cars) => cars.map((car) => asOwnCar(car, subscription)), [subscription]),
     persist: true,
   });
 }

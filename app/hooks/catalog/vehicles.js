@@ -1,3 +1,4 @@
+import { asOwnCar } from "../../../rules/standing";
 import { api } from "../../api";
 import { isNotFound } from "../../api/ApiError";
 import { queryClient, refreshQueries } from "../../stores/queryCache";
@@ -84,8 +85,8 @@ export function useCarDetail(vehicleId) {
   useRefetchOnFocus(current);
 
   const missing = isNotFound(query.error);
-  const vehicle = missing ? undefined : query.data;
   const subscription = current.data;
+  const vehicle = missing ? undefined : asOwnCar(query.data, subscription);
   const status = vehicle && startStatus({ vehicle, user, subscription });
   const enabled = Boolean(status?.suggestOthers);
   const similar = useSimilarVehicles(vehicleId, { enabled }).data;

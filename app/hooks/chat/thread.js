@@ -4,6 +4,7 @@ import { api, uploadSource } from "../../api";
 import { useOnline } from "../../stores/connection";
 import { isMine, removeMessage, storeMessage, useOutbox } from "../../stores/outbox";
 import { keptPhotoUri } from "../../utils/keptPhotos";
+import { refreshStanding } from "../subscriptions/subscriptions";
 import { useServerList, useServerQuery } from "../useServerQuery";
 
 const POLL_MS = 1500;
@@ -35,7 +36,11 @@ function useLiveThread() {
   const unreadId = data?.items.find(({ fromAgent, status }) => fromAgent && status === "sent")?.id;
   useEffect(() => {
     // A mark that is lost is made again when the chat is next opened.
-    if (open && online && unreadId) api.markChatRead().catch(() => {});
+    if (open && online && unreadId)
+      api
+        .markChatRead()
+        .then(refreshStanding)
+        .catch(() => {});
   }, [open, online, unreadId]);
 
   return thread;

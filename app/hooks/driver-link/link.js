@@ -100,8 +100,11 @@ export function useLinkLoss() {
   return { status, dismiss: () => useDismissed.setState({ lossId }) };
 }
 
-const withoutRestartPrice = (data) =>
-  data?.restartMonthlyCents ? { ...data, restartMonthlyCents: null } : undefined;
+function withoutRestartPrice(data) {
+  if (data?.restartMonthlyCents) return { ...data, restartMonthlyCents: null };
+  const subscription = data?.subscription && withoutRestartPrice(data.subscription);
+  return subscription ? { ...data, subscription } : undefined;
+}
 
 async function handleLinkChange({ linkRevision }) {
   // Another tab of the website may have been the one to hear of it.

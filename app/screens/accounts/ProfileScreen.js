@@ -2,6 +2,7 @@ import { formatMoney } from "../../../rules/money";
 import Identity from "../../components/accounts/Identity";
 import Button from "../../components/Button";
 import DarkHeader from "../../components/DarkHeader";
+import { LINK_PILLS } from "../../components/driver-link/linkStatuses";
 import ListRow from "../../components/ListRow";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
@@ -46,7 +47,7 @@ function Account({ user }) {
           to="Offers"
           icon="pricetag-outline"
           title="Driver account"
-          subtitle={user.driverLinked ? "Linked" : "Not linked"}
+          subtitle={LINK_PILLS[user.driverLinkStatus]?.label ?? "Not linked"}
         />
       </Section>
       <Section small title="Activity">

@@ -24,6 +24,8 @@ export const subscriptionRecords = (db) =>
           'processing', provider_status = 'processing', 'cancelled', provider_status = 'cancelled')
         from payments where subscription_id = subscriptions.id and kind = 'upfront'
         order by seq desc limit 1)`.as("upfrontPayment"),
+      sql`(select max(created_at) from subscription_events
+        where subscription_id = subscriptions.id and state = 'cancelled')`.as("cancelledAt"),
       sql`(select card_only from users where id = subscriptions.user_id)`.as("cardOnly"),
       sql`(select coalesce(sum(amount_cents), 0) from bills
         where subscription_id = subscriptions.id and status = 'owed'

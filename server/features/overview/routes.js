@@ -3,8 +3,15 @@ import { ownedBy } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { presentSubscription, subscriptionRecords } from "./present.js";
 import { Subscription, subscriptionRoute } from "../subscriptions/schemas.js";
+import { readStanding, Standing } from "./standing.js";
 
 export async function subscriptionRoutes(app, { ctx }) {
+  app.get(
+    "/standing",
+    s.route("Where I stand: my car, my money and my news", { reply: Standing }),
+    ({ user }) => readStanding(ctx, user.id),
+  );
+
   app.get(
     "/subscriptions",
     s.route("My subscriptions, newest first", {
