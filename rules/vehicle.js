@@ -24,6 +24,8 @@ export const fuelNamed = (name) => FUELS.find((fuel) => fuel === String(name).to
 
 export const fuelLabel = ({ fuelKind, fuel }) => FUEL_LABELS[fuelKind] ?? fuel;
 
+export const MAX_SEARCH_LENGTH = 100;
+
 export const VEHICLE_STATUSES = ["available", "held", "subscribed", "in_service"];
 
 export const vehicleName = ({ year, make, model }) => `${year} ${make} ${model}`;

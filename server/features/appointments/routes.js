@@ -3,6 +3,7 @@ import * as s from "../../http/schema.js";
 import { Appointment, appointmentKind } from "../subscriptions/schemas.js";
 import { findOwnSubscription } from "../subscriptions/subscriptions.js";
 import { book, cancelAppointment } from "./appointments.js";
+import { nextPickup } from "./next-pickup.js";
 import { freeSlots } from "./slots.js";
 
 const Slot = s.record({
@@ -24,6 +25,16 @@ export async function appointmentRoutes(app, { ctx }) {
       const subscription = await findOwnSubscription(ctx.db, user.id, query.subscriptionId);
       return pageOfArray(await freeSlots(ctx, subscription, query), query);
     },
+  );
+
+  app.get(
+    "/lots/:id/next-pickup",
+    s.route("The soonest free pickup at a lot", {
+      open: true,
+      params: s.idParams,
+      reply: s.record({ slot: s.nullable(Slot) }),
+    }),
+    async ({ params }) => ({ slot: await nextPickup(ctx, params.id) }),
   );
 
   app.post(

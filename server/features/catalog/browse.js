@@ -18,7 +18,10 @@ const REVISION = sql`xmin::text::bigint`;
 
 const VALUE_TYPES = {
   marketId: "text",
+  q: "text",
   bodyType: "text",
+  fuel: "text",
+  minSeats: "integer",
   lotId: "uuid",
   minCents: "integer",
   maxCents: "integer",

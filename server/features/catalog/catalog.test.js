@@ -65,6 +65,63 @@ test("filters combine, and price bounds are inclusive", async () => {
   );
 });
 
+test("a search matches the starts of a car's name words, and nothing private", async () => {
+  const models = async (q) =>
+    (await guest.all(`/vehicles?marketId=denver&q=${encodeURIComponent(q)}`)).map((c) => c.model);
+  const all = await guest.all("/vehicles?marketId=denver");
+  const crv = all.find(({ model }) => model === "CR-V");
+  for (const q of ["honda cr-v", "CRV", " ex  HON cr", `hónda cr v ${crv.year}`]) {
+    assert.deepEqual(await models(q), ["CR-V"], q);
+  }
+  assert.deepEqual((await models("xle toy")).sort(), ["Highlander", "Prius", "RAV4", "Sienna"]);
+  assert.equal((await models("  ")).length, all.length);
+  const { plate, vin } = await staff.patch(`/staff/vehicles/${crv.id}`, { plate: "ZQX 9917" });
+  for (const q of ["onda", "honda prius", plate, "zqx9917", "#zqx9917", "zqx", vin, "a:*|b\\'"]) {
+    assert.deepEqual(await models(q), [], q);
+  }
+  for (const q of ["%00", "a".repeat(101)]) {
+    await guest.refused("400 invalid", "GET", `/vehicles?marketId=denver&q=${q}`);
+  }
+});
+
+test("fuel and seats narrow the cars, their count and each lot's", async () => {
+  const before = await guest.all("/vehicles?marketId=denver");
+  const civic = before.find(({ model }) => model === "Civic");
+  await staff.patch(`/staff/vehicles/${civic.id}`, { fuel: "Gas/Electric" });
+  const expected = {
+    "fuel=HYBRID": ["Camry Hybrid", "Civic", "Maverick", "Prius", "Sienna"],
+    "fuel=Plug-in+Hybrid": ["Grand Cherokee"],
+    "minSeats=8": ["Odyssey", "Sienna", "Telluride"],
+    "fuel=hybrid&minSeats=7&q=toyota": ["Sienna"],
+  };
+  for (const [query, models] of Object.entries(expected)) {
+    const { items, total } = await guest.get(`/vehicles?marketId=denver&${query}`);
+    assert.deepEqual([items.map(({ model }) => model).sort(), total], [models, models.length]);
+    for (const lot of await guest.all(`/lots?marketId=denver&${query}`)) {
+      assert.equal(lot.vehicleCount, items.filter(({ lotId }) => lotId === lot.id).length, query);
+    }
+  }
+  await guest.refused("400 invalid", "GET", "/vehicles?marketId=denver&fuel=steam");
+});
+
+test("a guest is told the terms and the pickup that a customer then gets", async () => {
+  const { customer, subscription } = await server.reach("paid");
+  const terms = await guest.get("/terms");
+  const contract = await customer.get(`/subscriptions/${subscription.id}/contract`);
+  assert.ok(contract.text.includes(terms.text) && /ride-hailing/.test(terms.text));
+
+  const choice = {
+    subscriptionId: subscription.id,
+    kind: "pickup",
+    lotId: subscription.vehicle.lotId,
+  };
+  const [first, second] = (await customer.get(`/slots?${new URLSearchParams(choice)}`)).items;
+  const next = async () => (await guest.get(`/lots/${choice.lotId}/next-pickup`)).slot;
+  assert.deepEqual(await next(), first);
+  await customer.post("/appointments", { ...choice, slotStart: first.slotStart });
+  assert.deepEqual(await next(), second);
+});
+
 test("calls that arrive together each get their own answer, and a bad one fails alone", async () => {
   const paths = ["denver", "chicago", "dallas", "nowhere"].flatMap((marketId) =>
     [1, 3, 30].map((limit) => `/vehicles?marketId=${marketId}&minCents=${limit}000&limit=${limit}`),

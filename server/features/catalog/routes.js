@@ -1,4 +1,5 @@
 import { chargeDate } from "../../../rules/billing.js";
+import { fuelNamed } from "../../../rules/vehicle.js";
 import { dayIn } from "../../clock.js";
 import { pageOfArray } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
@@ -11,7 +12,14 @@ import { findVehicle, listLots, presentVehicle, similarVehicles } from "./vehicl
 const inMarket = { marketId: s.marketId };
 const sort = s.oneOf(["price_asc", "price_desc"]);
 
+function tidyFilters({ query }, reply, done) {
+  if (query.fuel) query.fuel = fuelNamed(query.fuel) ?? query.fuel;
+  if (query.q?.trim?.() === "") query.q = undefined;
+  done();
+}
+
 export async function catalogRoutes(app, { ctx }) {
+  app.addHook("preValidation", tidyFilters);
   const { db, clock } = ctx;
   const remember = createCatalogCache();
   const findPage = createPageFinder(ctx);

@@ -1,5 +1,5 @@
 import { carFieldNames, mapCarFields } from "../../../rules/fleet.js";
-import { BODY_TYPES, FUELS, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
+import { BODY_TYPES, FUELS, MAX_SEARCH_LENGTH, VEHICLE_STATUSES } from "../../../rules/vehicle.js";
 import * as s from "../../http/schema.js";
 
 export const Market = s.record({
@@ -56,7 +56,10 @@ export const StaffVehicle = s.record({ ...listing, ...carFields() });
 const priceBound = { type: "integer", minimum: 0, maximum: 2 ** 31 - 1 };
 
 export const vehicleFilters = {
+  q: { ...s.text(MAX_SEARCH_LENGTH), pattern: "^[^\\x00]*$" },
   bodyType: s.oneOf(BODY_TYPES),
+  fuel: s.oneOf(FUELS),
+  minSeats: { type: "integer", minimum: 1, maximum: 99 },
   minCents: priceBound,
   maxCents: priceBound,
   driverOffer: s.boolean,

@@ -37,9 +37,12 @@ export const findVehicle = async (db, id) =>
     "car",
   );
 
+// The select has the words worked out once, not for every car.
+const isNamed = (typed) => sql`vehicles.name_words @@ (select search_for(${typed}))`;
+
 /** The cars that a viewer can start in a live market, narrowed by Browse's filters. */
 export function availableVehicles(db, filters, driverLinked) {
-  const { marketId, bodyType, lotId, minCents, maxCents, driverOffer } = filters;
+  const { marketId, q, bodyType, fuel, minSeats, lotId, minCents, maxCents, driverOffer } = filters;
   const price = shownPriceColumn(driverLinked);
   const hasOffer = driverLinked ? sql`driver_monthly_cents is not null` : sql`false`;
   return db
@@ -47,6 +50,9 @@ export function availableVehicles(db, filters, driverLinked) {
     .where("vehicles.marketId", "=", marketId)
     .where("vehicles.status", "=", sql.lit("available"))
     .where(sql`exists (select from markets where id = ${marketId} and status = 'live')`)
+    .$if(q !== undefined, (cars) => cars.where(isNamed(q)))
+    .$if(fuel !== undefined, (cars) => cars.where("fuelKind", "=", fuel))
+    .$if(minSeats !== undefined, (cars) => cars.where("seats", ">=", minSeats))
     .$if(bodyType !== undefined, (cars) => cars.where("bodyType", "=", bodyType))
     .$if(lotId !== undefined, (cars) => cars.where("lotId", "=", lotId))
     .$if(minCents !== undefined, (cars) => cars.where(price, ">=", minCents))

@@ -6,6 +6,7 @@ import * as s from "../../http/schema.js";
 import { sameSecret, signText } from "../../secrets.js";
 import { findOwnSubscription } from "../subscriptions/subscriptions.js";
 import { contractOf, findSignature, sendPdf, signedPdf } from "./contracts.js";
+import { currentTerms } from "./terms.js";
 
 const LINK_LIFE_MS = 5 * MINUTE;
 
@@ -22,6 +23,18 @@ export async function contractRoutes(app, { ctx }) {
   const { db, config, clock } = ctx;
   const own = ({ user, params }) => findOwnSubscription(db, user.id, params.id);
   const linkProof = (id, expires) => signText(config.appSecret, `contract ${id} ${expires}`);
+
+  app.get(
+    "/terms",
+    s.route("The terms that a contract signed now would hold", {
+      open: true,
+      reply: s.record({ termsVersion: s.string, text: s.string, publishedAt: s.instant }),
+    }),
+    async () => {
+      const terms = await currentTerms(db);
+      return { ...terms, termsVersion: String(terms.version) };
+    },
+  );
 
   app.get(
     "/subscriptions/:id/contract",
