@@ -4,7 +4,7 @@ import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import { tooOften } from "./errors.js";
 import { ROUTES } from "./features.js";
-import { expireOverdueHolds } from "./features/checkout/holds.js";
+import { createHoldEnder } from "./features/checkout/overdue-holds.js";
 import { createHttpApp } from "./http/http-app.js";
 import { addGate } from "./http/gate.js";
 import { serviceRoutes } from "./http/service-routes.js";
@@ -19,7 +19,7 @@ const OPENAPI = {
 };
 
 async function api(app, { ctx, routes }) {
-  addGate(app, ctx, expireOverdueHolds);
+  addGate(app, ctx, createHoldEnder(ctx));
   if (ctx.config.rateLimits === "on") {
     await app.register(rateLimit, {
       max: CALLS_A_MINUTE,

@@ -1,11 +1,9 @@
-import { setTimeout } from "node:timers/promises";
 import DataLoader from "dataloader";
 import { runPrepared } from "../db/prepared.js";
 import { Refusal, signedOut } from "../errors.js";
 import { sha256 } from "../secrets.js";
 
 const STAFF_PATHS = /^\/api\/(staff|demo)\//;
-const EXPIRY_WAIT_MS = 2000;
 
 // Every call needs this, so it is one prepared statement, shared by calls that arrive together.
 const LOOK_UP = {
@@ -30,23 +28,15 @@ async function lookUp({ pool, clock }, tokenHashes) {
  * What happens before every API call: finds who is calling, checks that they may, and ends holds
  * whose time is up, so that no answer depends on when the sweep last ran.
  */
-export function addGate(app, ctx, expireOverdueHolds) {
+export function addGate(app, ctx, endOverdueHolds) {
   const loader = new DataLoader((hashes) => lookUp(ctx, hashes), {
     cache: false,
     batchScheduleFn: setImmediate,
   });
-  let expiring;
-
-  async function endOverdueHolds() {
-    expiring ??= expireOverdueHolds(ctx)
-      .catch((err) => ctx.log.error({ err }, "ending holds failed"))
-      .finally(() => (expiring = undefined));
-    // A slow payment provider must not hold up everyone's calls.
-    await Promise.race([expiring, setTimeout(EXPIRY_WAIT_MS, null, { ref: false })]);
-  }
 
   app.decorateRequest("user", null);
   app.decorateRequest("catalogVersion", 0);
+  app.decorateRequest("holdsOverdue", false);
 
   app.addHook("onRequest", async (request, reply) => {
     reply.headers({
@@ -59,17 +49,24 @@ export function addGate(app, ctx, expireOverdueHolds) {
 
     const { authorization } = request.headers;
     const tokenHash = authorization ? sha256(authorization.replace(/^Bearer /i, "")) : "";
-    let state = await loader.load(tokenHash);
-    if (state.nextHoldEnd && state.nextHoldEnd <= ctx.clock.now()) {
-      await endOverdueHolds();
-      state = await loader.load(tokenHash);
-    }
-
+    const state = await loader.load(tokenHash);
     if (!state.user && (authorization || !config.open)) throw signedOut();
     if (STAFF_PATHS.test(url) && state.user.role !== "staff") {
       throw new Refusal(403, "forbidden", "Only staff can do this.");
     }
     request.user = state.user ?? null;
     request.catalogVersion = state.version;
+    request.holdsOverdue = Boolean(state.nextHoldEnd) && state.nextHoldEnd <= ctx.clock.now();
+  });
+
+  async function catchUp(request) {
+    await endOverdueHolds(request);
+    request.catalogVersion = (await loader.load("")).version;
+  }
+
+  // Only now is the body read, which may say what car the call is about.
+  app.addHook("preHandler", (request, reply, done) => {
+    if (request.holdsOverdue) catchUp(request).then(() => done(), done);
+    else done();
   });
 }

@@ -1,5 +1,3 @@
-import { sql } from "kysely";
-import pMap from "p-map";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
 import { DAY, later } from "../../clock.js";
 import { conflict, wrongState } from "../../errors.js";
@@ -76,14 +74,4 @@ export async function expireHold(ctx, id) {
       : subscription.holdExpiresAt;
     return amend(trx, subscription, { holdDueAt });
   });
-}
-
-export async function expireOverdueHolds(ctx) {
-  const overdue = await ctx.db
-    .selectFrom("subscriptions")
-    .select("id")
-    .where(sql`state in ('draft', 'signed') and debit_since is null`)
-    .where("holdExpiresAt", "<=", ctx.clock.now())
-    .execute();
-  await pMap(overdue, ({ id }) => expireHold(ctx, id), { concurrency: 8 });
 }
