@@ -1,6 +1,6 @@
 import { buildApp } from "../server/app.js";
 import { systemClock } from "../server/clock.js";
-import { connect } from "../server/db/connect.js";
+import { connect, withoutTimeouts } from "../server/db/connect.js";
 import { claimForMode, migrate } from "../server/db/migrate.js";
 import { JOBS } from "../server/features.js";
 import { ensureFirstStaff } from "../server/features/accounts/staff.js";
@@ -21,7 +21,7 @@ async function assemble(given, onClose) {
 
   const { db, pool } = await connect(given, log);
   onClose(() => pool.end());
-  await migrate(db);
+  await (given.databaseUrl ? withoutTimeouts(given, log, migrate) : migrate(db));
   await claimForMode(db, given.production ? "production" : "demo");
 
   const demo = given.production

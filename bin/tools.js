@@ -3,7 +3,7 @@ import path from "node:path";
 import { systemClock } from "../server/clock.js";
 import { readStorageConfig } from "../server/config.js";
 import { writeBackup } from "../server/db/backup.js";
-import { connect } from "../server/db/connect.js";
+import { withoutTimeouts } from "../server/db/connect.js";
 import { migrate, SERVER_SCHEMA } from "../server/db/migrate.js";
 import { restoreBackup } from "../server/db/restore.js";
 import { listTables } from "../server/db/tables.js";
@@ -12,10 +12,9 @@ import { addStaff, removeStaff } from "../server/features/accounts/staff.js";
 import { createLog } from "../server/log.js";
 import { randomPassword } from "../server/secrets.js";
 
-async function withDatabase(work) {
+function withDatabase(work) {
   const config = readStorageConfig(process.env);
-  const { db, pool } = await connect(config, createLog(config));
-  await work(db).finally(() => pool.end());
+  return withoutTimeouts(config, createLog(config), work);
 }
 
 export const addStaffAccount = (email, name) =>

@@ -24,6 +24,9 @@ export const tooLarge = (message) => new Refusal(413, "too_large", message);
 
 export const tooOften = (message) => new Refusal(429, "too_many_requests", message);
 
+export const busy = (message = "We are busy just now. Please try again in a moment.") =>
+  new Refusal(503, "busy", message);
+
 export const notFound = (what) => new Refusal(404, "not_found", `We could not find that ${what}.`);
 
 export function found(record, what) {

@@ -1,7 +1,9 @@
-import { Refusal, tooLarge } from "../errors.js";
+import { busy, Refusal, tooLarge } from "../errors.js";
 
 // PostgreSQL's codes for text that it cannot store, such as a NUL.
 const UNSTORABLE_TEXT = ["22021", "22P05"];
+// And for a lock or a statement that ran out of time.
+const TIMED_OUT = ["55P03", "57014"];
 
 function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
@@ -16,6 +18,7 @@ function asRefusal(error, request) {
     return new Refusal(400, "invalid", `The request could not be read: ${error.message}`);
   }
   request.log.error({ err: error }, "request failed");
+  if (TIMED_OUT.includes(error.code)) return busy();
   return new Refusal(500, "server_error", "Something went wrong on our side. Please try again.");
 }
 
