@@ -47,6 +47,7 @@ jest.mock("expo-camera", () => {
   let shots = 0;
   const takePictureAsync = async () => ({ uri: `shot-${(shots += 1)}.jpg` });
   return {
+    nextShot: () => `shot-${shots + 1}.jpg`,
     Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
     CameraView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({ takePictureAsync }));

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { sampleBarcodeText } from "../../demo/sample-license.js";
+import { barcodePhoto } from "./barcode-photo.js";
 import { createCaller } from "./caller.js";
 
 const card = (number) => ({ card: { number, expiry: "12/99", cvc: "123" } });
@@ -25,7 +26,7 @@ export const blankPhoto = (width = 64, height = 40) =>
     .jpeg()
     .toBuffer();
 
-/** The body of POST /license-scans, with a barcode that agrees with it and a number of its own. */
+/** The body of POST /license-scans, with a photo whose barcode agrees with it and a number of its own. */
 export async function licenseScan(customer, fields) {
   const license = {
     firstName: "JORDAN",
@@ -36,14 +37,13 @@ export async function licenseScan(customer, fields) {
     issuingState: "IL",
     ...fields,
   };
-  const { firstName, lastName, ...confirmed } = license;
-  const photo = await blankPhoto();
+  const { firstName, lastName, documentType, ...confirmed } = license;
+  const { ref } = (await customer.upload(await barcodePhoto(sampleBarcodeText(license)))).body;
   return {
     ...confirmed,
     fullName: `${firstName} ${lastName}`,
-    barcode: sampleBarcodeText(license),
-    frontImageRef: (await customer.upload(photo)).body.ref,
-    backImageRef: (await customer.upload(photo)).body.ref,
+    frontImageRef: ref,
+    backImageRef: ref,
   };
 }
 

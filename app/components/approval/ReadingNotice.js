@@ -14,35 +14,44 @@ const UNREAD = {
 };
 
 /** Says how reading the back went, unless it went well. Without `onType`, typing has begun. */
-export default function ReadingNotice({ reading, expired, onReadAgain, onStartOver, onType }) {
-  const { busy, fields, refuse, error } = reading;
+export default function ReadingNotice({
+  reading,
+  expiredOn,
+  idCard,
+  onReadAgain,
+  onStartOver,
+  onType,
+}) {
+  const { busy, queued, fields, refuse, error } = reading;
   const blocked = (title, message) => (
     <Notice tone="failed" title={title} message={message}>
       <Button small variant="outline" label="Scan another license" onPress={onStartOver} />
     </Notice>
   );
 
-  if (expired)
+  if (expiredOn)
     return blocked(
       "This is an expired license",
-      `It was valid through ${formatDay(fields.expiry)}. Scan a current one to continue.`,
+      `It was valid through ${formatDay(expiredOn)}. Scan a current one to continue.`,
     );
+  if (idCard) return blocked("This is an ID card", "A state ID card is not a license to drive.");
   if (fields) return null;
   if (busy)
     return (
       <Notice
         tone="finished"
         icon="barcode-outline"
-        message="Reading the barcode…"
+        message={
+          queued
+            ? "We're busy, so this takes a little longer. Still trying…"
+            : "Reading the barcode…"
+        }
         right={<Spinner />}
       />
     );
-  if (refuse === "id_card") {
-    return blocked("This is an ID card", "A state ID card is not a license to drive.");
-  }
   if (error) {
     return (
-      <Notice tone="failed" title="We couldn't send your photo" message={error.message}>
+      <Notice tone="failed" title="We couldn't check your photo" message={error.message}>
         <Button small variant="outline" label="Try again" onPress={onReadAgain} />
       </Notice>
     );

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { parseLicenseBarcode } from "../../../rules/license-barcode";
 import { api } from "../../api";
 import { SERVER_ORIGIN } from "../../constants/server";
@@ -7,9 +7,25 @@ import { pickPhoto, shrinkPhoto } from "../../utils/photos";
 // An agent reads the front, but the server has to tell the barcode's bars apart.
 const MAX_SIDE = { front: 1400, back: 2200 };
 
+const BUSY_PAUSE_MS = 2000;
+const BUSY_TRIES = 10;
+
+// Uneven, so that those who were turned away together do not come back together.
+const pause = () =>
+  new Promise((resolve) => setTimeout(resolve, BUSY_PAUSE_MS * (0.5 + Math.random())));
+
+function seenLive(barcode) {
+  const { refuse, ...fields } = parseLicenseBarcode(barcode);
+  return !barcode ? {} : refuse ? { refuse } : { fields };
+}
+
+const sameCard = (read, seen) => Object.keys(read).every((name) => read[name] === seen?.[name]);
+
 /**
- * The two photos, and what the back says. `reading` is null until there is a back, then
- * `{ busy }`, `{ fields }`, `{ refuse }` with a code, or `{ error }` when the server gave no answer.
+ * The two photos, and what the server reads from the back. `reading` is null until there is a back,
+ * then `{ busy, queued }`, `{ fields }`, `{ refuse }` with a code, or `{ error }` for no answer.
+ * `photos.back.seen` is what the camera read live, which only fills in the form: the photo decides.
+ * `onRead` gets each back's fields, or nothing while they are unknown.
  * Photos live in memory only, and upload while the user carries on.
  */
 export function useLicensePhotos({ onRead }) {
@@ -18,6 +34,7 @@ export function useLicensePhotos({ onRead }) {
   const [photoError, setPhotoError] = useState(null);
   const uploads = useRef(new Map());
   const newestBack = useRef(null);
+  useEffect(() => () => void (newestBack.current = null), []);
 
   /** Each photo goes up once. After a failure, the next call tries again. */
   function upload({ uri }) {
@@ -40,21 +57,30 @@ export function useLicensePhotos({ onRead }) {
   async function read(back) {
     newestBack.current = back;
     setReading({ busy: true });
-    const { refuse, ...fields } = parseLicenseBarcode(back.barcode);
-    const outcome = back.barcode ? (refuse ? { refuse } : { fields }) : await readOnServer(back);
-    if (newestBack.current !== back) return;
-    if (outcome.fields) onRead(outcome.fields);
-    setReading(outcome);
+    for (let tries = 1; newestBack.current === back; tries += 1) {
+      const outcome = await readOnServer(back);
+      if (newestBack.current !== back) return;
+      if (outcome.error?.code !== "reader_busy" || tries === BUSY_TRIES) {
+        // The user may already be correcting what the camera filled in.
+        if (outcome.fields && !sameCard(outcome.fields, back.seen.fields)) onRead(outcome.fields);
+        setReading(outcome);
+        return;
+      }
+      setReading({ busy: true, queued: true });
+      await pause();
+    }
   }
 
   async function add(side, pendingUri, barcode) {
     setPhotoError(null);
     try {
-      const photo = { uri: await pendingUri, barcode };
+      const photo = { uri: await pendingUri, seen: seenLive(barcode) };
       if (!photo.uri) return;
       setPhotos((others) => ({ ...others, [side]: photo }));
       upload(photo);
-      if (side === "back") read(photo);
+      if (side !== "back") return;
+      onRead(photo.seen.fields);
+      read(photo);
     } catch (error) {
       setPhotoError(error);
     }
@@ -76,6 +102,7 @@ export function useLicensePhotos({ onRead }) {
         Object.keys(MAX_SIDE).map((side) => addShot(side, { uri: sampleUrl(kind, side) })),
       ),
     clear() {
+      newestBack.current = null;
       setPhotos({});
       setReading(null);
     },

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { api } from "../../api";
 import { queryClient } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
@@ -48,22 +48,31 @@ export function useIsExpired() {
 
 const BLANK = { fullName: "", licenseNumber: "", dob: "", expiry: "", issuingState: "" };
 
+const formValuesOf = ({ fullName, licenseNumber, dob, expiry, issuingState }) => ({
+  fullName,
+  licenseNumber,
+  dob: toTypedDay(dob),
+  expiry: toTypedDay(expiry),
+  issuingState,
+});
+
 /** One attempt at approval: the photos, the details read or typed, and sending them. */
 export function useLicenseForm({ onSubmitted }) {
   const [typing, setTyping] = useState(false);
   const isExpired = useIsExpired();
 
+  const filledFromCard = useRef(false);
+
+  function fillForm(card) {
+    filledFromCard.current = Boolean(card);
+    details.clearError();
+    details.form.reset(card ? formValuesOf(card) : BLANK);
+    setTyping(false);
+  }
+
+  // What was typed by hand outlasts a retake. What another photo gave does not.
   const license = useLicensePhotos({
-    onRead({ fullName, licenseNumber, dob, expiry, issuingState }) {
-      details.clearError();
-      details.form.reset({
-        fullName,
-        licenseNumber,
-        dob: toTypedDay(dob),
-        expiry: toTypedDay(expiry),
-        issuingState,
-      });
-    },
+    onRead: (card) => (card || filledFromCard.current) && fillForm(card),
   });
 
   async function send(values) {
@@ -71,7 +80,6 @@ export function useLicenseForm({ onSubmitted }) {
     const scan = await api.submitLicenseScan({
       frontImageRef,
       backImageRef,
-      barcode: license.photos.back.barcode,
       fullName: values.fullName.trim(),
       licenseNumber: values.licenseNumber.trim(),
       dob: parseTypedDay(values.dob),
@@ -89,23 +97,28 @@ export function useLicenseForm({ onSubmitted }) {
     offlineMessage: "You're offline. Reconnect and submit again.",
   });
 
-  const { fields, refuse } = license.reading ?? {};
-  const expired = Boolean(fields) && isExpired(fields.expiry);
-  const blocked = expired || refuse === "id_card";
-  const showsDetails = !blocked && (Boolean(fields) || typing);
+  const read = license.reading ?? {};
+  const seen = license.photos.back?.seen ?? {};
+  const card = read.fields ?? seen.fields;
+  const expiredOn = card && isExpired(card.expiry) ? card.expiry : null;
+  const idCard = [read.refuse, seen.refuse].includes("id_card");
+  const blocked = Boolean(expiredOn) || idCard;
+  const showsDetails = !blocked && (typing || Boolean(card && !read.refuse));
 
   return {
     ...license,
     details,
     isExpired,
-    expired,
+    expiredOn,
+    idCard,
     blocked,
     showsDetails,
+    // Not before the server has looked, since a photo that it cannot read is best retaken now.
+    canSubmit: showsDetails && Boolean(license.photos.front && (read.fields ?? read.refuse)),
     typing,
     startOver() {
       license.clear();
-      details.form.reset(BLANK);
-      setTyping(false);
+      fillForm(null);
     },
     startTyping: () => setTyping(true),
   };

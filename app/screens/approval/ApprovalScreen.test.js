@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Camera } from "expo-camera";
+import { Camera, nextShot } from "expo-camera";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { currentUser } from "../../stores/user";
@@ -29,11 +29,17 @@ async function openApproval(url = "/approval") {
   await renderApp(url);
 }
 
-async function scanWithCamera(result) {
+/** The camera sees a barcode, and the photo that it takes shows `inPhoto`. */
+async function showBarcode(result, inPhoto = result.raw ?? result.data) {
+  if (inPhoto) fake.world.barcodes.set(nextShot(), inPhoto);
+  await onCamera("barcodeScanned", result);
+}
+
+async function scanWithCamera(result, inPhoto) {
   await press("Scan your license");
   await onCamera("cameraReady");
   await press("Take photo of the front");
-  await onCamera("barcodeScanned", result);
+  await showBarcode(result, inPhoto);
 }
 
 async function choosePhotos(text) {
@@ -63,6 +69,45 @@ test("Android's shortened text is passed over for the raw barcode", async () => 
   expect(await screen.findByLabelText("License number")).toHaveDisplayValue("R40055271936");
 });
 
+test("a live scan whose photo the server cannot read is retaken at once", async () => {
+  await openApproval();
+  await scanWithCamera({ data: barcode() }, null);
+  expect(await screen.findByText("We couldn't read the barcode")).toBeOnTheScreen();
+  expect(submitButton()).toBeDisabled();
+  await press("Type the details instead");
+  expect(screen.getByLabelText("Full name")).toHaveDisplayValue("TOVA RUHL");
+  await press("Retake the back");
+  await showBarcode({ data: barcode() });
+  await waitFor(() => expect(submitButton()).toBeEnabled());
+  await press("Submit for approval");
+  expect(await screen.findByText("You're approved")).toBeOnTheScreen();
+});
+
+test("a busy reader is asked again, and the photo is not blamed", async () => {
+  await openApproval();
+  fake.refuseNext("readLicense", { status: 503, code: "reader_busy" });
+  await choosePhotos(barcode());
+  expect(await screen.findByText(/We're busy/)).toBeOnTheScreen();
+  expect(screen.queryByText("Type the details instead")).toBeNull();
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("TOVA RUHL");
+});
+
+test("a new photo drops the earlier card's fields, and keeps what was typed by hand", async () => {
+  async function replaceBack(uri) {
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri }] });
+    await press("Choose photo of the back");
+  }
+  await openApproval();
+  await choosePhotos(barcode());
+  await screen.findByText("Check your details");
+  await replaceBack("blurred.heic");
+  await press("Type the details instead");
+  expect(screen.getByLabelText("Full name")).toHaveDisplayValue("");
+  await fillIn("Full name", "Noor Vale");
+  await replaceBack("dark.heic");
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Noor Vale");
+});
+
 test("the camera keeps scanning past another barcode, and has a torch", async () => {
   await openApproval();
   await scanWithCamera({ data: "10049273815" });
@@ -88,7 +133,7 @@ test("a license is valid through its expiry day, by the market's calendar", asyn
   expect(await screen.findByText(/expired license/)).toBeOnTheScreen();
   expect(submitButton()).toBeDisabled();
   await press("Retake the back");
-  await onCamera("barcodeScanned", { data: barcode({ expiry: "03012027" }) });
+  await showBarcode({ data: barcode({ expiry: "03012027" }) });
   await waitFor(() => expect(submitButton()).toBeEnabled());
 });
 
@@ -152,7 +197,7 @@ test("failed uploads lose neither the photos nor the details", async () => {
   await screen.findByText("Scan your driver's license");
   await setOffline(true);
   await choosePhotos(barcode());
-  await screen.findByText("We couldn't send your photo");
+  await screen.findByText("We couldn't check your photo");
   await setOffline(false);
   await press("Try again");
   await fillIn("Full name", "TOVA RUHL-OYE");

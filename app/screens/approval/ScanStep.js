@@ -14,6 +14,7 @@ import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 import { space } from "../../constants/theme";
 import { useLicenseForm } from "../../hooks/approval/scans";
+import useScrollToNews from "../../hooks/device/useScrollToNews";
 import { useSettings } from "../../hooks/settings";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import CameraStep from "./CameraStep";
@@ -28,12 +29,13 @@ const LEAVE_QUESTION = {
 /** `lapsedOn` is the expiry of the license on file, once it has passed. */
 export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
   const license = useLicenseForm({ onSubmitted });
-  const { photos, reading, details, showsDetails } = license;
+  const { photos, reading, details, showsDetails, canSubmit } = license;
   const [cameraSide, setCameraSide] = useState(null);
   const inDemo = useSettings()?.demo;
   const missingSide = SIDES.find((side) => !photos[side]);
   const started = Boolean(photos.front ?? photos.back);
-  const canSubmit = showsDetails && !missingSide && !reading.busy;
+  const problem = reading && (license.blocked || reading.refuse || reading.error);
+  const page = useScrollToNews(!cameraSide && problem && photos.back);
   useLeaveGuard(started && !license.blocked, LEAVE_QUESTION);
 
   async function handleShot(shot) {
@@ -79,7 +81,11 @@ export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
   );
 
   return (
-    <Screen header={<PageHeader title="Get approved" />} footer={footer}>
+    <Screen
+      header={<PageHeader title="Get approved" />}
+      footer={footer}
+      scrollProps={{ ref: page }}
+    >
       {!started && (
         <View style={styles.intro}>
           <AppText variant="title" level={2}>
@@ -94,6 +100,17 @@ export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
         <Notice
           title="You have an expired license on file"
           message={`It was valid through ${formatDay(lapsedOn)}. Scan your new one.`}
+        />
+      )}
+      <ErrorNotice error={license.photoError} />
+      {reading && (
+        <ReadingNotice
+          reading={reading}
+          expiredOn={license.expiredOn}
+          idCard={license.idCard}
+          onReadAgain={license.readAgain}
+          onStartOver={license.startOver}
+          onType={license.typing ? undefined : license.startTyping}
         />
       )}
       {replacesApproval && (
@@ -114,20 +131,10 @@ export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
           />
         ))}
       </Card>
-      <ErrorNotice error={license.photoError} />
-      {reading && (
-        <ReadingNotice
-          reading={reading}
-          expired={license.expired}
-          onReadAgain={license.readAgain}
-          onStartOver={license.startOver}
-          onType={license.typing ? undefined : license.startTyping}
-        />
-      )}
       {showsDetails && (
         <LicenseFields
           control={details.control}
-          scanned={Boolean(reading.fields)}
+          scanned={Boolean(reading.fields) || !license.typing}
           isExpired={license.isExpired}
           onSubmit={canSubmit ? details.submit : undefined}
         />

@@ -15,3 +15,6 @@ from merged
 where later.subscription_id = merged.subscription_id and closed_at is null and seq > first_seq;
 create unique index one_open_roadside_request on roadside_requests (subscription_id)
   where closed_at is null;
+
+-- The fields that the server read from a photo's barcode, or why it read none.
+alter table uploads add license_reading jsonb;

@@ -1,10 +1,15 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import sharp from "sharp";
-import { drawSampleLicense } from "../../../demo/sample-license.js";
+import {
+  drawSampleLicense,
+  SAMPLE_FIELDS,
+  sampleBarcodeText,
+} from "../../../demo/sample-license.js";
 import { startHousekeeping } from "../../housekeeping.js";
 import { blankPhoto, licenseScan } from "../../testing/journeys.js";
 import { startServer } from "../../testing/server.js";
+import { readerBusy } from "./barcode-reader.js";
 
 // 21:00 on 9 March in Chicago, and already 10 March in UTC.
 const server = await startServer({
@@ -14,9 +19,12 @@ const server = await startServer({
 after(server.close);
 const { staff } = server;
 
-async function scan(license, typed, customer) {
+const NO_BARCODE = { blank: true };
+
+async function scan(license, { blank, ...typed } = {}, customer) {
   customer ??= await server.signUp({ marketId: null });
   const body = { ...(await licenseScan(customer, license)), ...typed };
+  if (blank) body.backImageRef = (await customer.upload(await blankPhoto())).body.ref;
   const answer = await customer.send("POST", "/license-scans", body);
   return {
     ...answer.body,
@@ -60,7 +68,14 @@ const OUTCOMES = [
   ["a name that only ends alike", {}, { fullName: "Jordan Exsample" }, "pending"],
   ["another number", {}, { licenseNumber: "X1" }, "pending"],
   ["another birth date", {}, { dob: "1990-04-18" }, "pending"],
-  ["no barcode", {}, { barcode: undefined }, "pending"],
+  ["no barcode", {}, NO_BARCODE, "pending"],
+  [
+    "a blank photo, sent with a barcode's text",
+    SAMPLE_FIELDS,
+    { ...NO_BARCODE, barcode: sampleBarcodeText() },
+    "pending",
+  ],
+  ["a state ID card", { documentType: "ID" }, {}, "id_card"],
   ["an issuer outside the US", { issuingState: "ON" }, {}, "pending"],
 ];
 
@@ -70,21 +85,13 @@ for (const [name, license, typed, expected] of OUTCOMES) {
 }
 
 test("approval is at the operator's limit, and the raw barcode is not stored", async () => {
-  const { customer, id } = await scan();
+  const { customer } = await scan();
   const user = await customer.get("/me");
   assert.deepEqual([user.approvalStatus, user.approvedMonthlyLimitCents], ["approved", 450_00]);
-  const row = await server.ctx.db
-    .selectFrom("licenseScans")
-    .selectAll()
-    .where("id", "=", id)
-    .execute();
-  assert.doesNotMatch(JSON.stringify(row), /ANSI|DAQ/);
-});
-
-test("a state ID card is not a license", async () => {
-  const { customer, body } = await scan();
-  const barcode = body.barcode.replace(/DL(?=\d{8}|D[A-Z]{2})/g, "ID");
-  await customer.refused("422 id_card", "POST", "/license-scans", { ...body, barcode });
+  const rowsOf = (table) =>
+    server.ctx.db.selectFrom(table).selectAll().where("userId", "=", customer.id).execute();
+  const row = [await rowsOf("licenseScans"), await rowsOf("uploads")];
+  assert.doesNotMatch(JSON.stringify(row), /ANSI|DAQ|SPECIMEN/);
 });
 
 test("a license that another account holds waits for an agent, and does not say why", async () => {
@@ -113,7 +120,7 @@ for (const verdict of [
   { decision: "approved", limitCents: 700_00 },
 ]) {
   test(`once an agent has ${verdict.decision} a user, later scans stay pending`, async () => {
-    const { customer, id } = await scan({}, { barcode: undefined });
+    const { customer, id } = await scan({}, NO_BARCODE);
     await staff.post(`/staff/license-scans/${id}/decision`, verdict);
     const user = await customer.get("/me");
     assert.deepEqual(
@@ -140,6 +147,28 @@ test("the server reads the barcode from a photo", async () => {
   assert.equal(decision, "approved");
   const blank = (await customer.upload(await blankPhoto())).body;
   await customer.refused("422 unreadable", "POST", "/license-scans/read", { imageRef: blank.ref });
+});
+
+test("a photo is read once, however often it is asked about", async (t) => {
+  const read = t.mock.method(server.ctx.barcodeReader, "read");
+  const customer = await server.signUp();
+  const body = await licenseScan(customer);
+  const ask = () => customer.post("/license-scans/read", { imageRef: body.backImageRef });
+  await Promise.all([ask(), ask(), ask()]);
+  assert.equal((await customer.post("/license-scans", body)).decision, "approved");
+  assert.equal(read.mock.callCount(), 1);
+});
+
+test("a busy reader asks for another try, and sends nobody to an agent", async (t) => {
+  const read = t.mock.method(server.ctx.barcodeReader, "read", () => Promise.reject(readerBusy()));
+  const { customer, body, outcome } = await scan();
+  assert.equal(outcome, "reader_busy");
+  await customer.refused("503 reader_busy", "POST", "/license-scans/read", {
+    imageRef: body.backImageRef,
+  });
+  assert.deepEqual(await customer.all("/license-scans"), []);
+  read.mock.restore();
+  assert.equal((await customer.post("/license-scans", body)).decision, "approved");
 });
 
 test("photos lose their metadata, and only their owner and staff see them", async () => {
@@ -190,7 +219,7 @@ test("a customer who was declined after paying is not handed the car", async () 
 
 test("a renewal that waits for an agent does not stop the handover", async () => {
   const { customer, subscription } = await server.reach("scheduled");
-  assert.equal((await scan({}, { barcode: undefined }, customer)).outcome, "pending");
+  assert.equal((await scan({}, NO_BARCODE, customer)).outcome, "pending");
   const { state } = await staff.post(`/staff/subscriptions/${subscription.id}/handover`);
   assert.equal(state, "active");
 });

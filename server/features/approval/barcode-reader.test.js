@@ -44,8 +44,14 @@ test("a picture with no barcode gives null", async () => {
   }
 });
 
-test("a read that runs out of time gives null", async (t) => {
+test("a reader that could not look says that it is busy, not that there is no barcode", async (t) => {
   const hurried = createBarcodeReader({ timeLimitMs: 1 });
-  t.after(() => hurried.close());
-  assert.equal(await hurried.read(back), null);
+  const crowded = createBarcodeReader({ maxWaiting: 1 });
+  t.after(() => Promise.all([hurried.close(), crowded.close()]));
+  await assert.rejects(hurried.read(back), { code: "reader_busy" });
+  const reads = Array.from({ length: 8 }, () => crowded.read(back).catch(({ code }) => code));
+  assert.deepEqual(
+    new Set(await Promise.all(reads)),
+    new Set([sampleBarcodeText(), "reader_busy"]),
+  );
 });

@@ -3,7 +3,11 @@ import * as s from "../../http/schema.js";
 import { readLicense, submitScan } from "./scans.js";
 import { licenseFields, LicenseScan } from "./schemas.js";
 
-const MAX_BARCODE_LENGTH = 8000;
+const ignored = (maxLength, why) => ({
+  ...s.nullable(s.text(maxLength)),
+  description: `Ignored, ${why}.`,
+});
+const namePart = ignored(200, "so that a read can be sent back whole");
 
 export async function approvalRoutes(app, { ctx }) {
   app.post(
@@ -21,20 +25,14 @@ export async function approvalRoutes(app, { ctx }) {
       body: s.input(
         { frontImageRef: s.id, backImageRef: s.id, ...licenseFields },
         {
-          barcode: s.nullable(s.text(MAX_BARCODE_LENGTH)),
-          firstName: {
-            ...s.text(200),
-            description: "Ignored, so that a read can be sent back whole.",
-          },
-          lastName: {
-            ...s.text(200),
-            description: "Ignored, so that a read can be sent back whole.",
-          },
+          barcode: ignored(8000, "since only the photo of the back decides"),
+          firstName: namePart,
+          lastName: namePart,
         },
       ),
       reply: LicenseScan,
     }),
-    ({ user, body: { firstName, lastName, ...scan } }) => submitScan(ctx, user.id, scan),
+    ({ user, body: { barcode, firstName, lastName, ...scan } }) => submitScan(ctx, user.id, scan),
   );
 
   app.get(

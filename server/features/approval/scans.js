@@ -1,11 +1,11 @@
 import { decide, squash } from "../../../rules/approval.js";
-import { parseLicenseBarcode } from "../../../rules/license-barcode.js";
 import { insertRow } from "../../db/rows.js";
 import { lockName } from "../../db/transaction.js";
 import { invalid, unprocessable } from "../../errors.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
-import { findOwnUpload, keepUpload } from "../uploads/uploads.js";
+import { keepUpload } from "../uploads/uploads.js";
+import { readingOf } from "./readings.js";
 import { applyToUser, licenseToday } from "./standing.js";
 
 const EXPIRED = "This is an expired license. Scan a current one to continue.";
@@ -18,15 +18,8 @@ const READ_REFUSALS = {
 
 const readRefusal = (code) => unprocessable(code, READ_REFUSALS[code]);
 
-async function readPhoto(ctx, userId, imageRef) {
-  const { bytes } = await findOwnUpload(ctx.db, userId, imageRef);
-  await countAttempt(ctx, `barcode ${userId}`, { max: 60, minutes: 60 });
-  const text = await ctx.barcodeReader.read(bytes);
-  return text === null ? { refuse: "unreadable" } : parseLicenseBarcode(text);
-}
-
 export async function readLicense(ctx, userId, imageRef) {
-  const fields = await readPhoto(ctx, userId, imageRef);
+  const fields = await readingOf(ctx, userId, imageRef);
   if (fields.refuse) throw readRefusal(fields.refuse);
   return fields;
 }
@@ -42,9 +35,9 @@ async function isHeldByAnother(trx, userId, licenseKey) {
   return Boolean(other);
 }
 
-export async function submitScan(ctx, userId, { frontImageRef, backImageRef, barcode, ...typed }) {
+export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...typed }) {
+  const read = await readingOf(ctx, userId, backImageRef);
   await countAttempt(ctx, `license ${userId}`, { max: 20, minutes: 60 });
-  const read = barcode ? parseLicenseBarcode(barcode) : await readPhoto(ctx, userId, backImageRef);
   if (read.refuse === "id_card") throw readRefusal("id_card");
   const confirmed = {
     ...typed,

@@ -10,6 +10,7 @@ import { outlineBarcodes } from "./outline.js";
 const MAX_SIDE = 2400;
 const SEARCH_SIDE = 1200;
 const MIN_SIDE = 8;
+const VIDEO_FRAME_PIXELS = 1920 * 1080;
 const STRAIGHT_WIDTH = 1800;
 // Each undoes more blur than the one before.
 const SHARPENINGS = [
@@ -71,6 +72,11 @@ export default async function readPhoto(bytes) {
     sharp(bytes).resize(MAX_SIDE, MAX_SIDE, fit).flatten({ background: "#fff" }),
   );
   if (Math.min(photo.width, photo.height) < MIN_SIDE) return null;
+  // Small pictures are mostly live scans, which are level. On a large one, a miss costs too much.
+  const isSmall = photo.width * photo.height <= VIDEO_FRAME_PIXELS;
+  const atOnce = isSmall && (await decode(photo));
+  if (atOnce) return atOnce;
+
   const small = await toGrey(
     fromGrey(photo).resize(SEARCH_SIDE, SEARCH_SIDE, { fit: "inside" }).blur(0.7),
   );
@@ -81,5 +87,5 @@ export default async function readPhoto(bytes) {
     const text = await readOutlined(photo, corners);
     if (text) return text;
   }
-  return decode(photo);
+  return isSmall ? null : decode(photo);
 }
