@@ -52,14 +52,35 @@ test("a handover shows the license beside the partner account's name", async (t)
   await page.getByAltText("Front of the license").waitFor();
   await seen(dialog(page), "Alex Rivera");
   await seen(dialog(page), "JORDAN SAMPLE");
-  await field(page, "Odometer").fill("51,200");
+  await field(page, "Odometer").clear();
+  await field(page, "Odometer").pressSequentially("151200.4");
   await button(page, "Confirm handover").click();
   await seen(page, "Compare the card with the photo first.");
   await review(page, "handover");
+  await page.getByLabel(/^151,200 mi is right, though .* above the last reading/).check();
   await field(page, "The card and the person match this photo").check();
   await confirm(page, "Confirm handover");
   const { state, odometer } = await customer.get(`/subscriptions/${subscription.id}`);
-  assert.deepEqual({ state, odometer }, { state: "active", odometer: 51_200 });
+  assert.deepEqual({ state, odometer }, { state: "active", odometer: 151_200 });
+
+  await button(page, "Correct odometer").click();
+  await field(page, "Odometer").fill("51.200");
+  await field(page, "Reason").fill("A typing slip");
+  await button(page, "Save reading").click();
+  await seen(dialog(page), "It could mean 51200 or about 51.");
+  await field(page, "Odometer").fill("51,200");
+  await button(page, "Save reading").click();
+  await page.getByLabel("51,200 mi is right, though 100,000 mi below").check();
+  await reviewAndConfirm(page, "Save reading");
+  await seen(card(page, "Staff activity"), "Odometer 51,200 mi");
+
+  await button(page, "End now").click();
+  await button(page, "End subscription").click();
+  await seen(dialog(page), "Give the reason.");
+  await field(page, "Reason").fill("The car was stolen.");
+  await reviewAndConfirm(page, "End subscription");
+  await seen(card(page, "Timeline"), "The car was stolen.");
+  await review(page, "subscription-ended");
 });
 
 test("a paid subscription is cancelled only after a question, and refunded", async (t) => {
@@ -107,6 +128,10 @@ test("roadside requests and maintenance visits are closed from their queues", as
   await review(page, "close-maintenance");
   await confirm(page, "Close appointment");
   assert.deepEqual((await read()).appointments, []);
+
+  await page.goto(`/console/subscriptions/${subscription.id}`);
+  await seen(card(page, "Roadside requests"), "Flat tire on I-90");
+  await seen(card(page, "Roadside requests"), "41.88000, -87.63000");
 });
 
 test("an overdue car is flagged, extended and taken back", async (t) => {
@@ -139,6 +164,8 @@ test("an overdue car is flagged, extended and taken back", async (t) => {
 
   await button(page, "Take back").click();
   await field(page, "Odometer").fill("5");
+  await button(page, "Confirm return").click();
+  await page.getByLabel("5 mi is right").check();
   await button(page, "Confirm return").click();
   await seen(dialog(page), /The odometer read .* at handover/);
   await review(page, "return");

@@ -1,12 +1,17 @@
 import { Text } from "@mantine/core";
 import { modals } from "@mantine/modals";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useBeforeUnload, useBlocker } from "react-router";
 
 /** Asks before leaving the page while a form has changes that were not saved. */
-export default function LeaveGuard({ form }) {
+export default function LeaveGuard({ form, onLeave }) {
   const blocker = useBlocker(() => form.isDirty());
   useBeforeUnload((event) => form.isDirty() && event.preventDefault());
+
+  const leave = useEffectEvent(() => {
+    onLeave?.();
+    blocker.proceed();
+  });
 
   useEffect(() => {
     if (blocker.state !== "blocked") return;
@@ -17,7 +22,7 @@ export default function LeaveGuard({ form }) {
       confirmProps: { variant: "danger" },
       withCloseButton: false,
       closeOnEscape: false,
-      onConfirm: blocker.proceed,
+      onConfirm: () => leave(),
       onCancel: blocker.reset,
     });
   }, [blocker]);

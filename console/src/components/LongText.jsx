@@ -1,7 +1,10 @@
 import { Stack, Text, Title } from "@mantine/core";
+import { Fragment } from "react";
+import { contractParagraphs } from "../../../rules/contract-text.js";
 
-/** A contract or terms, as plain text: blank lines part paragraphs, and "# " starts a heading. */
-export default function LongText({ label, text, height = 360 }) {
+/** A contract or terms, laid out as the app and the PDF do, or `asWritten` to copy from. */
+export default function LongText({ label, text, height = 360, asWritten }) {
+  const paragraphs = asWritten ? [{ body: text }] : contractParagraphs(text);
   return (
     <Stack
       className="inset"
@@ -12,17 +15,12 @@ export default function LongText({ label, text, height = 360 }) {
       role="group"
       aria-label={label}
     >
-      {text.split(/\n{2,}/).map((paragraph, index) =>
-        /^# .*$/.test(paragraph) ? (
-          <Title key={index} order={3}>
-            {paragraph.slice(2)}
-          </Title>
-        ) : (
-          <Text key={index} className="as-typed">
-            {paragraph}
-          </Text>
-        ),
-      )}
+      {paragraphs.map(({ heading, body }, index) => (
+        <Fragment key={index}>
+          {heading && <Title order={3}>{heading}</Title>}
+          {body && <Text className="as-typed">{body}</Text>}
+        </Fragment>
+      ))}
     </Stack>
   );
 }

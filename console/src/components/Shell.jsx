@@ -1,5 +1,5 @@
 import { Burger, Group } from "@mantine/core";
-import { ModalsProvider } from "@mantine/modals";
+import { modals, ModalsProvider } from "@mantine/modals";
 import { Notifications } from "@mantine/notifications";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { Outlet, ScrollRestoration, useLocation } from "react-router";
@@ -15,6 +15,8 @@ export default function Shell() {
   const { pathname, key } = useLocation();
   const [menuOpen, setMenuOpen] = useState(false);
   useEffect(() => setMenuOpen(false), [key]);
+  // A dialog acts on the page that opened it.
+  useEffect(() => modals.closeAll(), [pathname]);
   if (!token) return <SignInPage />;
 
   return (

@@ -88,6 +88,7 @@
     top: 0;
     height: 100dvh;
     overflow-y: auto;
+    scroll-padding-bottom: 5.5rem;
     padding-top: 1.5rem;
     border-radius: 0 var(--radius-header) var(--radius-header) 0;
     scrollbar-color: var(--color-darkRaised) var(--color-dark);
@@ -95,6 +96,16 @@
 
   .menu {
     display: flex;
+  }
+
+  /* Stays in sight when the links are taller than the window. */
+  .account {
+    position: sticky;
+    bottom: -16px;
+    margin-bottom: -16px;
+    padding-block: 0.5rem;
+    border-top: 1px solid var(--color-darkRaised);
+    background: var(--color-dark);
   }
 
   .main {

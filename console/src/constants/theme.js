@@ -74,7 +74,6 @@ export const theme = createTheme({
       closeButtonProps: { "aria-label": "Dismiss", size: "xl" },
     }),
     NativeSelect: field,
-    NumberInput: field,
     PasswordInput: withDefaults({
       ...field.defaultProps,
       rightSectionWidth: 46,

@@ -3,7 +3,6 @@ import EmptyState from "../components/EmptyState.jsx";
 import Page from "../components/Page.jsx";
 import PagedList from "../components/PagedList.jsx";
 import Rows from "../components/Rows.jsx";
-import TextLink from "../components/TextLink.jsx";
 import TwoLines from "../components/TwoLines.jsx";
 import { describeDetail, subjectOf } from "../utils/describeAudit.js";
 import { formatMoment, sentence } from "../utils/format.js";
@@ -12,7 +11,14 @@ const COLUMNS = {
   What: (event) => <TwoLines under={describeDetail(event)}>{sentence(event.action)}</TwoLines>,
   Record(event) {
     const subject = subjectOf(event);
-    return subject && <TextLink to={subject.to}>{subject.label}</TextLink>;
+    const { to, label, name } = subject ?? {};
+    return (
+      subject && (
+        <TwoLines to={to} under={name && label}>
+          {name || label}
+        </TwoLines>
+      )
+    );
   },
   Who: ({ staffEmail }) => staffEmail,
   When: ({ createdAt }) => formatMoment(createdAt),

@@ -26,7 +26,7 @@ function Car({ car }) {
   const move = STATUS_MOVES[car.status];
   const change = useAction(
     async ({ status, done }) => {
-      await patch(`/staff/vehicles/${car.id}`, { status });
+      await patch(`/staff/vehicles/${car.id}`, { status, seen: { status: car.status } });
       return done;
     },
     { done: (message) => message },

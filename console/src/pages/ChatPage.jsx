@@ -17,12 +17,17 @@ import QueryState from "../components/QueryState.jsx";
 import RecordPage from "../components/RecordPage.jsx";
 import useAction from "../hooks/useAction.js";
 import usePagedList from "../hooks/usePagedList.js";
+import useRecord from "../hooks/useRecord.js";
 import { nameOf } from "../utils/format.js";
+
+const PAGE_SIZE = 50;
 
 function Conversation({ customer }) {
   const path = `/staff/chats/${customer.id}`;
-  const { query, ...paging } = usePagedList(path, {}, 50);
+  const { query, ...paging } = usePagedList(path, {}, PAGE_SIZE);
   const messages = query.data?.items ?? [];
+  // The same query as the first page, so it costs nothing while that page shows.
+  const newest = useRecord(`${path}?limit=${PAGE_SIZE}`).data;
   const unreadId = messages.find(({ fromAgent, status }) => !fromAgent && status === "sent")?.id;
   const { mutate: markRead } = useAction(() => post(`${path}/read`));
   const close = useAction(() => post(`${path}/close`, { lastMessageId: messages[0].id }));
@@ -63,7 +68,9 @@ function Conversation({ customer }) {
         <Card>
           <Pager {...paging} labels={["Newer", "Older"]} />
           <QueryState query={query}>{({ items }) => <Thread messages={items} />}</QueryState>
-          {!customer.deletedAt && <Composer userId={customer.id} />}
+          {!customer.deletedAt && (
+            <Composer userId={customer.id} lastMessageId={newest?.items[0]?.id ?? null} />
+          )}
         </Card>
       </Columns>
     </Page>

@@ -10,6 +10,7 @@ export default function CustomersPage() {
   const markets = useMarkets();
   const columns = {
     Customer: (customer, to) => <CustomerCell customer={customer} to={to} />,
+    Phone: ({ phone }) => phone,
     Market: ({ marketId }) => markets.nameOf(marketId),
     License: ({ approvalStatus }) => <Pill status={approvalStatus} />,
     "Driver link": ({ driverLinkStatus }) => <Pill status={driverLinkStatus} from={LINK_PILLS} />,
@@ -20,6 +21,7 @@ export default function CustomersPage() {
       <SearchableList
         label="Customers"
         path="/staff/customers"
+        searchHint="Search by name, name on license, email or phone"
         columns={columns}
         rowLink={({ id }) => `/customers/${id}`}
         empty={{

@@ -10,6 +10,7 @@ import Pill from "../components/Pill.jsx";
 import RecordPage from "../components/RecordPage.jsx";
 import ContractCard from "../components/subscription/ContractCard.jsx";
 import Overview from "../components/subscription/Overview.jsx";
+import RoadsideHistory from "../components/subscription/RoadsideHistory.jsx";
 import SubscriptionActions from "../components/subscription/SubscriptionActions.jsx";
 import { FLAG_CAUSES, STATUSES } from "../constants/statuses.js";
 import { formatMoment } from "../utils/format.js";
@@ -22,12 +23,13 @@ const CANCEL_REASONS = {
   staff: "By staff",
 };
 
-function eventsOf({ timeline, readyAt, cancelReason }) {
+function eventsOf({ timeline, readyAt, cancelReason, endReason }) {
+  const reasons = { cancelled: CANCEL_REASONS[cancelReason], returned: endReason };
   return [...timeline, ...(readyAt ? [{ state: "ready", createdAt: readyAt }] : [])]
     .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
     .map(({ state, createdAt }) => ({
-      title: STATUSES[state].label,
-      lines: [state === "cancelled" && CANCEL_REASONS[cancelReason], formatMoment(createdAt)],
+      title: state === "returned" && endReason ? "Ended by staff" : STATUSES[state].label,
+      lines: [reasons[state], formatMoment(createdAt)],
     }));
 }
 
@@ -39,6 +41,7 @@ function Subscription({ subscription }) {
       <Card title="Timeline">
         <History events={events} current={events.length - 1} />
       </Card>
+      <RoadsideHistory subscriptionId={id} />
       <AuditTrail subjectType="subscription" subjectId={id} />
     </>
   );

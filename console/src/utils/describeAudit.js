@@ -1,10 +1,11 @@
 import { formatDay } from "../../../rules/days.js";
 import { formatMoney } from "../../../rules/money.js";
 import { formatMiles } from "../../../rules/vehicle.js";
-import { countOf, formatMoment, sentence } from "./format.js";
+import { countOf, formatMoment } from "./format.js";
 
 const money = (label) => (cents) => cents !== null && `${label} ${formatMoney(cents)}`;
 const words = (name) => name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+const spaced = (word) => word.replaceAll("_", " ");
 const hidden = () => false;
 
 const DETAILS = {
@@ -12,7 +13,7 @@ const DETAILS = {
   ref: hidden,
   scanId: hidden,
   marketId: (id) => `market ${id}`,
-  lotId: () => "moved to another lot",
+  lotId: () => "at another lot",
   photos: (photos) => countOf(photos.length, "photo"),
   limitCents: money("limit"),
   upfrontCents: money("upfront"),
@@ -22,21 +23,29 @@ const DETAILS = {
   driverMonthlyCents: (cents) => money("driver price")(cents) || "no driver price",
   odometer: (miles) => `odometer ${formatMiles(miles)}`,
   mileage: formatMiles,
-  returnDate: (day) => `to ${formatDay(day)}`,
+  returnDate: (day) => (day ? `due back on ${formatDay(day)}` : "no return date"),
+  endedOn: (day) => `on ${formatDay(day)}`,
+  reason: (reason) => reason !== null && `reason: “${reason}”`,
+  decision: (decision) => decision,
+  flags: (flags) => (flags.length > 0 ? `flagged ${flags.map(spaced).join(" and ")}` : "no flag"),
   returnedOn: (day) => `on ${formatDay(day)}`,
   now: (instant) => `to ${formatMoment(instant)}`,
-  status: (status) => sentence(status).toLowerCase(),
+  status: spaced,
   cars: (count) => countOf(count, "car"),
   answered: (answered) => !answered && "the partner did not answer",
   outage: (outage) => (outage ? "on" : "off"),
 };
 
-/** What an audit event holds besides its action, such as "Monthly $459, no driver price". */
-export function describeDetail({ detail }) {
-  const text = Object.entries(detail)
+/** Fields in words, such as "monthly $459, no driver price". */
+export const describeFields = (fields) =>
+  Object.entries(fields)
     .map(([name, value]) => DETAILS[name]?.(value) ?? `${words(name)} ${value ?? "cleared"}`)
     .filter(Boolean)
     .join(", ");
+
+/** What an audit event holds besides its action. */
+export function describeDetail({ detail }) {
+  const text = describeFields(detail);
   return text && text[0].toUpperCase() + text.slice(1);
 }
 
@@ -51,7 +60,7 @@ const SUBJECTS = {
   demo: ["Demo", () => "/demo"],
 };
 
-export function subjectOf({ subjectType, subjectId }) {
+export function subjectOf({ subjectType, subjectId, subjectName }) {
   const [label, pathTo] = SUBJECTS[subjectType] ?? [];
-  return label && { label, to: pathTo(subjectId) };
+  return label && { label, name: subjectName, to: pathTo(subjectId) };
 }

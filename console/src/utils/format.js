@@ -24,6 +24,9 @@ export function formatSlot(instant, timeZone) {
   return `${formatInstant(instant, timeZone)} ${zone.value}`;
 }
 
+export const formatPosition = ({ lat, lng }) =>
+  lat !== null && `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
 export const todayIn = (timeZone) =>
   new Date(serverNow()).toLocaleDateString("en-CA", { timeZone });
 

@@ -33,7 +33,7 @@ export async function customerRoutes(app, { ctx }) {
 
   app.get(
     "/staff/customers",
-    s.route("Customers, newest first. `q` searches names and emails", {
+    s.route("Customers, newest first. `q` searches names, license names, emails and phones", {
       querystring: searchQuery(),
       reply: s.listOf(User),
     }),

@@ -12,10 +12,23 @@ const AuditEvent = s.record({
   action: s.string,
   subjectType: s.string,
   subjectId: s.string,
+  subjectName: s.nullable(s.string),
   detail: { type: "object", additionalProperties: true },
   staffEmail: s.string,
   createdAt: s.instant,
 });
+
+// Looked up when read, as names must not outlive an account.
+const SUBJECT_NAME = sql`case subject_type
+  when 'user' then (select name from users where id = subject_id::uuid)
+  when 'subscription' then (select concat_ws(' · ', nullif(name, ''),
+      concat_ws(' ', vehicle ->> 'year', vehicle ->> 'make', vehicle ->> 'model'))
+    from subscriptions join users on users.id = user_id where subscriptions.id = subject_id::uuid)
+  when 'vehicle' then (select concat_ws(' ', year, make, model, '·', right(vin, 6))
+    from vehicles where id = subject_id::uuid)
+  when 'lot' then (select name from lots where id = subject_id::uuid)
+  when 'market' then (select name from markets where id = subject_id)
+  end`.as("subjectName");
 
 const Terms = s.record({ termsVersion: s.string, text: s.string, publishedAt: s.instant });
 
@@ -37,6 +50,7 @@ export async function deskRoutes(app, { ctx }) {
         .selectFrom("auditEvents")
         .selectAll()
         .select(sql`(select email from users where users.id = staff_id)`.as("staffEmail"))
+        .select(SUBJECT_NAME)
         .$call(matching({ subjectType: query.subjectType, subjectId: query.subjectId }));
       return pageOf(events, query);
     },

@@ -8,6 +8,7 @@ import { contractOf, sendPdf, signedPdf } from "../contracts/contracts.js";
 import { Contract } from "../contracts/routes.js";
 import { Payment, paymentRecords } from "../billing/payment-records.js";
 import { presentSubscription, subscriptionRecords } from "../overview/present.js";
+import { RoadsideRequest } from "../roadside/routes.js";
 import { Subscription } from "../subscriptions/schemas.js";
 import { CUSTOMER, flags, searchQuery, SubscriptionSummary, withCustomer } from "./records.js";
 
@@ -21,7 +22,12 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
   app.get(
     "/staff/subscriptions",
     s.route("Subscriptions, newest first. `q` searches the customer", {
-      querystring: searchQuery({ state: s.oneOf(STATES), userId: s.id, vehicleId: s.id }),
+      querystring: searchQuery({
+        state: s.oneOf(STATES),
+        userId: s.id,
+        vehicleId: s.id,
+        cancelled: s.boolean,
+      }),
       reply: s.listOf(SubscriptionSummary),
     }),
     async ({ query }) => {
@@ -30,6 +36,9 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
         .selectAll()
         .select(CUSTOMER)
         .$call(matching({ state: query.state, userId: query.userId, vehicleId: query.vehicleId }))
+        .$if(query.cancelled !== undefined, (all) =>
+          all.where("state", query.cancelled ? "=" : "<>", "cancelled"),
+        )
         .$call(searchByCustomer(query.q));
       return pageOf(subscriptions, query);
     },
@@ -56,6 +65,20 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
         .execute();
       return { ...presentSubscription(ctx, subscription), timeline };
     },
+  );
+
+  app.get(
+    "/staff/subscriptions/:id/roadside",
+    s.route("A subscription's roadside requests, open or closed, newest first", {
+      params: s.idParams,
+      querystring: s.listQuery(),
+      reply: s.listOf(RoadsideRequest),
+    }),
+    ({ params, query }) =>
+      pageOf(
+        db.selectFrom("roadsideRequests").selectAll().where("subscriptionId", "=", params.id),
+        query,
+      ),
   );
 
   app.get(

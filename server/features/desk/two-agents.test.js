@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { addDays } from "../../../rules/days.js";
+import { newVin } from "../../testing/fleet.js";
 import { startServer } from "../../testing/server.js";
 
 const server = await startServer();
@@ -8,6 +9,32 @@ after(server.close);
 const { staff } = server;
 
 const refusedAsStale = async (...call) => (await staff.refused("409 stale", ...call)).current;
+
+test("a change to a car or lot is refused only for the fields that someone else changed", async () => {
+  const [car] = (await staff.get("/staff/vehicles?limit=1")).items;
+  const path = `/staff/vehicles/${car.id}`;
+  const seen = { photos: car.photos };
+  await staff.patch(path, { photos: ["/first"], seen });
+  const current = await refusedAsStale("PATCH", path, { photos: ["/second"], seen });
+  assert.deepEqual(current, { photos: ["/first"] });
+  const saved = await staff.patch(path, { color: "Teal", seen: { color: car.color } });
+  assert.deepEqual([saved.color, saved.photos], ["Teal", ["/first"]]);
+
+  const rename = (name) => [`/staff/lots/${car.lotId}`, { name, seen: { name: car.lotName } }];
+  await staff.patch(...rename("North"));
+  assert.deepEqual(await refusedAsStale("PATCH", ...rename("South")), { name: "North" });
+});
+
+test("a subscribed car keeps its VIN and its market", async () => {
+  const { vehicleId, vehicle } = (await server.reach("scheduled")).subscription;
+  const path = `/staff/vehicles/${vehicleId}`;
+  const [inDenver] = await staff.all("/staff/lots?marketId=denver");
+  for (const change of [{ vin: newVin() }, { lotId: inDenver.id }]) {
+    const { fields } = await staff.refused("409 wrong_state", "PATCH", path, change);
+    assert.deepEqual(Object.keys(fields), Object.keys(change));
+  }
+  await staff.patch(path, { vin: vehicle.vin.toLowerCase(), mileage: 90_000 });
+});
 
 test("a decline is not overturned by an agent who has not seen it", async () => {
   const customer = await server.approved();

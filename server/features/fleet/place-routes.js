@@ -4,7 +4,7 @@ import { matching } from "../../db/search.js";
 import * as s from "../../http/schema.js";
 import { Lot, Market } from "../catalog/schemas.js";
 import { addLot, changeLot, launchMarket, marketRecords } from "./places.js";
-import { lotFields } from "./schemas.js";
+import { changeOf, lotFields } from "./schemas.js";
 
 const marketWith = (extra) => s.record({ ...Market.properties, ...extra });
 
@@ -37,7 +37,7 @@ export async function placeRoutes(app, { ctx }) {
     "/staff/lots/:id",
     s.route("Change a lot. New slots follow its hours, and bookings stay", {
       params: s.idParams,
-      body: s.input({}, lotFields),
+      body: changeOf(lotFields),
       reply: Lot,
     }),
     ({ user, params, body }) => changeLot(ctx, user, params.id, body),

@@ -3,6 +3,7 @@ import { WAITLIST_COUNT_CAP } from "../../../rules/count-caps.js";
 import { formatHour } from "../../../rules/fleet.js";
 import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { countUpTo } from "../../db/search.js";
+import { requireUnchanged } from "../../db/stale.js";
 import { isDuplicate, transaction } from "../../db/transaction.js";
 import { conflict, found, invalid, wrongState } from "../../errors.js";
 import { recordAudit } from "../audit/audit.js";
@@ -33,9 +34,10 @@ export const addLot = (ctx, staff, given) =>
     return lot;
   });
 
-export const changeLot = (ctx, staff, id, given) =>
+export const changeLot = (ctx, staff, id, { seen, ...given }) =>
   saveLot(ctx, async (trx) => {
     const lot = found(await lockRow(trx, "lots", id), "lot");
+    requireUnchanged(lot, seen);
     const changes = changesTo(lot, lotValues(lot, given));
     if (Object.keys(changes).length === 0) return lot;
     const { opensHour, closesHour, ...detail } = changes;

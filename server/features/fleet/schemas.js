@@ -26,6 +26,9 @@ export const carExtras = {
 
 export const lotFields = fieldsNamed(["name", "address", "lat", "lng", "opensHour", "closesHour"]);
 
+/** The body of a change to any of `fields`. */
+export const changeOf = (fields) => s.input({}, { ...fields, seen: s.seen(Object.keys(fields)) });
+
 export const fleetFilters = {
   q: s.text(200),
   marketId: s.marketId,

@@ -5,7 +5,14 @@ import { importRoutes } from "./import/routes.js";
 import { changeOffers } from "./offers.js";
 import { photoRoutes } from "./photo-routes.js";
 import { placeRoutes } from "./place-routes.js";
-import { carEssentials, carExtras, dryRunQuery, fleetFilters, isDryRun } from "./schemas.js";
+import {
+  carEssentials,
+  carExtras,
+  changeOf,
+  dryRunQuery,
+  fleetFilters,
+  isDryRun,
+} from "./schemas.js";
 import { addVehicle, changeVehicle, listFleet } from "./vehicles.js";
 
 const OfferChange = s.input(
@@ -73,7 +80,7 @@ export async function fleetStaffRoutes(app, { ctx }) {
     "/staff/vehicles/:id",
     s.route("Change a car. Drafts and contracts keep the amounts that they have", {
       params: s.idParams,
-      body: s.input({}, { ...carEssentials, ...carExtras }),
+      body: changeOf({ ...carEssentials, ...carExtras }),
       reply: StaffVehicle,
     }),
     ({ user, params, body }) => changeVehicle(ctx, user, params.id, body),

@@ -3,6 +3,7 @@ import { isValidDriverPrice } from "../../../rules/price.js";
 import { mapPage, pageOf } from "../../db/paging.js";
 import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { matching, searchVehicles } from "../../db/search.js";
+import { requireUnchanged } from "../../db/stale.js";
 import { isDuplicate, transaction } from "../../db/transaction.js";
 import { conflict, found, invalid, wrongState } from "../../errors.js";
 import { recordAudit } from "../audit/audit.js";
@@ -52,6 +53,13 @@ async function checkedValues(trx, vehicle, given) {
   };
 }
 
+// Its contract names the VIN, and its handover and return are booked in its market.
+function requireSameCarForItsDriver({ status }, { vin, marketId }) {
+  if (STAFF_STATUSES.includes(status) || !(vin || marketId)) return;
+  const message = `This car is ${status}, so ${vin ? "its VIN cannot change" : "it cannot move to another market"}.`;
+  throw conflict("wrong_state", message, { fields: { [vin ? "vin" : "lotId"]: message } });
+}
+
 const saveVehicle = (ctx, write) =>
   transaction(ctx.db, async (trx) =>
     presentToStaff(await findVehicle(trx, await write(trx))),
@@ -67,10 +75,12 @@ export const addVehicle = (ctx, staff, given) =>
     return id;
   });
 
-export const changeVehicle = (ctx, staff, id, given) =>
+export const changeVehicle = (ctx, staff, id, { seen, ...given }) =>
   saveVehicle(ctx, async (trx) => {
     const vehicle = found(await lockRow(trx, "vehicles", id), "car");
+    requireUnchanged(vehicle, seen);
     const changes = changesTo(vehicle, await checkedValues(trx, vehicle, given));
+    requireSameCarForItsDriver(vehicle, changes);
     if (Object.keys(changes).length > 0) {
       await updateRow(trx, "vehicles", id, changes);
       await recordAudit(ctx, trx, staff, "vehicle_changed", ["vehicle", id], changes);

@@ -9,7 +9,10 @@ import Icon from "../Icon.jsx";
 import LeaveGuard from "../LeaveGuard.jsx";
 import Notice from "../Notice.jsx";
 
-export default function Composer({ userId }) {
+const NEW_MESSAGE = "A new message has arrived. Read it, then send again.";
+
+/** `lastMessageId` is the newest message that the agent has been shown. */
+export default function Composer({ userId, lastMessageId }) {
   // Sending the same words again after a lost answer reuses the id, so they arrive once.
   const clientId = useRef();
   const resetPicker = useRef();
@@ -32,6 +35,7 @@ export default function Composer({ userId }) {
       clientId: clientId.current,
       body: body.trim(),
       attachmentRef,
+      seen: { lastMessageId },
     });
     form.reset();
   });
@@ -45,7 +49,9 @@ export default function Composer({ userId }) {
   return (
     <Stack component="form" gap="xs" onSubmit={handleSubmit}>
       <LeaveGuard form={form} />
-      <Notice>{send.error && `Not sent. ${send.error.message}`}</Notice>
+      <Notice>
+        {send.error && `Not sent. ${send.error.current ? NEW_MESSAGE : send.error.message}`}
+      </Notice>
       {photo && (
         <Group>
           <Button

@@ -7,12 +7,14 @@ import NumberField from "../NumberField.jsx";
 
 export default function LicenseDecision({ scan }) {
   const decide = (body) => post(`/staff/license-scans/${scan.id}/decision`, body);
+  const shown = { decision: scan.decision, limitCents: scan.limitCents, reason: scan.reason };
   const isApproved = scan.decision === "approved";
 
   const approve = () =>
     askFirst({
       title: isApproved ? "Change the limit" : "Approve this license?",
       explanation: `${scan.fullName} is told at once, and can start any car within the limit.`,
+      seen: shown,
       values: { limitCents: scan.defaultLimitCents },
       validate: { limitCents: (cents) => fleetFieldError("monthlyCents", cents) },
       fields: (form) => (
@@ -26,10 +28,11 @@ export default function LicenseDecision({ scan }) {
       ),
       label: isApproved ? "Save limit" : "Approve license",
       // A limit that the agent chose sends this customer's later scans to an agent too.
-      submit: ({ limitCents }) =>
+      submit: ({ limitCents }, seen) =>
         decide({
           decision: "approved",
-          ...(limitCents !== scan.defaultLimitCents && { limitCents }),
+          ...(limitCents !== (seen.limitCents ?? scan.defaultLimitCents) && { limitCents }),
+          seen,
         }),
       done: "The license is approved.",
     });
@@ -37,6 +40,7 @@ export default function LicenseDecision({ scan }) {
   const decline = () =>
     askFirst({
       title: "Decline this license?",
+      seen: shown,
       values: { reason: "" },
       validate: { reason: isNotEmpty("Say why, so that the customer can put it right.") },
       fields: (form) => (
@@ -50,7 +54,7 @@ export default function LicenseDecision({ scan }) {
       ),
       label: "Decline license",
       variant: "danger",
-      submit: ({ reason }) => decide({ decision: "declined", reason }),
+      submit: ({ reason }, seen) => decide({ decision: "declined", reason, seen }),
       done: "The license is declined.",
     });
 

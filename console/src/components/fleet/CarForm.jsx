@@ -12,11 +12,12 @@ import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
 import { CAR_FIELDS, carFieldNames } from "../../../../rules/fleet.js";
 import { patch, post } from "../../api/client.js";
+import useMarkets from "../../hooks/useMarkets.js";
 import ActionForm from "../ActionForm.jsx";
 import Card from "../Card.jsx";
 import LeaveGuard from "../LeaveGuard.jsx";
 import NumberField from "../NumberField.jsx";
-import { BODY_OPTIONS, editedSince, rulesFor } from "./fleetForms.js";
+import { BODY_OPTIONS, editsSince, mergeLists, rulesFor } from "./fleetForms.js";
 import LotField from "./LotField.jsx";
 import PhotosField from "./PhotosField.jsx";
 
@@ -65,6 +66,7 @@ function CarField({ form, name }) {
 }
 
 function Fields({ form }) {
+  const markets = useMarkets();
   const fields = (names) => names.map((name) => <CarField key={name} form={form} name={name} />);
   const columns = { base: 1, xs: 2, md: 3 };
   return (
@@ -73,7 +75,13 @@ function Fields({ form }) {
       <Title order={2}>Car</Title>
       <SimpleGrid cols={columns}>
         {fields(DETAILS)}
-        <LotField form={form} />
+        <NativeSelect
+          label="Market"
+          data={[{ value: "", label: "Choose" }, ...markets.options]}
+          value={form.values.marketId}
+          onChange={(event) => form.setValues({ marketId: event.target.value, lotId: "" })}
+        />
+        <LotField form={form} marketId={form.values.marketId} />
       </SimpleGrid>
       <Divider variant="dashed" />
       <Title order={2}>Price</Title>
@@ -87,19 +95,27 @@ function Fields({ form }) {
 
 /** Edits `car`, or adds one. */
 export default function CarForm({ car, onDone }) {
-  const [saved, setSaved] = useState(() => valuesOf(car));
+  const [saved, setSaved] = useState(car);
   const isUploading = useIsMutating({ mutationKey: ["car photos"] }) > 0;
 
-  async function save(values) {
+  async function save(values, seen) {
     if (!car) return post("/staff/vehicles", asBody(values));
-    await patch(`/staff/vehicles/${car.id}`, asBody(editedSince(saved, values)));
-    setSaved(values);
+    await patch(`/staff/vehicles/${car.id}`, editsSince(seen, asBody(values)));
+    setSaved({ ...asBody(values), vin: values.vin.trim().toUpperCase() });
+  }
+
+  function handleSeen(current, form) {
+    setSaved({ ...saved, ...current });
+    if (!current.photos) return;
+    form.setFieldValue("photos", mergeLists(saved.photos, form.values.photos, current.photos));
   }
 
   return (
     <Card>
       <ActionForm
-        values={saved}
+        values={valuesOf(car)}
+        seen={saved}
+        onSeen={handleSeen}
         validate={RULES}
         submit={save}
         label={car ? "Save changes" : "Add car"}

@@ -1,26 +1,16 @@
 import { NativeSelect } from "@mantine/core";
-import useMarkets from "../../hooks/useMarkets.js";
 import useRecord from "../../hooks/useRecord.js";
 
-/** A form's `marketId`, and its `lotId` among that market's lots. */
-export default function LotField({ form }) {
-  const { marketId } = form.values;
-  const lots = useRecord(marketId && `/staff/lots?marketId=${marketId}&limit=100`).data?.items;
-  const lotOptions = (lots ?? []).map(({ id, name }) => ({ value: id, label: name }));
+/** A form's `lotId`, among the lots that a market has in use. */
+export default function LotField({ form, marketId, label = "Lot" }) {
+  const lots = useRecord(marketId && `/lots?marketId=${marketId}&limit=100`).data?.items;
+  const options = (lots ?? []).map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <>
-      <NativeSelect
-        label="Market"
-        data={[{ value: "", label: "Choose" }, ...useMarkets().options]}
-        value={marketId}
-        onChange={(event) => form.setValues({ marketId: event.target.value, lotId: "" })}
-      />
-      <NativeSelect
-        label="Lot"
-        description={lots?.length === 0 && "This market has none. Add one under Lots."}
-        data={[{ value: "", label: "Choose" }, ...lotOptions]}
-        {...form.getInputProps("lotId")}
-      />
-    </>
+    <NativeSelect
+      label={label}
+      description={lots?.length === 0 && "This market has none. Add one under Lots."}
+      data={[{ value: "", label: "Choose" }, ...options]}
+      {...form.getInputProps("lotId")}
+    />
   );
 }

@@ -16,10 +16,18 @@ export const rulesFor = (required, optional = []) =>
     ]),
   );
 
-/** The entries of `values` that the agent changed, so that saving overwrites nobody else's change. */
-export const editedSince = (opened, values) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name]),
-    ),
+const pick = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
+
+/** The body of a change: only the fields that the agent edited, and what they held before. */
+export function editsSince(seen, values) {
+  const edited = Object.keys(values).filter(
+    (name) => JSON.stringify(values[name]) !== JSON.stringify(seen[name]),
   );
+  return { ...pick(values, edited), seen: pick(seen, edited) };
+}
+
+/** My list, with what someone else has added to or removed from the one that we both opened. */
+export const mergeLists = (opened, mine, theirs) => [
+  ...mine.filter((item) => theirs.includes(item) || !opened.includes(item)),
+  ...theirs.filter((item) => !opened.includes(item) && !mine.includes(item)),
+];

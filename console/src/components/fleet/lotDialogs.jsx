@@ -5,7 +5,7 @@ import { patch, post } from "../../api/client.js";
 import askFirst from "../askFirst.jsx";
 import { AuditEvents } from "../AuditTrail.jsx";
 import NumberField from "../NumberField.jsx";
-import { editedSince, rulesFor } from "./fleetForms.js";
+import { editsSince, rulesFor } from "./fleetForms.js";
 
 const BLANK = { name: "", address: "", lat: null, lng: null, opensHour: 9, closesHour: 17 };
 const RULES = rulesFor(Object.keys(BLANK));
@@ -63,6 +63,7 @@ export function editLot(lot) {
   const opened = Object.fromEntries(Object.keys(BLANK).map((name) => [name, lot[name]]));
   askFirst({
     title: `Edit ${lot.name}`,
+    seen: opened,
     values: opened,
     validate: RULES,
     fields: (form) => (
@@ -74,7 +75,7 @@ export function editLot(lot) {
       </>
     ),
     label: "Save changes",
-    submit: (values) => patch(`/staff/lots/${lot.id}`, editedSince(opened, values)),
+    submit: (values, seen) => patch(`/staff/lots/${lot.id}`, editsSince(seen, values)),
     done: "The lot is saved.",
   });
 }

@@ -2,7 +2,7 @@ import { Button, CopyButton, Group, Text } from "@mantine/core";
 import { formatDay } from "../../../../rules/days.js";
 import { vehicleName } from "../../../../rules/vehicle.js";
 import { FLAG_CAUSES } from "../../constants/statuses.js";
-import { formatMoment, formatSlot, fromNow, todayIn } from "../../utils/format.js";
+import { formatMoment, formatPosition, formatSlot, fromNow, todayIn } from "../../utils/format.js";
 import CarCell from "../CarCell.jsx";
 import CustomerCell from "../CustomerCell.jsx";
 import Icon from "../Icon.jsx";
@@ -73,8 +73,8 @@ export const QUEUES = {
           <span className="as-typed">{note || "No note"}</span>
         </TwoLines>
       ),
-      Position: ({ lat, lng }) =>
-        lat === null ? "Not shared" : <Position text={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />,
+      Position: (request) =>
+        request.lat === null ? "Not shared" : <Position text={formatPosition(request)} />,
       Asked: ({ createdAt }) => since(createdAt),
       Action: (request) => closeButton(closeRoadside, request),
     },
@@ -119,6 +119,7 @@ export const QUEUES = {
       Customer,
       Car,
       "Return date": ({ returnDate }) => formatDay(returnDate),
+      Booked: (booking) => (booking.slotStart ? When(booking) : "Not yet"),
       Status: (subscription) => <Pill status={returnStatus(subscription)} />,
     },
   },

@@ -1,27 +1,15 @@
-import { Button, Checkbox, TextInput } from "@mantine/core";
+import { Button, Checkbox } from "@mantine/core";
 import { isNotEmpty } from "@mantine/form";
-import { addDays, formatDay } from "../../../../rules/days.js";
-import { fleetFieldError } from "../../../../rules/fleet.js";
 import { formatExactMoney } from "../../../../rules/money.js";
 import { AWAITING_HANDOVER_STATES } from "../../../../rules/subscription-states.js";
-import { formatMiles, vehicleName } from "../../../../rules/vehicle.js";
+import { vehicleName } from "../../../../rules/vehicle.js";
 import { post } from "../../api/client.js";
 import { nameOf } from "../../utils/format.js";
 import askFirst from "../askFirst.jsx";
-import NumberField from "../NumberField.jsx";
+import ReasonField, { reasonRule } from "../ReasonField.jsx";
+import { ENDING_ACTIONS } from "./endingActions.jsx";
 import IdentityCheck from "./IdentityCheck.jsx";
-
-const odometerRule = (miles) => fleetFieldError("mileage", miles);
-const dayRule = isNotEmpty("Choose a day.");
-
-const odometerField = (form, { odometer }) => (
-  <NumberField
-    form={form}
-    name="odometer"
-    label="Odometer"
-    description={`Last read at ${formatMiles(odometer)}.`}
-  />
-);
+import OdometerField, { odometerRules } from "./OdometerField.jsx";
 
 // Each is a call under /staff/subscriptions/:id, with when it is on offer and what it asks first.
 const ACTIONS = {
@@ -41,8 +29,9 @@ const ACTIONS = {
     button: "Clear flag",
     variant: "default",
     when: ({ flagged }) => flagged,
-    dialog: () => ({
+    dialog: ({ flags }) => ({
       title: "Clear the flag?",
+      seen: { flags },
       explanation: "The subscription leaves the queue. Whatever is owed stays owed.",
       done: "The flag is cleared.",
     }),
@@ -64,15 +53,15 @@ const ACTIONS = {
       title: "Hand over the car",
       explanation: "Billing starts today. This cannot be undone.",
       size: 520,
-      values: { odometer: subscription.odometer, compared: false },
+      values: { odometer: subscription.odometer, checkedReading: null, compared: false },
       validate: {
-        odometer: odometerRule,
+        ...odometerRules(subscription),
         compared: isNotEmpty("Compare the card with the photo first."),
       },
       fields: (form) => (
         <>
           <IdentityCheck subscription={subscription} />
-          {odometerField(form, subscription)}
+          <OdometerField form={form} subscription={subscription} />
           <Checkbox
             label="The card and the person match this photo"
             {...form.getInputProps("compared", { type: "checkbox" })}
@@ -83,58 +72,34 @@ const ACTIONS = {
       done: "The car is handed over.",
     }),
   },
-  extend: {
-    button: "Extend return date",
+  odometer: {
+    button: "Correct odometer",
     variant: "default",
-    when: ({ state }) => state === "returning",
-    dialog: ({ returnDate }) => ({
-      title: "Extend the return date",
-      explanation: `The car is due on ${formatDay(returnDate)}. The extra days are billed by the day, and the date cannot be moved back.`,
-      values: { returnDate: "" },
-      validate: { returnDate: dayRule },
-      fields: (form) => (
-        <TextInput
-          type="date"
-          label="New return date"
-          min={addDays(returnDate, 1)}
-          data-autofocus
-          {...form.getInputProps("returnDate")}
-        />
-      ),
-      label: "Extend",
-      done: "The return date is moved.",
-    }),
-  },
-  return: {
-    button: "Take back",
-    when: ({ state }) => state === "returning",
+    when: ({ startDate }) => Boolean(startDate),
     dialog: (subscription) => ({
-      title: "Take back the car",
-      explanation: `Billing ends on ${formatDay(subscription.returnDate)}, or on the day it came back if that is later. The car goes into service. This cannot be undone.`,
-      values: { odometer: null, returnedOn: subscription.today },
-      validate: { odometer: odometerRule, returnedOn: dayRule },
+      title: "Correct the odometer reading",
+      explanation: "This replaces the last reading taken on this subscription.",
+      seen: { odometer: subscription.odometer },
+      values: { odometer: null, checkedReading: null, reason: "" },
+      validate: { ...odometerRules(subscription), reason: reasonRule },
       fields: (form) => (
         <>
-          {odometerField(form, subscription)}
-          <TextInput
-            type="date"
-            label="Returned on"
-            max={subscription.today}
-            {...form.getInputProps("returnedOn")}
-          />
+          <OdometerField form={form} subscription={subscription} data-autofocus />
+          <ReasonField form={form} />
         </>
       ),
-      label: "Confirm return",
-      done: "The car is back.",
+      label: "Save reading",
+      done: "The reading is corrected.",
     }),
   },
+  ...ENDING_ACTIONS,
 };
 
 export default function SubscriptionActions({ subscription }) {
   const offered = Object.entries(ACTIONS).filter(([, { when }]) => when(subscription));
   return offered.map(([path, { button, variant, dialog }]) => {
-    const submit = ({ compared, ...body }) =>
-      post(`/staff/subscriptions/${subscription.id}/${path}`, body);
+    const submit = ({ compared, checkedReading, ...body }, seen) =>
+      post(`/staff/subscriptions/${subscription.id}/${path}`, { ...body, seen });
     return (
       <Button
         key={path}
