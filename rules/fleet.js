@@ -87,6 +87,13 @@ export const carFieldNames = (test = () => true) =>
 export const mapCarFields = (names, derive) =>
   Object.fromEntries(names.map((name) => [name, derive(CAR_FIELDS[name], name)]));
 
+/** A field's column in a fleet file: "driverMonthlyCents" is "driver_monthly". */
+export const columnOf = (name) =>
+  name
+    .replace(/Cents$/, "")
+    .replace(/[A-Z]/g, "_$&")
+    .toLowerCase();
+
 export const FLEET_FIELDS = {
   ...mapCarFields(carFieldNames(), ({ rule }) => rule),
   photo: {

@@ -6,5 +6,6 @@ const FOLDER = process.env.OUTSIDE_CASES_DIR;
 /** Test options for cases that are kept outside the project. */
 export const WITH_OUTSIDE_CASES = { skip: !FOLDER && "needs OUTSIDE_CASES_DIR" };
 
-export const outsideCases = (file) =>
-  fs.readFileSync(path.join(FOLDER, file), "utf8").trim().split("\n").map(JSON.parse);
+export const outsideFile = (file) => fs.readFileSync(path.join(FOLDER, file));
+
+export const outsideCases = (file) => String(outsideFile(file)).trim().split("\n").map(JSON.parse);

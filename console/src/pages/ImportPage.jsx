@@ -1,53 +1,63 @@
-import { Button, FileButton, Text } from "@mantine/core";
+import { Button, FileButton } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { MAX_IMPORT_BYTES } from "../../../rules/fleet.js";
-import { post } from "../api/client.js";
+import { post, withQuery } from "../api/client.js";
 import AuditTrail from "../components/AuditTrail.jsx";
 import Card from "../components/Card.jsx";
 import DownloadButton from "../components/DownloadButton.jsx";
 import EmptyState from "../components/EmptyState.jsx";
-import ImportPreview, { importSummary } from "../components/fleet/ImportPreview.jsx";
-import LocalRows from "../components/fleet/LocalRows.jsx";
+import ImportChoices from "../components/fleet/ImportChoices.jsx";
+import ImportPreview, { importSummary, RowNotes } from "../components/fleet/ImportPreview.jsx";
 import Notice from "../components/Notice.jsx";
 import Page from "../components/Page.jsx";
 import useAction from "../hooks/useAction.js";
 
-const PROBLEM_COLUMNS = {
-  "What to fix": ({ row, message }) => (
-    <Text className="as-typed">
-      <b>Row {row}.</b> {message}
-    </Text>
-  ),
-};
+const send = async ({ bytes, choices }, query) =>
+  post(
+    withQuery("/staff/fleet-imports", { choices: JSON.stringify(choices), ...query }),
+    await bytes,
+  );
 
 // The bytes are read once, so what is imported is what was previewed, whatever is saved meanwhile.
-async function previewFile(file) {
+async function bytesOf(file) {
   if (file.size > MAX_IMPORT_BYTES) {
     throw new Error(
       `A file holds at most ${MAX_IMPORT_BYTES / 2 ** 20} MB. Split it and import each part.`,
     );
   }
-  const bytes = new Blob([await file.arrayBuffer()], { type: "text/csv" });
-  return { bytes, ...(await post("/staff/fleet-imports?dryRun=true", bytes)) };
+  return new Blob([await file.arrayBuffer()], { type: "text/csv" });
 }
 
 export default function ImportPage() {
   const resetPicker = useRef();
-  const preview = useMutation({ mutationFn: previewFile });
-  const save = useAction(() => post("/staff/fleet-imports", preview.data.bytes));
+  const [found, setFound] = useState(null);
+  const preview = useMutation({ mutationFn: (upload) => send(upload, { dryRun: true }) });
+  const upload = preview.variables;
+  const save = useAction(() => send(upload, { version: preview.data.version }), {
+    onError: ({ code }) => code === "stale" && preview.mutate(upload),
+  });
   const error = preview.error ?? save.error;
+
+  function show(next) {
+    save.reset();
+    preview.mutate(next, {
+      onSettled(answer, refusal) {
+        if (answer ?? refusal.ignoredColumns) setFound(answer ?? refusal);
+      },
+    });
+  }
 
   function handleFile(file) {
     if (!file) return;
-    save.reset();
-    preview.mutate(file);
+    setFound(null);
+    show({ name: file.name, bytes: bytesOf(file), choices: {} });
     // Lets the same file be chosen again once it is fixed.
     resetPicker.current();
   }
 
   const picker = (
-    <FileButton accept=".csv,.tsv,.txt" resetRef={resetPicker} onChange={handleFile}>
+    <FileButton accept=".csv,.tsv,.txt,.xlsx" resetRef={resetPicker} onChange={handleFile}>
       {(props) => (
         <Button
           {...props}
@@ -76,20 +86,25 @@ export default function ImportPage() {
         <Card>
           <EmptyState
             icon="cloud-upload"
-            title="Choose a CSV file to preview"
-            hint="It needs the columns vin, market, lot, make, model, year, mileage, body_type, upfront and monthly, and may have driver_monthly and photos. Amounts are in dollars."
+            title="Choose a CSV or Excel file to preview"
+            hint="Your own sheet or a dealer feed. Each car needs its VIN, make, model, year, mileage and body type, and upfront and monthly amounts in dollars."
           >
             {picker}
           </EmptyState>
         </Card>
       ) : (
-        <Card title={preview.variables.name} action={picker}>
+        <Card title={upload.name} action={picker}>
           <Notice>{error?.message}</Notice>
           <Notice tone="live">{save.data && `Imported: ${importSummary(save.data)}`}</Notice>
-          {error?.rows && (
-            <LocalRows label="Rows to fix" columns={PROBLEM_COLUMNS} items={error.rows} />
-          )}
+          {error?.rows && <RowNotes label="Rows to fix" heading="What to fix" items={error.rows} />}
         </Card>
+      )}
+      {found && !save.data && (
+        <ImportChoices
+          found={found}
+          choices={upload.choices}
+          onChange={(changes) => show({ ...upload, choices: { ...upload.choices, ...changes } })}
+        />
       )}
       {preview.data && !save.data && !error?.rows && (
         <ImportPreview

@@ -1,100 +1,113 @@
-import {
-  CAR_FIELDS,
-  carFieldNames,
-  fleetFieldError,
-  MAX_CAR_PHOTOS,
-} from "../../../../rules/fleet.js";
-import {
-  BadValue,
-  readCents,
-  readMiles,
-  readWhole,
-  simplify,
-} from "../../../../rules/typed-values.js";
+import { CAR_FIELDS, carFieldNames, columnOf, fleetFieldError } from "../../../../rules/fleet.js";
+import { BadValue, readCents, readMiles, readWhole } from "../../../../rules/typed-values.js";
+import { readPhotos } from "./photos.js";
+import { KILOMETERS, NO_VALUE, VALUES } from "./spellings.js";
 
 const SHOWN_LENGTH = 60;
-const BETWEEN_PHOTOS = /[,;]?[\s|]+|[,;](?=https?:|\/)/;
+const KILOMETERS_A_MILE = 1.609344;
+const KILOMETER_SUFFIX = / ?(kms?|kilomet(er|re)s?)\.?$/i;
+const GARBLED = new BadValue("It holds a character that cannot be read. Save as CSV UTF-8.");
+const UNKNOWN_UNIT = new BadValue("Use mi or km.");
 
-const checked = (field, value) => {
-  const message = value instanceof BadValue ? undefined : fleetFieldError(field, value);
-  return message ? new BadValue(message) : value;
-};
-
-function readerFor({ rule, unit }) {
-  if (rule.type === "integer") return unit === "money" ? readCents : readWhole;
-  return rule.enum ? simplify : String;
+function usualSpelling(name, text) {
+  if (!VALUES[name]) return text;
+  const words = text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/\p{M}/gu, "")
+    .replace(/[\W_]+/g, " ")
+    .trim();
+  return Object.keys(VALUES[name]).find((usual) => VALUES[name][usual].test(words)) ?? text;
 }
 
-/** "driverMonthlyCents" is the column "driver_monthly". */
-const headerOf = (field) =>
-  field
-    .replace(/Cents$/, "")
-    .replace(/[A-Z]/g, "_$&")
-    .toLowerCase();
-
-const column = (field, read = readerFor(CAR_FIELDS[field])) => ({
-  field,
-  read: (text) => checked(field, read(text)),
-});
-
-const columnsFor = (test) =>
-  Object.fromEntries(carFieldNames(test).map((field) => [headerOf(field), column(field)]));
-
-function readPhotos(text) {
-  const photos = text.split(BETWEEN_PHOTOS).filter(Boolean);
-  if (photos.length > MAX_CAR_PHOTOS) return new BadValue(`Give at most ${MAX_CAR_PHOTOS} photos.`);
-  const read = photos.map((photo) => checked("photo", photo));
-  return read.find((photo) => photo instanceof BadValue) ?? photos;
+function carColumn(field) {
+  const { rule, unit, required } = CAR_FIELDS[field];
+  const readNumber = unit === "money" ? readCents : /mile/i.test(field) ? readMiles : readWhole;
+  const parse = rule.type === "integer" ? readNumber : String;
+  function read(text) {
+    const value = parse(field === "vin" ? text.toUpperCase() : text);
+    const message = value instanceof BadValue ? undefined : fleetFieldError(field, value);
+    return message ? new BadValue(message) : value;
+  }
+  // A bad detail costs a warning. A bad price keeps the file out.
+  return { field, read, required, choices: rule.enum, isDetail: !required && unit !== "money" };
 }
 
-const { vin, ...essentials } = columnsFor(({ required }) => required);
-
-const REQUIRED = {
-  vin: { ...vin, read: (text) => vin.read(text.toUpperCase()) },
-  market: { field: "market", read: String },
-  lot: { field: "lot", read: String },
-  ...essentials,
-  mileage: column("mileage", readMiles),
-};
+const { vin, ...car } = Object.fromEntries(
+  carFieldNames().map((field) => [columnOf(field), carColumn(field)]),
+);
 
 // An empty cell leaves the car's value as it is, except that it withdraws an offer.
-const OPTIONAL = {
-  ...columnsFor(({ required }) => !required),
-  driver_monthly: { ...column("driverMonthlyCents"), empty: null },
-  photos: { field: "photos", read: readPhotos },
+export const COLUMNS = {
+  vin,
+  market: { field: "market", read: String, required: true },
+  lot: { field: "lot", read: String, required: true },
+  ...car,
+  driver_monthly: { ...car.driver_monthly, empty: null },
+  mileage_unit: {
+    field: "mileageUnit",
+    read: (text) => (Object.hasOwn(VALUES.mileage_unit, text) ? text : UNKNOWN_UNIT),
+    choices: Object.keys(VALUES.mileage_unit),
+  },
+  photos: {},
 };
-
-export const COLUMNS = { ...REQUIRED, ...OPTIONAL };
-export const REQUIRED_COLUMNS = Object.keys(REQUIRED);
+export const REQUIRED_COLUMNS = Object.keys(COLUMNS).filter((name) => COLUMNS[name].required);
 
 export const cellProblem = (name, text, message) =>
   `${name} is “${text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text}”. ${message}`;
 
-const tidy = (cell = "") =>
+export const tidy = (cell = "") =>
   cell
     .normalize()
     .replace(/[\u200b\ufeff]/g, "")
     .replace(/\s+/g, " ")
     .trim();
 
-const GARBLED = new BadValue("It holds a character that cannot be read. Save as CSV UTF-8.");
+/**
+ * Makes `readCells(cells)` for a header's `columns`. It answers the `values` that could be read, a
+ * sentence for each of the `problems` and `warnings`, and the `unknown` words that an agent could
+ * explain. `meanings` are such explanations: `{ column, text, meaning }`.
+ */
+export function cellReader(columns, meanings = []) {
+  const photoCells = columns.filter(({ name }) => name === "photos");
+  const others = columns.filter(({ name }) => name && name !== "photos");
+  const explained = new Map(meanings.map((it) => [`${it.column} ${it.text}`, it.meaning]));
+  const mileage = columns.find(({ name }) => name === "mileage");
+  // "OdometerKM" names its unit too.
+  const headedKilometers = KILOMETERS.test(mileage.header.replace(/[a-z](?=K)/g, "$& "));
 
-/** The values of one row that could be read, and a sentence about each that could not. */
-export function readCells(columns, cells) {
-  const values = {};
-  const problems = [];
-  columns.forEach((name, index) => {
-    if (!name) return;
-    const { field, read, empty } = COLUMNS[name];
-    const text = tidy(cells[index]);
-    if (!text) {
-      if (name in REQUIRED) problems.push(`${name} is empty.`);
-      else if (empty !== undefined) values[field] = empty;
-      return;
+  return function readCells(cells) {
+    const { photos, warnings } = readPhotos(photoCells.map(({ index }) => tidy(cells[index])));
+    const found = photos.length > 0 ? { photos } : {};
+    const problems = [];
+    const unknown = [];
+    for (const { name, index } of others) {
+      const { field, read, required, isDetail, empty, choices } = COLUMNS[name];
+      const text = tidy(cells[index]);
+      if (!text || (isDetail && NO_VALUE.test(text))) {
+        if (required) problems.push(`${name} is empty.`);
+        else if (empty !== undefined) found[field] = empty;
+        continue;
+      }
+      const meant =
+        explained.get(`${name} ${text}`) ??
+        usualSpelling(name, name === "mileage" ? text.replace(KILOMETER_SUFFIX, "") : text);
+      const value = /[\p{Cc}\p{Cs}\ufffd]/u.test(text) ? GARBLED : read(meant);
+      if (!(value instanceof BadValue)) found[field] = value;
+      else if (isDetail) warnings.push(`Left out: ${cellProblem(name, text, value.message)}`);
+      else {
+        problems.push(cellProblem(name, text, value.message));
+        if (choices && value !== GARBLED) unknown.push({ column: name, text, choices });
+      }
     }
-    const value = /[\p{Cc}\p{Cs}\ufffd]/u.test(text) ? GARBLED : read(text);
-    if (value instanceof BadValue) problems.push(cellProblem(name, text, value.message));
-    else values[field] = value;
-  });
-  return { values, problems };
+
+    const { mileageUnit, ...values } = found;
+    const saysKilometers = KILOMETER_SUFFIX.test(tidy(cells[mileage.index]));
+    if (values.mileage && (saysKilometers || mileageUnit === "km" || headedKilometers)) {
+      const miles = Math.round(values.mileage / KILOMETERS_A_MILE);
+      warnings.push(`Converted ${values.mileage} km to ${miles} miles.`);
+      values.mileage = miles;
+    }
+    return { values, problems, warnings, unknown };
+  };
 }

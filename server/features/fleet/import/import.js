@@ -1,20 +1,14 @@
-import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
-import {
-  carFieldNames,
-  driverPriceMessage,
-  mapCarFields,
-  MAX_IMPORT_ROWS,
-} from "../../../../rules/fleet.js";
-import { formatMoney } from "../../../../rules/money.js";
-import { isValidDriverPrice } from "../../../../rules/price.js";
+import { carFieldNames, mapCarFields, MAX_IMPORT_ROWS } from "../../../../rules/fleet.js";
+import { requireUnchanged } from "../../../db/stale.js";
 import { lockName, transaction } from "../../../db/transaction.js";
-import { tooLarge, unprocessable } from "../../../errors.js";
+import { invalid, tooLarge } from "../../../errors.js";
 import { recordAudit, recordAuditForEach } from "../../audit/audit.js";
 import { presentToStaff } from "../../catalog/vehicles.js";
-import { changesTo } from "../vehicles.js";
+import { inBatches, plan, rowsWith, versionOf } from "./plan.js";
 
-const BATCH = 500;
+// A small workbook can describe billions of empty cells.
+const READER_LIMITS = { maxOldGenerationSizeMb: 1024 };
 
 // All that an import writes. A car's status is not among them.
 const WRITTEN = Object.entries({
@@ -27,60 +21,6 @@ const NAMES = WRITTEN.map(([name]) => name);
 const COLUMN_LIST = sql.join(NAMES.map(sql.ref));
 const RECORD_TYPE = sql.raw(WRITTEN.map(([name, type]) => `"${name}" ${type}`).join());
 const NEW_VALUES = sql.join(NAMES.map((name) => sql.ref(`excluded.${name}`)));
-
-const NEW_CAR = {
-  ...Object.fromEntries(NAMES.map((name) => [name, null])),
-  id: null,
-  photos: [],
-  status: "available",
-};
-
-/** Maps a batch at a time, and lets other requests in between. */
-async function inBatches(items, work) {
-  const results = [];
-  for (let start = 0; start < items.length; start += BATCH) {
-    results.push(...(await work(items.slice(start, start + BATCH))));
-    await setImmediate();
-  }
-  return results;
-}
-
-function offerProblem({ monthlyCents, driverMonthlyCents }, values) {
-  if (!values.monthlyCents || driverMonthlyCents === null) return [];
-  if (isValidDriverPrice(driverMonthlyCents, monthlyCents)) return [];
-  const source = "driverMonthlyCents" in values ? "driver_monthly" : "This car's driver offer";
-  return `${source} is ${formatMoney(driverMonthlyCents)}. ${driverPriceMessage(monthlyCents)}`;
-}
-
-/** Sets each row beside the car that has its VIN, if one does. */
-async function compare(db, rows) {
-  const stored = await db
-    .selectFrom("vehicles")
-    .selectAll()
-    .where(sql`vin = any(${rows.map(({ values }) => values.vin ?? "")}::text[])`)
-    .$if(db.isTransaction, (cars) => cars.forNoKeyUpdate())
-    .execute();
-  const byVin = new Map(stored.map((car) => [car.vin, car]));
-  return rows.map(({ row, values, problems }) => {
-    const before = byVin.get(values.vin);
-    const car = { ...(before ?? NEW_CAR), ...values };
-    const changes = before ? changesTo(before, values) : {};
-    const changed = Object.keys(changes).length > 0 ? "changed" : "unchanged";
-    const message = problems.concat(offerProblem(car, values)).join(" ");
-    return { row, message, car, changes, outcome: before ? changed : "new" };
-  });
-}
-
-async function plan(db, rows) {
-  const planned = await inBatches(rows, (batch) => compare(db, batch));
-  const bad = planned.filter(({ message }) => message);
-  if (bad.length === 0) return planned;
-  const count =
-    bad.length === 1 ? "1 row needs" : `${bad.length.toLocaleString("en-US")} rows need`;
-  throw unprocessable("import_failed", `Nothing was imported: ${count} fixing.`, {
-    rows: bad.map(({ row, message }) => ({ row, message })),
-  });
-}
 
 async function write(ctx, trx, staff, batch) {
   const touched = batch.filter(({ outcome }) => outcome !== "unchanged");
@@ -106,42 +46,71 @@ function tally(planned) {
   return { created, updated: planned.length - created, unchanged: count("unchanged") };
 }
 
-const apply = (ctx, staff, rows) =>
+const apply = (ctx, staff, file, version) =>
   transaction(ctx.db, async (trx) => {
     await lockName(trx, "fleet import");
-    const planned = await plan(trx, rows);
+    const planned = await plan(trx, file);
+    if (version) requireUnchanged({ version: versionOf(planned) }, { version });
     await inBatches(planned, (batch) => write(ctx, trx, staff, batch));
     await recordAudit(ctx, trx, staff, "fleet_imported", ["fleet", "imports"], tally(planned));
     return planned;
   });
 
-async function readFile(bytes, markets) {
+async function readFile(task) {
   const { Piscina } = await import("piscina");
   const filename = new URL("read-file.js", import.meta.url).href;
-  const worker = new Piscina({ filename, minThreads: 1, maxThreads: 1 });
-  return worker.run({ bytes, markets }).finally(() => worker.destroy());
+  const worker = new Piscina({
+    filename,
+    minThreads: 1,
+    maxThreads: 1,
+    resourceLimits: READER_LIMITS,
+  });
+  return worker
+    .run(task)
+    .catch((error) => {
+      if (error.code !== "ERR_WORKER_OUT_OF_MEMORY") throw error;
+      return { tooMany: true };
+    })
+    .finally(() => worker.destroy());
 }
 
-/** Imports all of a file or none of it. A dry run answers the same and writes nothing. */
-export async function importFleet(ctx, staff, bytes, dryRun) {
+function placeOf(lots, lotId) {
+  const lot = lots.find(({ id }) => id === lotId);
+  if (!lot) throw invalid("lotId", "There is no such lot.");
+  return { marketId: lot.marketId, lotId };
+}
+
+/**
+ * Imports all of a file or none of it. A dry run answers the same and writes nothing. Given that
+ * answer's `version`, the import does only what the dry run showed.
+ */
+export async function importFleet(ctx, staff, bytes, { dryRun, version, choices = {} }) {
   const lots = await ctx.db.selectFrom("lots").selectAll().orderBy("name").execute();
   const markets = (await ctx.db.selectFrom("markets").selectAll().execute()).map((market) => ({
     ...market,
     lots: lots.filter(({ marketId }) => marketId === market.id),
   }));
-  const { tooMany, rows, ignoredColumns } = await readFile(bytes, markets);
-  if (tooMany) {
+  const place = choices.lotId && placeOf(lots, choices.lotId);
+  const file = await readFile({ bytes, markets, choices: { ...choices, place } });
+  if (file.tooMany) {
     const limit = MAX_IMPORT_ROWS.toLocaleString("en-US");
     throw tooLarge(`A file holds at most ${limit} cars. Split it and import each part.`);
   }
-  const planned = await (dryRun ? plan(ctx.db, rows) : apply(ctx, staff, rows));
+  const planned = await (dryRun ? plan(ctx.db, file) : apply(ctx, staff, file, version));
   const lotNames = new Map(lots.map(({ id, name }) => [id, name]));
   const vehicles = await inBatches(planned, (batch) =>
-    batch.map(({ car, outcome }) => ({
+    batch.map(({ car, outcome, before }) => ({
       ...presentToStaff(car),
       lotName: lotNames.get(car.lotId),
       outcome,
+      before: before?.lotId ? { ...before, lotName: lotNames.get(before.lotId) } : before,
     })),
   );
-  return { ...tally(planned), vehicles, ignoredColumns };
+  return {
+    ...tally(planned),
+    vehicles,
+    version: versionOf(planned),
+    warnings: rowsWith(planned, "warning"),
+    ignoredColumns: file.ignoredColumns,
+  };
 }

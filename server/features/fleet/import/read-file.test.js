@@ -4,7 +4,8 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { formatExactMoney } from "../../../../rules/money.js";
 import { FLEET_HEADER, fleetFile, fleetRow } from "../../../testing/fleet.js";
-import readFleetFile from "./read-file.js";
+import { csvRows } from "./csv.js";
+import { readCars } from "./read-file.js";
 import { SAMPLE_FILE } from "./routes.js";
 import { BadValue, readCents, readMiles } from "../../../../rules/typed-values.js";
 
@@ -20,7 +21,7 @@ const markets = [
   market("Los Angeles", "Culver City"),
 ];
 
-const read = (file) => readFleetFile({ bytes: Buffer.from(file), markets });
+const read = (file, choices) => readCars(csvRows(Buffer.from(file)), markets, choices);
 const problemsIn = (file) =>
   read(file).rows.flatMap(({ row, problems }) => problems.map((text) => `${row}: ${text}`));
 
@@ -116,7 +117,9 @@ test("photos are split however they are listed, and unknown columns are reported
     assert.deepEqual([rows[0].values.photos, ignoredColumns], [photos, ["Notes"]]);
   }
   const script = fleetFile([fleetRow({ photos: "javascript:alert(1)" })], `${FLEET_HEADER},photos`);
-  assert.match(problemsIn(script).join(), /starts with https/);
+  const [{ values, warnings }] = read(script).rows;
+  assert.equal(values.photos, undefined);
+  assert.match(warnings.join(), /starts with https/);
 });
 
 test("amounts are read exactly or refused", () => {
@@ -163,4 +166,90 @@ test("a file with only an accent or two is read as written, in either encoding",
       );
     }
   }
+});
+
+const PRICED = "Upfront,Monthly,Market,Lot";
+const dealerCar = (header, cells, choices) =>
+  read(`${header},${PRICED}\n${cells},699,419,Chicago,Midway`, choices).rows[0];
+const CAMRY = "4T1G11AK5PU700101,2022,Toyota,Camry";
+
+test("dealer feeds' headers and words give the same car", () => {
+  const [a, b] = ["https://p.example/1.jpg", "https://p.example/2.jpg"];
+  for (const [header, cells] of [
+    [
+      "VIN,Year,Make,Model,Odometer,Body,Colour,Drivetrain Desc,Photo Url List",
+      `9000,4D Sedan,Red,FWD,${a}|${b}`,
+    ],
+    [
+      "vin,year,brand,model,mileage,body_style,exterior_color,drive,image_link,additional_image_link",
+      `9000 miles,SEDAN,Red,fwd,${a},${b}`,
+    ],
+    [
+      "VIN,ModelYear,Make,Model,Miles,Body,Exterior,ExteriorColor,DriveType,Photo 1,Photo 2,PhotoCount,MPG",
+      `9000,4dr Car,X1,Red,Front-Wheel Drive,${a},${b},2,N/A`,
+    ],
+  ]) {
+    assert.deepEqual(dealerCar(header, `${CAMRY},${cells}`), {
+      row: 2,
+      problems: [],
+      warnings: [],
+      values: {
+        ...{ vin: "4T1G11AK5PU700101", year: 2022, make: "Toyota", model: "Camry", mileage: 9000 },
+        ...{ bodyType: "sedan", color: "Red", drivetrain: "FWD", photos: [a, b] },
+        ...{ upfrontCents: 699_00, monthlyCents: 419_00, marketId: "Chicago", lotId: "Midway" },
+      },
+    });
+  }
+  for (const [word, bodyType] of Object.entries({
+    "Sport Utility": "suv",
+    "Sport Utility Truck": "truck",
+    "4D SuperCrew": "truck",
+    "Crew Cab Pickup - Short Bed": "truck",
+    "Mini-van, Passenger": "minivan",
+    "2dr Car": "coupe",
+    "2dr Convertible": "convertible",
+    Coupé: "coupe",
+    "Station Wagon": "wagon",
+    "Full-size Cargo Van": undefined,
+  })) {
+    assert.equal(
+      read(fleetFile([fleetRow({ bodyType: `"${word}"` })])).rows[0].values.bodyType,
+      bodyType,
+      word,
+    );
+  }
+});
+
+test("kilometres become miles, wherever the file says that they are kilometres", () => {
+  const miles = (header, cells, choices) =>
+    dealerCar(`vin,year,make,model,body,${header}`, `${CAMRY},sedan,${cells}`, choices);
+  for (const given of [
+    ["mileage.value,mileage.unit", "16093,KM"],
+    ["Odometer", "16093km"],
+    ["Odometer (km)", "16093"],
+    ["OdometerKM", "16093"],
+    ["Kilométrage km", "16093", { columns: [{ header: "Kilométrage km", name: "mileage" }] }],
+    ["Kilométrage", "16093", { columns: [{ header: "Kilométrage", name: "mileage" }] }],
+  ]) {
+    const { values, warnings } = miles(...given);
+    assert.deepEqual([values.mileage, warnings], [10_000, ["Converted 16093 km to 10000 miles."]]);
+  }
+  assert.match(miles("mileage,mileage unit", "5,leagues").problems.join(), /Use mi or km/);
+});
+
+test("spare photos and unreadable details cost a warning, and total and unit rows are named", () => {
+  const photos = Array.from({ length: 24 }, (_, n) => `https://p.example/${n}`);
+  const row = fleetRow({ photos: ["http://p.example/x", ...photos].join("|"), seats: "many" });
+  const [{ values, problems, warnings }] = read(
+    fleetFile([row], `${FLEET_HEADER},pics,seats`),
+  ).rows;
+  assert.deepEqual([values.photos, problems], [photos.slice(0, 20), []]);
+  assert.match(warnings.join(), /Left out 1 of 25 photos.*first 20 of 24.*seats is “many”/);
+  assert.deepEqual(
+    problemsIn(fleetFile([",,,,,,km,,$,$/mo", fleetRow(), "Total,,,,,,,,699,469"])),
+    [
+      "2: This is a row of units, not a car. Delete it, and head the mileage “Mileage (km)”.",
+      "4: This is a total row, not a car. Delete it.",
+    ],
+  );
 });
