@@ -51,7 +51,7 @@ async function singlePageApp(app, { folder }) {
 }
 
 /** Serves the built website at / and the agents' console at /console. */
-export async function website(app, { config }) {
+export async function website(app, { ctx: { config } }) {
   await app.register(helmet, {
     contentSecurityPolicy: contentSecurityPolicy(config),
     // Both break plain HTTP on a LAN, or the partner's consent window.
