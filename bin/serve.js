@@ -6,6 +6,7 @@ import { JOBS } from "../server/features.js";
 import { ensureFirstStaff } from "../server/features/accounts/staff.js";
 import { createBarcodeReader } from "../server/features/approval/barcode-reader.js";
 import { ensureTerms } from "../server/features/contracts/terms.js";
+import { readFeedSoon } from "../server/features/payments/reports.js";
 import { settlement } from "../server/features/settlement/settlement.js";
 import { startHousekeeping } from "../server/housekeeping.js";
 import { createLog } from "../server/log.js";
@@ -39,10 +40,13 @@ async function assemble(given, onClose) {
 
   await ensureTerms(ctx);
   await ensureFirstStaff(ctx);
+  await readFeedSoon(ctx);
   onClose(await startHousekeeping(ctx));
 
   const app = await buildApp(ctx, demo?.apiRoutes);
   if (demo) await app.register(demo.pages);
+  if (providers.payments.sheet)
+    await app.register(providers.payments.sheet, { prefix: "/payment-sheet" });
   await app.ready();
   listener.answerWith(app.routing);
   // Again, so that requests finish while the database and providers are still there.

@@ -6,6 +6,7 @@ import { openDemoClock } from "./clock.js";
 import { seedPartnerAccounts } from "./partner/accounts.js";
 import { partnerControls } from "./partner/controls.js";
 import { createPartnerStandIn } from "./partner/stand-in.js";
+import { paymentControls } from "./payments/controls.js";
 import { createPaymentsStandIn } from "./payments/stand-in.js";
 import { demoRoutes } from "./routes.js";
 import { sampleLicenseRoutes } from "./sample-license-routes.js";
@@ -76,7 +77,7 @@ export async function openDemo({ db, log, origin, config: given }) {
     mail: terminalMail,
     // A stand-in that runs elsewhere does its own timed work.
     jobs: given.paymentsUrl ? [] : payments.jobs,
-    apiRoutes: [demoRoutes, partnerControls(partner)],
+    apiRoutes: [demoRoutes, partnerControls(partner), paymentControls(payments)],
     pages,
     close: clock.close,
   };

@@ -1,12 +1,10 @@
 import { later, MINUTE } from "../server/clock.js";
-import { mapPage, pageOf } from "../server/db/paging.js";
 import { invalid } from "../server/errors.js";
 import { recordAudit } from "../server/features/audit/audit.js";
 import * as s from "../server/http/schema.js";
 import { advanceClock } from "./clock.js";
 
 const TEN_YEARS_IN_MINUTES = 10 * 366 * 24 * 60;
-const Charge = s.record({ providerRef: s.string, amountCents: s.integer, status: s.string });
 
 export async function demoRoutes(app, { ctx }) {
   app.post(
@@ -31,20 +29,6 @@ export async function demoRoutes(app, { ctx }) {
       );
       await recordAudit(ctx, ctx.db, user, "clock_moved", ["demo", "clock"], { now: moved });
       return { now: moved };
-    },
-  );
-
-  const querystring = s.listQuery();
-  querystring.properties.limit.default = s.MAX_PAGE_SIZE;
-  app.get(
-    "/demo/provider-charges",
-    s.route("The stand-in provider's own books", { querystring, reply: s.listOf(Charge) }),
-    async ({ query }) => {
-      const charges = ctx.db.selectFrom("providerIntents").selectAll().where("amountCents", ">", 0);
-      return mapPage(await pageOf(charges, query), (charge) => ({
-        ...charge,
-        providerRef: charge.id,
-      }));
     },
   );
 }

@@ -1,12 +1,19 @@
+import { sql } from "kysely";
 import { DAY, later } from "../../server/clock.js";
-import { findRow } from "../../server/db/rows.js";
-import { found, wrongState } from "../../server/errors.js";
+import { conflict, found, Refusal, wrongState } from "../../server/errors.js";
 import { randomToken } from "../../server/secrets.js";
 import { methodByRef, readMethod } from "./test-methods.js";
 
 const TABLE = "providerIntents";
-const DEBIT_MS = 2 * DAY;
+const DETACHED = "providerDetachedMethods";
+const BANK_MS = 2 * DAY;
 const SETTLED = { settlesAt: null, settleDueAt: null };
+const CHANGES_A_PAGE = 500;
+
+export const DISPUTE_STATUSES = ["reversed", "succeeded"];
+
+/** The statuses in which the operator has the money. */
+export const HOLDING_MONEY = ["succeeded", "refund_pending", "refund_failed"];
 
 const ending = (failureMessage = null) => ({
   status: failureMessage ? "failed" : "succeeded",
@@ -15,85 +22,151 @@ const ending = (failureMessage = null) => ({
 
 /** The stand-in provider's intents and how their status moves. */
 export function createBooks({ db, clock }) {
-  /** Changes an intent only if it still has the status `from`. */
-  const move = (id, from, changes) =>
+  const findBy = (column, value) =>
+    db.selectFrom(TABLE).selectAll().where(column, "=", value).executeTakeFirst();
+
+  /** Changes an intent only if it is still as it was read. */
+  const move = ({ id, changeSeq }, changes) =>
     db
       .updateTable(TABLE)
-      .set(changes)
+      .set({ ...changes, changeSeq: sql`default` })
       .where("id", "=", id)
-      .where("status", "=", from)
+      .where("changeSeq", "=", changeSeq)
       .returningAll()
       .executeTakeFirst();
 
-  function collect(method, amountCents, failure) {
-    if (method.kind !== "bank" || amountCents === 0)
-      return { methodRef: method.ref, ...ending(failure) };
-    const settlesAt = later(clock.now(), DEBIT_MS);
-    return { methodRef: method.ref, status: "processing", settlesAt, settleDueAt: settlesAt };
+  function awaitingBank(status) {
+    const settlesAt = later(clock.now(), BANK_MS);
+    return { status, settlesAt, settleDueAt: settlesAt };
   }
 
+  const collect = (method, amountCents, failure) => ({
+    methodRef: method.ref,
+    ...(method.kind === "bank" && amountCents > 0 ? awaitingBank("processing") : ending(failure)),
+  });
+
   async function get(id) {
-    const intent = found(await findRow(db, TABLE, id), "intent");
-    if (intent.status !== "processing" || intent.settlesAt > clock.now()) return intent;
-    await move(id, "processing", { ...ending(methodByRef(intent.methodRef).later), ...SETTLED });
+    const intent = found(await findBy("id", id), "intent");
+    if (!intent.settlesAt || intent.settlesAt > clock.now()) return intent;
+    const isDebit = intent.status === "processing";
+    const end = isDebit ? ending(methodByRef(intent.methodRef).later) : { status: "refund_failed" };
+    await move(intent, { ...end, ...SETTLED });
     return get(id);
   }
 
-  async function addOnce(idempotencyKey, values) {
-    const added = await db
-      .insertInto(TABLE)
-      .values({ id: `pi_${randomToken().slice(0, 24)}`, idempotencyKey, ...values })
-      .onConflict((conflict) => conflict.column("idempotencyKey").doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (added) return added;
-    const first = db.selectFrom(TABLE).select("id").where("idempotencyKey", "=", idempotencyKey);
-    return get((await first.executeTakeFirstOrThrow()).id);
+  /** Makes the changes that `changesFor(intent)` answers, if any. */
+  async function change(id, changesFor) {
+    const intent = await get(id);
+    const changes = changesFor(intent);
+    return changes ? ((await move(intent, changes)) ?? change(id, changesFor)) : intent;
   }
 
-  const bySecret = async (clientSecret) =>
-    found(
-      await db
-        .selectFrom(TABLE)
-        .selectAll()
-        .where("clientSecret", "=", clientSecret)
-        .executeTakeFirst(),
-      "payment",
-    );
+  // As real providers do, it refuses a key that comes back with other parameters.
+  async function addOnce(idempotencyKey, wanted, outcome) {
+    const request = JSON.stringify(Object.entries(wanted).sort());
+    const first = await findBy("idempotencyKey", idempotencyKey);
+    if (first && (first.request ?? request) !== request) {
+      throw conflict("key_in_use", "This key was used with other parameters.");
+    }
+    if (first) return get(first.id);
+    const { customerKey, amountCents, methods = [] } = wanted;
+    const id = `pi_${randomToken().slice(0, 24)}`;
+    const added = await db
+      .insertInto(TABLE)
+      .values({
+        id,
+        idempotencyKey,
+        request,
+        customerKey,
+        amountCents,
+        methods,
+        ...(await outcome()),
+      })
+      .onConflict((taken) => taken.column("idempotencyKey").doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    return added ?? addOnce(idempotencyKey, wanted, outcome);
+  }
 
-  async function confirm({ clientSecret, ...entered }) {
+  const bySecret = async (secret) => found(await findBy("clientSecret", secret), "payment");
+
+  const savedAs = (customerKey, methodRef) => (saved) => saved.and({ customerKey, methodRef });
+
+  // A program that says nothing of the bank's prompt stands for a holder who approves it.
+  async function confirm({ clientSecret, bankPrompt = "approve", ...entered }) {
     const spent = wrongState("This payment was cancelled or already made. Go back to the app.");
     const intent = await bySecret(clientSecret);
     if (intent.status !== "open") throw spent;
     const method = readMethod(entered, intent.methods, clock.now());
-    const confirmed = await move(
-      intent.id,
-      "open",
-      collect(method, intent.amountCents, method.sheet),
-    );
+    if (method.asksHolder && bankPrompt === "show") {
+      throw new Refusal(402, "confirmation_needed", "Your bank wants you to confirm this.");
+    }
+    const denied = method.asksHolder && bankPrompt === "deny";
+    const failure = denied ? "You did not confirm this payment with your bank." : method.sheet;
+    const confirmed = await move(intent, collect(method, intent.amountCents, failure));
     if (!confirmed) throw spent;
+    if (!failure)
+      await db.deleteFrom(DETACHED).where(savedAs(intent.customerKey, method.ref)).execute();
     return confirmed;
   }
 
-  function charge(key, { customerKey, amountCents, methodRef }) {
+  async function chargeOutcome({ customerKey, amountCents, methodRef }) {
     const method = methodByRef(methodRef);
-    const outcome = method
-      ? collect(method, amountCents, method.later)
-      : ending("No payment method is saved.");
-    return addOnce(key, { customerKey, amountCents, methods: [], ...outcome });
+    const detached = db.selectFrom(DETACHED).selectAll().where(savedAs(customerKey, methodRef));
+    if (!method || (await detached.executeTakeFirst())) {
+      throw new Refusal(400, "no_such_method", "This customer has no such payment method.");
+    }
+    if (method.asksHolder) return { methodRef, status: "open" };
+    return collect(method, amountCents, method.later);
   }
 
-  const changeIf = (from, status) => async (id) => (await move(id, from, { status })) ?? get(id);
+  const refund = (id, key) =>
+    change(id, ({ status, refundKeys, methodRef }) => {
+      if (!["succeeded", "refund_failed"].includes(status) || refundKeys.includes(key)) return;
+      const { refundFails } = methodByRef(methodRef);
+      const outcome = refundFails ? awaitingBank("refund_pending") : { status: "refunded" };
+      return { ...outcome, refundKeys: [...refundKeys, key] };
+    });
+
+  // A reversal also ends a refund that was on its way.
+  const decideDispute = (id, wanted) =>
+    change(id, ({ status, refundKeys }) => {
+      const holding = HOLDING_MONEY.includes(status);
+      if (!holding && status !== "reversed") throw wrongState(`This payment is ${status}.`);
+      if (wanted === "reversed") return holding && { status: "reversed", ...SETTLED };
+      return !holding && { status: refundKeys.length > 0 ? "refund_failed" : "succeeded" };
+    });
+
+  async function detachMethod(id) {
+    const intent = await get(id);
+    const { customerKey, methodRef } = intent;
+    await db
+      .insertInto(DETACHED)
+      .values({ customerKey, methodRef })
+      .onConflict((again) => again.doNothing())
+      .execute();
+    return intent;
+  }
 
   return {
     get,
     bySecret,
+    byKey: async (key) => get(found(await findBy("idempotencyKey", key), "intent").id),
     confirm,
-    charge,
-    create: (key, request) =>
-      addOnce(key, { ...request, status: "open", clientSecret: randomToken() }),
-    cancel: changeIf("open", "cancelled"),
-    refund: changeIf("succeeded", "refunded"),
-    reverse: changeIf("succeeded", "reversed"),
+    create: (key, wanted) =>
+      addOnce(key, wanted, () => ({ status: "open", clientSecret: randomToken() })),
+    charge: (key, wanted) => addOnce(key, wanted, () => chargeOutcome(wanted)),
+    cancel: (id) => change(id, ({ status }) => status === "open" && { status: "cancelled" }),
+    refund,
+    decideDispute,
+    detachMethod,
+    changesAfter: (changeSeq) =>
+      db
+        .selectFrom(TABLE)
+        .selectAll()
+        .where("changeSeq", ">", changeSeq)
+        .orderBy("changeSeq")
+        .limit(CHANGES_A_PAGE)
+        .execute(),
   };
 }

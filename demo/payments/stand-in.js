@@ -4,7 +4,7 @@ import { Refusal } from "../../server/errors.js";
 import * as s from "../../server/http/schema.js";
 import { sameSecret } from "../../server/secrets.js";
 import { sendWebhook } from "../webhooks.js";
-import { createBooks } from "./books.js";
+import { createBooks, DISPUTE_STATUSES } from "./books.js";
 import { methodByRef } from "./test-methods.js";
 
 const SHEET_FOLDER = fileURLToPath(new URL("sheet/", import.meta.url));
@@ -15,6 +15,7 @@ const secret = { clientSecret: s.text(100) };
 const hidden = (body, headers) => ({
   schema: { hide: true, ...(body && { body }), ...(headers && { headers }) },
 });
+const dispute = s.input({ status: s.oneOf(DISPUTE_STATUSES) });
 const keyed = (body) => hidden(body, s.query({ "idempotency-key": s.filledText(200) }));
 
 /**
@@ -35,8 +36,11 @@ export function createPaymentsStandIn({ db, clock, log, config, origin, deliver 
     return intent;
   }
 
+  const decideDispute = async (ref, status) => announce(await books.decideDispute(ref, status));
+
   function present({
     id,
+    idempotencyKey,
     status,
     amountCents,
     failureMessage,
@@ -47,9 +51,11 @@ export function createPaymentsStandIn({ db, clock, log, config, origin, deliver 
     const method = methodByRef(methodRef);
     return {
       ref: id,
+      key: idempotencyKey,
       status,
       amountCents,
       failureMessage,
+      customerKey,
       customerRef: `cus_${customerKey}`,
       clientSecret,
       // In the fragment, the secret stays out of logs and referrers.
@@ -77,12 +83,27 @@ export function createPaymentsStandIn({ db, clock, log, config, origin, deliver 
     );
     app.get("/intents/:ref", hidden(), onIntent(books.get));
     app.post("/intents/:ref/cancel", hidden(), onIntent(books.cancel));
-    app.post("/intents/:ref/refund", hidden(), onIntent(books.refund));
-    app.post(
-      "/intents/:ref/reverse",
-      hidden(),
-      onIntent((ref) => books.reverse(ref).then(announce)),
+    app.post("/intents/:ref/refund", hidden(), async ({ params, headers }) =>
+      present(await books.refund(params.ref, headers["idempotency-key"] ?? "")),
     );
+    app.get("/keys/:key", hidden(), async ({ params }) => present(await books.byKey(params.key)));
+    app.get(
+      "/changes",
+      { schema: { hide: true, querystring: s.query({ after: s.integer }) } },
+      async ({ query }) => {
+        const changed = await books.changesAfter(query.after);
+        return {
+          items: changed.map(present),
+          cursor: String(changed.at(-1)?.changeSeq ?? query.after),
+        };
+      },
+    );
+
+    // What banks do, for tests.
+    app.put("/intents/:ref/dispute", hidden(dispute), async ({ params, body }) =>
+      present(await decideDispute(params.ref, body.status)),
+    );
+    app.post("/intents/:ref/detach-method", hidden(), onIntent(books.detachMethod));
   }
 
   async function routes(app) {
@@ -101,6 +122,7 @@ export function createPaymentsStandIn({ db, clock, log, config, origin, deliver 
     const entered = {
       card: s.input({ number: typed, expiry: typed, cvc: typed }),
       bank: s.input({ routingNumber: typed, accountNumber: typed }),
+      bankPrompt: s.oneOf(["show", "approve", "deny"]),
     };
     app.post("/confirm", hidden(s.input(secret, entered)), async ({ body }) => {
       const { status, failureMessage } = await announce(await books.confirm(body));
@@ -109,6 +131,7 @@ export function createPaymentsStandIn({ db, clock, log, config, origin, deliver 
     });
   }
 
-  const settleDebit = async (ctx, id) => announce(await books.get(id));
-  return { routes, jobs: [{ table: "providerIntents", column: "settleDueAt", run: settleDebit }] };
+  const settle = async (ctx, id) => announce(await books.get(id));
+  const jobs = [{ table: "providerIntents", column: "settleDueAt", run: settle }];
+  return { routes, jobs, decideDispute };
 }

@@ -4,10 +4,13 @@ const DECLINED = "Your card was declined.";
 const ROUTING_NUMBER = "110000000";
 
 // `sheet` is why the method fails in the sheet, and `later` why a later charge or a debit does.
+// With `asksHolder`, the bank wants every payment confirmed by the card's holder.
 const METHODS = [
   { kind: "card", number: "4242424242424242" },
   { kind: "card", number: "4000000000000002", sheet: DECLINED },
   { kind: "card", number: "4000000000000341", later: DECLINED },
+  { kind: "card", number: "4000002760003184", asksHolder: true },
+  { kind: "card", number: "4000000000005126", refundFails: true },
   { kind: "bank", number: "000123456789" },
   { kind: "bank", number: "000222222227", later: "Your bank account has insufficient funds." },
 ].map(({ kind, number, ...behaviour }) => ({

@@ -1,6 +1,9 @@
 import { Webhook } from "standardwebhooks";
 import { Agent, request } from "undici";
 
+const KEY_IN_USE = 409;
+const REFUSED_FOR_GOOD = [400, 402, 404, 422];
+
 /**
  * The adapter for a provider that speaks the stand-in's HTTP API. docs/payments.md says what each
  * function must do; `PAYMENTS_ADAPTER` names another file with the same default export.
@@ -22,20 +25,37 @@ export default function createPaymentsAdapter(config) {
       signal: AbortSignal.timeout(config.paymentsTimeoutMs),
     });
     const answer = await response.body.text();
-    if (response.statusCode !== 200)
-      throw new Error(`The provider answered ${response.statusCode}`);
-    return JSON.parse(answer);
+    const { statusCode } = response;
+    if (statusCode === 200) return JSON.parse(answer);
+    throw Object.assign(new Error(`The provider answered ${statusCode}`), { statusCode });
   }
+
+  /** The provider refuses a key that it knows with other parameters, so then its intent is fetched. */
+  const add = (path, { key, ...body }) =>
+    call("POST", path, { key, body }).catch((error) => {
+      if (error.statusCode !== KEY_IN_USE) throw error;
+      return call("GET", `keys/${encodeURIComponent(key)}`);
+    });
+
+  const charge = (wanted) =>
+    add("charges", wanted).catch((error) => {
+      if (!REFUSED_FOR_GOOD.includes(error.statusCode)) throw error;
+      return {
+        status: "failed",
+        failureMessage: "Your saved payment method can no longer be used.",
+      };
+    });
 
   const intentPath = (ref) => `intents/${encodeURIComponent(ref)}`;
 
   return {
-    createIntent: ({ key, ...body }) => call("POST", "intents", { key, body }),
-    charge: ({ key, ...body }) => call("POST", "charges", { key, body }),
+    createIntent: (wanted) => add("intents", wanted),
+    charge,
     get: (ref) => call("GET", intentPath(ref)),
     cancel: (ref) => call("POST", `${intentPath(ref)}/cancel`),
-    refund: (ref) => call("POST", `${intentPath(ref)}/refund`),
-    readWebhook: (body, headers) => ({ key: webhooks.verify(body, headers).key }),
+    refund: (ref, key) => call("POST", `${intentPath(ref)}/refund`, { key }),
+    changes: (cursor) => call("GET", `changes?after=${encodeURIComponent(cursor ?? 0)}`),
+    readWebhook: (body, headers) => webhooks.verify(body, headers),
     close: () => dispatcher.destroy(),
   };
 }

@@ -2,7 +2,7 @@
 export function breakProvider(
   t,
   provider,
-  calls = ["createIntent", "charge", "get", "cancel", "refund"],
+  calls = ["createIntent", "charge", "get", "cancel", "refund", "changes"],
 ) {
   const mocks = calls.map((call) =>
     t.mock.method(provider, call, () => Promise.reject(new Error("down"))),
@@ -12,16 +12,31 @@ export function breakProvider(
 
 /** Drops the payment provider's webhooks for the rest of a test. */
 export const dropWebhooks = (t, { ctx }) =>
-  t.mock.method(ctx.providers.payments, "readWebhook", () => ({ key: "none" }));
+  t.mock.method(ctx.providers.payments, "readWebhook", () => ({}));
 
-/** Has the customer's bank take a payment back. */
-export async function reversePayment({ ctx: { config } }, { providerRef }) {
-  const response = await fetch(`${config.paymentsUrl}/v1/intents/${providerRef}/reverse`, {
-    method: "POST",
-    headers: { authorization: `Bearer ${config.paymentsApiKey}` },
+async function actAsBank({ ctx: { config } }, method, path, body) {
+  const response = await fetch(`${config.paymentsUrl}/v1/intents/${path}`, {
+    method,
+    headers: {
+      authorization: `Bearer ${config.paymentsApiKey}`,
+      "content-type": "application/json",
+    },
+    body: JSON.stringify(body),
   });
   return response.json();
 }
+
+/** Has the customer's bank take a payment back. */
+export const reversePayment = (server, { providerRef }) =>
+  actAsBank(server, "PUT", `${providerRef}/dispute`, { status: "reversed" });
+
+/** Has the bank give a reversed payment back to the operator. */
+export const winDispute = (server, { providerRef }) =>
+  actAsBank(server, "PUT", `${providerRef}/dispute`, { status: "succeeded" });
+
+/** Ends the saved method that made a payment, until its customer enters it again. */
+export const detachMethod = (server, { providerRef }) =>
+  actAsBank(server, "POST", `${providerRef}/detach-method`, {});
 
 /** The provider's own status for a payment. */
 export async function providerStatus({ staff }, { providerRef }) {

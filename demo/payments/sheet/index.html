@@ -52,6 +52,12 @@
         <span id="problem" role="alert"></span>
         <button type="submit" name="pay">Pay</button>
       </form>
+      <section id="bank-prompt" aria-labelledby="bank-asks" hidden>
+        <h2 id="bank-asks" tabindex="-1">Your bank asks: is this you?</h2>
+        <p>A real bank would send you a code or ask in its app.</p>
+        <button type="button" value="approve">Yes, confirm</button>
+        <button type="button" value="deny">No, decline</button>
+      </section>
       <p id="outcome" role="status">Loading…</p>
       <button type="button" id="reload" hidden>Try again</button>
     </main>

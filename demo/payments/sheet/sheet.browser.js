@@ -4,6 +4,7 @@ const problem = document.querySelector("#problem");
 const outcome = document.querySelector("#outcome");
 const clientSecret = location.hash.slice(1);
 const reload = document.querySelector("#reload");
+const bankPrompt = document.querySelector("#bank-prompt");
 const TIMEOUT_MS = 15_000;
 const NO_ANSWER = {
   code: "no_answer",
@@ -55,20 +56,33 @@ function showProblem({ code, message, fields = {} }) {
   wrong?.focus();
 }
 
-form.addEventListener("submit", async (event) => {
-  event.preventDefault();
+async function confirm(button, promptAnswer) {
   const inputs = [...form.elements[chosenKind].elements];
-  form.elements.pay.disabled = true;
+  button.disabled = true;
   const entered = Object.fromEntries(inputs.map(({ name, value }) => [name, value]));
-  const { error } = await post("confirm", { [chosenKind]: entered });
-  form.elements.pay.disabled = false;
+  const { error } = await post("confirm", { [chosenKind]: entered, bankPrompt: promptAnswer });
+  button.disabled = false;
+  form.hidden = error?.code === "confirmation_needed";
+  bankPrompt.hidden = !form.hidden;
+  if (form.hidden) {
+    bankPrompt.querySelector("h2").focus();
+    return;
+  }
   if (error && !["card_declined", "wrong_state"].includes(error.code)) {
     showProblem(error);
     return;
   }
   finish(error?.message ?? "Thank you. Checking your payment…");
   tellApp(error?.code === "card_declined" ? "declined" : "submitted");
+}
+
+form.addEventListener("submit", (event) => {
+  event.preventDefault();
+  confirm(form.elements.pay, "show");
 });
+for (const button of bankPrompt.querySelectorAll("button")) {
+  button.addEventListener("click", () => confirm(button, button.value));
+}
 
 // A new intent's address differs only in its fragment, which loads no new page by itself.
 addEventListener("hashchange", () => location.reload());

@@ -101,11 +101,20 @@ input {
 #problem.unsure {
   color: #b45309;
 }
+#bank-prompt {
+  text-align: center;
+}
+h2 {
+  margin: 24px 0 0;
+  outline: 0;
+  font-size: 18px;
+}
 #outcome {
   font-weight: 600;
   text-align: center;
 }
 [type="submit"],
+#bank-prompt button,
 #reload {
   width: 100%;
   min-height: 54px;
@@ -113,4 +122,7 @@ input {
   border-radius: 20px;
   background: #fa6205;
   font-size: 16px;
+}
+#bank-prompt [value="deny"] {
+  background: #f4f4f5;
 }

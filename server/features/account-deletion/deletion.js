@@ -7,7 +7,7 @@ import { withAccount } from "../accounts/lock.js";
 import { balanceOf } from "../billing/balance.js";
 import { cancelAndRefund, closeOpenPayment } from "../checkout/holds.js";
 import { eraseLink } from "../driver-link/status.js";
-import { pendingPayments } from "../payments/payments.js";
+import { pendingPayments } from "../payments/marks.js";
 import { findOpenSubscription } from "../subscriptions/subscriptions.js";
 
 // In an order that their references allow. Contracts, bills and payments stay.
@@ -46,7 +46,7 @@ const EMPTY_PROFILE = {
 const moneyPending = () =>
   conflict(
     "balance_due",
-    "A payment is still on its way. You can delete your account once it settles.",
+    "A payment or refund is still on its way. You can delete your account once it settles.",
   );
 
 /** Refuses while anything is unsettled, and otherwise answers the user's hold, if any. */
@@ -60,8 +60,8 @@ async function requireSettled(db, user) {
       "You have an active subscription. You can delete your account once the car is returned.",
     );
   }
-  const { balanceDueCents, paymentPending } = await balanceOf(db, user);
-  if (paymentPending) throw moneyPending();
+  const { balanceDueCents, paymentPending, refundPending } = await balanceOf(db, user);
+  if (paymentPending || refundPending) throw moneyPending();
   if (balanceDueCents > 0) {
     throw conflict(
       "balance_due",

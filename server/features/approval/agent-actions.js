@@ -22,7 +22,7 @@ async function earlierLimit(trx, userId) {
 
 export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, reason, seen }) {
   const { userId } = found(await findRow(ctx.db, "licenseScans", scanId), "license scan");
-  return withUserLock(ctx, userId, async (trx, user) => {
+  const decided = await withUserLock(ctx, userId, async (trx, user) => {
     const before = found(await findRow(trx, "licenseScans", scanId), "license scan");
     const { superseded, dob } = before;
     if (superseded) throw wrongState("This customer has sent a newer scan. Decide on that one.");
@@ -56,4 +56,6 @@ export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, 
     });
     return scan;
   });
+  if (decision === "declined") await ctx.settlement.userDeclined(ctx, userId);
+  return decided;
 }

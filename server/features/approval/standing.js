@@ -32,8 +32,8 @@ export async function requireApproval(ctx, db, user) {
   await requireValidLicense(ctx, db, user);
 }
 
-/** A scan that still waits, such as a renewal, neither stops a handover nor lifts a decline. */
-export async function requireFitForHandover(ctx, db, user) {
+/** A scan that still waits, such as a renewal, is no decline and lifts none. */
+export async function isDeclined(db, user) {
   const lastDecided = await db
     .selectFrom("licenseScans")
     .select("decision")
@@ -41,7 +41,11 @@ export async function requireFitForHandover(ctx, db, user) {
     .where("decision", "<>", "pending")
     .orderBy("seq", "desc")
     .executeTakeFirst();
-  if (lastDecided?.decision === "declined") {
+  return lastDecided?.decision === "declined";
+}
+
+export async function requireFitForHandover(ctx, db, user) {
+  if (await isDeclined(db, user)) {
     throw conflict("not_approved", "This customer has since been declined. Cancel and refund.");
   }
   await requireValidLicense(ctx, db, user);

@@ -1,17 +1,18 @@
+import { sql } from "kysely";
 import { remainingBills } from "../../../rules/billing.js";
+import { formatMoney } from "../../../rules/money.js";
 import { findRow } from "../../db/rows.js";
-import { countAttempt } from "../accounts/attempts.js";
-import { withAccount } from "../accounts/lock.js";
-import { pendingPayments, syncPayments } from "../payments/payments.js";
-import { chargeDebts, collectableBills, raiseBills } from "./bills.js";
+import { conflict } from "../../errors.js";
+import { todayFor } from "../subscriptions/subscriptions.js";
+import { NO_PAYMENT_ON_ITS_WAY, owedBills } from "./bills.js";
+
+const total = (bills) => bills.reduce((sum, bill) => sum + bill.amountCents, 0);
 
 /** Days of a returned car that no bill covers yet. */
 export const unbilledCents = (subscription) =>
-  subscription.state === "returned"
-    ? remainingBills(subscription).reduce((sum, bill) => sum + bill.amountCents, 0)
-    : 0;
+  subscription.state === "returned" ? total(remainingBills(subscription)) : 0;
 
-const returnedUnbilled = (db, userId) =>
+export const returnedUnbilled = (db, userId) =>
   db
     .selectFrom("subscriptions")
     .selectAll()
@@ -20,36 +21,41 @@ const returnedUnbilled = (db, userId) =>
     .where("nextChargeDate", "is not", null)
     .execute();
 
+/** What has fallen due and is not paid yet, whether or not a payment is on its way. */
+export async function debtCents(ctx, db, userId) {
+  const raised = await owedBills(db, userId).where("dueAt", "<=", ctx.clock.now()).execute();
+  const awaitingSweep = (await returnedUnbilled(db, userId)).flatMap((subscription) =>
+    remainingBills(subscription).filter(({ dueDate }) => dueDate <= todayFor(ctx, subscription)),
+  );
+  return total([...raised, ...awaitingSweep]);
+}
+
+/** Refuses someone in debt. `explain(amount)` words it for whoever is asking. */
+export async function requireNoDebt(ctx, db, userId, explain) {
+  const cents = await debtCents(ctx, db, userId);
+  if (cents > 0) throw conflict("balance_due", explain(formatMoney(cents)), { debtCents: cents });
+}
+
 export async function balanceOf(db, user) {
-  const bills = await collectableBills(db, user.id).execute();
-  const unbilled = (await returnedUnbilled(db, user.id)).map(unbilledCents);
-  const pending = await pendingPayments(db)
+  const bills = await owedBills(db, user.id).select(NO_PAYMENT_ON_ITS_WAY.as("payable")).execute();
+  const unbilled = (await returnedUnbilled(db, user.id)).flatMap(remainingBills);
+  const unsettled = await db
+    .selectFrom("payments")
+    .select("stage")
     .where("userId", "=", user.id)
-    .where((payment) =>
-      payment.or([payment("billId", "is not", null), payment("providerStatus", "=", "processing")]),
-    )
-    .executeTakeFirst();
-  const amounts = [...bills.map((bill) => bill.amountCents), ...unbilled];
+    .where(sql`stage in ('checking', 'processing', 'refund_pending')`)
+    .execute();
+  const has = (wanted) => unsettled.some(({ stage }) => stage === wanted);
+  const pendingStage = ["checking", "processing"].find(has) ?? null;
   return {
     method: user.methodRef && { kind: user.methodKind, label: user.methodLabel },
-    balanceDueCents: amounts.reduce((sum, cents) => sum + cents, 0),
-    paymentPending: Boolean(pending),
+    balanceDueCents: total([...bills.filter(({ payable }) => payable), ...unbilled]),
+    pendingCents: total(bills.filter(({ payable }) => !payable)),
+    paymentPending: Boolean(pendingStage),
+    pendingStage,
+    refundPending: has("refund_pending"),
   };
 }
 
 export const readBalance = async ({ db }, userId) =>
   balanceOf(db, await findRow(db, "users", userId));
-
-/** Charges all that is owed, a returned car's last days included. */
-export async function payNow(ctx, userId) {
-  await countAttempt(ctx, `pay ${userId}`, { max: 10, minutes: 60 });
-  const payments = await withAccount(ctx, userId, async (trx, user) => {
-    const opened = await chargeDebts(ctx, trx, user);
-    for (const subscription of await returnedUnbilled(trx, userId)) {
-      opened.push(...(await raiseBills(ctx, trx, subscription, user, { early: true })));
-    }
-    return opened;
-  });
-  await syncPayments(ctx, payments);
-  return readBalance(ctx, userId);
-}

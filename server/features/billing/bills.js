@@ -1,14 +1,15 @@
 import { sql } from "kysely";
-import { MAX_ATTEMPTS, nextBill, RETRY_AFTER_DAYS } from "../../../rules/billing.js";
-import { addDays, formatDay } from "../../../rules/days.js";
-import { formatMoney } from "../../../rules/money.js";
-import { dayIn, HOUR, later, midnightIn } from "../../clock.js";
+import { nextBill } from "../../../rules/billing.js";
+import { HOUR, later, midnightIn } from "../../clock.js";
 import { findRow, insertRow, updateRow } from "../../db/rows.js";
-import { notify } from "../notifications/notify.js";
-import { openPayment } from "../payments/payments.js";
-import { amend, raiseFlag, todayFor, withoutFlag } from "../subscriptions/subscriptions.js";
+import { giveUpPayments, openPayment } from "../payments/marks.js";
+import { amend, todayFor } from "../subscriptions/subscriptions.js";
 
-const NO_RETRY = { retryOn: null, retryAt: null };
+export const NO_RETRY = { retryOn: null, retryAt: null };
+
+/** For a query on bills. A sheet that is only open is not a payment on its way. */
+export const NO_PAYMENT_ON_ITS_WAY = sql`not exists (select from payments
+  where bill_id = bills.id and status = 'pending' and stage <> 'open' and not refund_due)`;
 
 /** The columns that say when a subscription is next billed. Set them whenever its dates change. */
 export function billingSchedule(subscription) {
@@ -17,36 +18,59 @@ export function billingSchedule(subscription) {
   return { nextChargeDate, billDueAt };
 }
 
-/** Bills that are owed and have no payment on its way. */
-export const collectableBills = (db, userId) =>
+export const owedBills = (db, userId) =>
   db
     .selectFrom("bills")
     .selectAll()
     .where("userId", "=", userId)
     .where("status", "=", "owed")
-    .where(sql`not exists (select from payments where bill_id = bills.id and status = 'pending')`)
-    .orderBy("createdAt");
+    .orderBy("dueAt")
+    .orderBy("fromDate");
+
+export const collectableBills = (db, userId) => owedBills(db, userId).where(NO_PAYMENT_ON_ITS_WAY);
+
+/** The bill that covers `fromDate`, or without one the upfront fee's, which only a reversal raises. */
+export const findBill = (db, { subscriptionId, fromDate }) =>
+  db
+    .selectFrom("bills")
+    .selectAll()
+    .where("subscriptionId", "=", subscriptionId)
+    .where(
+      fromDate ? sql`from_date <= ${fromDate} and ${fromDate} < until_date` : sql`kind = 'upfront'`,
+    )
+    .executeTakeFirst();
+
+export const billOf = (db, { billId, subscriptionId }) =>
+  billId ? findRow(db, "bills", billId) : findBill(db, { subscriptionId });
+
+export const closeBill = (trx, bill, status) =>
+  updateRow(trx, "bills", bill.id, { status, ...NO_RETRY });
+
+export const paymentFor = ({ id, subscriptionId, userId, kind, fromDate, amountCents }) => ({
+  billId: id,
+  subscriptionId,
+  userId,
+  kind,
+  fromDate,
+  amountCents,
+});
 
 // Only `scheduled` tries count towards the three; the user's own come on top.
-const openCharge = (ctx, trx, bill, user, scheduled) =>
-  openPayment(ctx, trx, {
-    billId: bill.id,
-    subscriptionId: bill.subscriptionId,
-    userId: user.id,
-    kind: bill.kind,
-    amountCents: bill.amountCents,
-    methodRef: user.methodRef,
-    methodLabel: user.methodLabel,
-    scheduled,
-  });
+export const openCharge = (ctx, trx, bill, { methodRef, methodLabel }, scheduled) =>
+  openPayment(ctx, trx, { ...paymentFor(bill), methodRef, methodLabel, scheduled });
 
-/** Bills the days that have fallen due, or with `early` all that are left, and opens their charges. */
+/**
+ * Bills the days that have fallen due and opens their charges. With `early` it also bills all that
+ * are left, whose scheduled tries still begin on their due day.
+ */
 export async function raiseBills(ctx, trx, subscription, user, { early = false } = {}) {
   const today = todayFor(ctx, subscription);
   const payments = [];
   let billed = subscription;
   for (let due = nextBill(billed); due && (early || due.dueDate <= today); due = nextBill(billed)) {
-    const { fromDate, untilDate, amountCents } = due;
+    const { fromDate, untilDate, amountCents, dueDate } = due;
+    const dueAt = midnightIn(subscription.timeZone, dueDate);
+    const owed = amountCents > 0;
     const bill = await insertRow(trx, "bills", {
       subscriptionId: subscription.id,
       userId: user.id,
@@ -54,22 +78,31 @@ export async function raiseBills(ctx, trx, subscription, user, { early = false }
       fromDate,
       untilDate,
       amountCents,
-      status: amountCents > 0 ? "owed" : "paid",
+      status: owed ? "owed" : "paid",
+      dueAt,
+      ...(owed && dueDate > today && { retryOn: dueDate, retryAt: dueAt }),
       createdAt: ctx.clock.now(),
     });
-    if (amountCents > 0) payments.push(await openCharge(ctx, trx, bill, user, true));
+    if (owed && dueDate <= today) payments.push(await openCharge(ctx, trx, bill, user, true));
     billed = { ...billed, billedUntil: untilDate };
   }
   await amend(trx, subscription, { billedUntil: billed.billedUntil, ...billingSchedule(billed) });
   return payments;
 }
 
-export async function chargeDebts(ctx, trx, user) {
+/** Opens a charge for each of these collectable bills, in place of any sheet left open for it. */
+export async function chargeBills(ctx, trx, bills, user, { scheduled = false } = {}) {
   const payments = [];
-  for (const bill of await collectableBills(trx, user.id).execute()) {
-    payments.push(await openCharge(ctx, trx, bill, user, false));
+  for (const bill of bills) {
+    payments.push(...(await giveUpPayments(ctx, trx, { billId: bill.id, stage: "open" })));
+    payments.push(await openCharge(ctx, trx, bill, user, scheduled));
   }
   return payments;
+}
+
+export async function chargeDebts(ctx, trx, user) {
+  const due = collectableBills(trx, user.id).where("dueAt", "<=", ctx.clock.now());
+  return chargeBills(ctx, trx, await due.execute(), user);
 }
 
 /** Makes a bill's next scheduled try, if its day has come and no other is on its way. */
@@ -85,63 +118,7 @@ export async function retryBill(ctx, trx, billId, subscription, user) {
   const bill = await collectableBills(trx, user.id).where("id", "=", billId).executeTakeFirst();
   if (!bill) return wait(later(ctx.clock.now(), HOUR));
   await updateRow(trx, "bills", billId, NO_RETRY);
-  return [await openCharge(ctx, trx, bill, user, true)];
-}
-
-export async function chargeSucceeded(trx, payment, subscription) {
-  await updateRow(trx, "bills", payment.billId, { status: "paid", ...NO_RETRY });
-  if (!subscription.flags.includes("unpaid")) return;
-  const stillUnpaid = await trx
-    .selectFrom("bills")
-    .select("id")
-    .where("subscriptionId", "=", subscription.id)
-    .where("status", "=", "owed")
-    .where("failures", ">=", MAX_ATTEMPTS)
-    .executeTakeFirst();
-  if (!stillUnpaid) await amend(trx, subscription, { flags: withoutFlag("unpaid") });
-}
-
-export async function chargeFailed(ctx, trx, payment, subscription, user) {
-  let bill = await findRow(trx, "bills", payment.billId);
-  if (payment.scheduled) {
-    const { timeZone } = subscription;
-    const failures = bill.failures + 1;
-    const retryOn = addDays(dayIn(timeZone, payment.createdAt), RETRY_AFTER_DAYS);
-    const retry = failures < MAX_ATTEMPTS && { retryOn, retryAt: midnightIn(timeZone, retryOn) };
-    bill = await updateRow(trx, "bills", bill.id, { failures, ...retry });
-    if (!retry) await raiseFlag(trx, subscription, "unpaid");
-  }
-  const next = bill.retryOn
-    ? `We will try again on ${formatDay(bill.retryOn)}. You can change your payment method before then.`
-    : "Change your payment method or choose Pay now in Payments.";
-  await notify(ctx, trx, user, {
-    kind: "payment_failed",
-    title: `Your payment of ${formatMoney(payment.amountCents)} failed`,
-    body: `${payment.failureMessage ?? "It was given back."} ${next}`,
-  });
-}
-
-/** A disputed payment is owed again, but is not charged again unless the user asks. */
-export async function paymentReversed(ctx, trx, payment, subscription, user) {
-  const { billId, kind, amountCents } = payment;
-  if (billId) {
-    await updateRow(trx, "bills", billId, { status: "owed" });
-  } else if (amountCents > 0) {
-    const owner = { subscriptionId: subscription.id, userId: user.id };
-    await insertRow(trx, "bills", {
-      ...owner,
-      kind,
-      amountCents,
-      status: "owed",
-      createdAt: ctx.clock.now(),
-    });
-  }
-  await raiseFlag(trx, subscription, "reversed");
-  await notify(ctx, trx, user, {
-    kind: "payment_failed",
-    title: `Your payment of ${formatMoney(amountCents)} was reversed`,
-    body: "Your bank took it back, so it is owed again. Choose Pay now in Payments.",
-  });
+  return chargeBills(ctx, trx, [bill], user, { scheduled: true });
 }
 
 export const voidBills = (trx, subscription) =>

@@ -1,12 +1,27 @@
 import { sql } from "kysely";
 import * as s from "../../http/schema.js";
 
+export const paymentStage = s.oneOf([
+  "open",
+  "checking",
+  "processing",
+  "succeeded",
+  "failed",
+  "cancelled",
+  "reversed",
+  "refund_pending",
+  "refund_failed",
+  "refunded",
+]);
+
 export const Payment = s.record({
   id: s.id,
   subscriptionId: s.id,
   kind: s.oneOf(["upfront", "monthly"]),
   amountCents: s.integer,
   status: s.oneOf(["pending", "succeeded", "failed", "refunded"]),
+  stage: paymentStage,
+  flagged: s.boolean,
   processing: s.boolean,
   providerRef: s.nullable(s.string),
   failureMessage: s.nullable(s.string),

@@ -2,13 +2,18 @@ import { pageOf } from "../../db/paging.js";
 import { ownedBy } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { syncPayment } from "../payments/payments.js";
-import { payNow, readBalance } from "./balance.js";
+import { PaymentSheet, withPublicUrl } from "../payments/routes.js";
+import { readBalance } from "./balance.js";
+import { billIntent, payNow } from "./pay-now.js";
 import { Payment, paymentRecords } from "./payment-records.js";
 
 const Balance = s.record({
   method: s.nullable(s.record({ kind: s.oneOf(["card", "bank"]), label: s.string })),
   balanceDueCents: s.integer,
+  pendingCents: s.integer,
   paymentPending: s.boolean,
+  pendingStage: s.nullable(s.oneOf(["checking", "processing"])),
+  refundPending: s.boolean,
 });
 
 export async function billingRoutes(app, { ctx }) {
@@ -43,5 +48,11 @@ export async function billingRoutes(app, { ctx }) {
 
   app.post("/billing/pay", s.route("Pay now all that I owe", { reply: Balance }), ({ user }) =>
     payNow(ctx, user.id),
+  );
+
+  app.post(
+    "/billing/payment-intent",
+    s.route("Open the provider's sheet to pay my oldest bill", { reply: PaymentSheet }),
+    async (request) => withPublicUrl(ctx, request, await billIntent(ctx, request.user.id)),
   );
 }

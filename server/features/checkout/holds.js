@@ -1,17 +1,15 @@
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
-import { DAY, later } from "../../clock.js";
 import { conflict, wrongState } from "../../errors.js";
-import { abandonPayments, refundPayments, syncPayments } from "../payments/payments.js";
+import { dropSettledFlags } from "../billing/flags.js";
+import { abandonPayments, giveUpPayments } from "../payments/marks.js";
+import { syncPayments } from "../payments/payments.js";
 import {
   amend,
   findOwnSubscription,
   moveTo,
-  raiseFlag,
   requireState,
   withSubscription,
 } from "../subscriptions/subscriptions.js";
-
-export const SLOW_DEBIT_MS = 7 * DAY;
 
 export const isHold = (subscription) => HOLD_STATES.includes(subscription.state);
 
@@ -34,15 +32,20 @@ export function requireLiveHold(ctx, subscription) {
 /** Asks the provider to cancel a hold's open payment, which may show that it was paid after all. */
 export async function closeOpenPayment(ctx, id, wanted = isHold) {
   const payments = await withSubscription(ctx, id, (trx, subscription) =>
-    wanted(subscription) ? abandonPayments(ctx, trx, id) : [],
+    wanted(subscription) ? abandonPayments(ctx, trx, { subscriptionId: id }) : [],
   );
   await syncPayments(ctx, payments);
 }
 
 /** Cancels and frees the car. Whatever money has come or still comes is given back. */
 export async function cancelAndRefund(ctx, trx, subscription, cancelReason) {
-  const payments = await refundPayments(ctx, trx, subscription.id);
-  await moveTo(ctx, trx, subscription, "cancelled", { cancelReason, holdDueAt: null, flags: [] });
+  const payments = await giveUpPayments(ctx, trx, { subscriptionId: subscription.id });
+  await moveTo(ctx, trx, subscription, "cancelled", {
+    cancelReason,
+    holdDueAt: null,
+    debitSince: null,
+  });
+  await dropSettledFlags(trx, subscription);
   return payments;
 }
 
@@ -57,21 +60,11 @@ export async function cancelHold(ctx, userId, id) {
   });
 }
 
-async function watchDebit(ctx, trx, subscription) {
-  const flagAt = later(subscription.debitSince, SLOW_DEBIT_MS);
-  const slow = flagAt <= ctx.clock.now();
-  if (slow) await raiseFlag(trx, subscription, "slow_debit");
-  return slow ? null : flagAt;
-}
-
 export async function expireHold(ctx, id) {
   await closeOpenPayment(ctx, id, (subscription) => isOverdue(ctx, subscription));
   await withSubscription(ctx, id, async (trx, subscription) => {
     if (isOverdue(ctx, subscription)) return cancelAndRefund(ctx, trx, subscription, "expired");
-    if (!isHold(subscription)) return amend(trx, subscription, { holdDueAt: null });
-    const holdDueAt = subscription.debitSince
-      ? await watchDebit(ctx, trx, subscription)
-      : subscription.holdExpiresAt;
-    return amend(trx, subscription, { holdDueAt });
+    const timed = isHold(subscription) && !subscription.debitSince;
+    return amend(trx, subscription, { holdDueAt: timed ? subscription.holdExpiresAt : null });
   });
 }

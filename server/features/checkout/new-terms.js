@@ -3,7 +3,7 @@ import { transaction } from "../../db/transaction.js";
 import { recordAudit } from "../audit/audit.js";
 import { addTerms, currentTerms } from "../contracts/terms.js";
 import { notify } from "../notifications/notify.js";
-import { findPendingPayment } from "../payments/payments.js";
+import { findPendingPayment } from "../payments/marks.js";
 import { moveTo, withSubscription } from "../subscriptions/subscriptions.js";
 import { closeOpenPayment } from "./holds.js";
 

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import PQueue from "p-queue";
 import { MINUTE } from "../../clock.js";
-import { pendingPayments } from "../payments/payments.js";
+import { pendingPayments } from "../payments/marks.js";
 import { expireHold } from "./holds.js";
 
 const WAIT_MS = 2000;

@@ -1,6 +1,5 @@
-import { publicUrl } from "../../http/origin.js";
 import * as s from "../../http/schema.js";
-import { Sheet } from "../payments/routes.js";
+import { PaymentSheet, withPublicUrl } from "../payments/routes.js";
 import { describeSubscription } from "../overview/present.js";
 import { Subscription, subscriptionRoute } from "../subscriptions/schemas.js";
 import { cancelHold } from "./holds.js";
@@ -62,11 +61,11 @@ export async function checkoutRoutes(app, { ctx }) {
     "/subscriptions/:id/payment-intent",
     s.route("The open intent for the upfront amount, or a new one after a failure", {
       params: s.idParams,
-      reply: s.record({ paymentId: s.id, ...Sheet }),
+      reply: PaymentSheet,
     }),
     async (request) => {
       const intent = await upfrontIntent(ctx, request.user.id, request.params.id);
-      return { ...intent, sheetUrl: publicUrl(ctx.config, request, intent.sheetUrl) };
+      return withPublicUrl(ctx, request, intent);
     },
   );
 }

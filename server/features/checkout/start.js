@@ -7,9 +7,10 @@ import { findRow, lockRow } from "../../db/rows.js";
 import { conflict, found, tooOften } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
 import { requireApproval } from "../approval/standing.js";
+import { requireNoDebt } from "../billing/balance.js";
 import { vehicleDescription } from "../catalog/schemas.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
-import { findPendingPayment } from "../payments/payments.js";
+import { findPendingPayment } from "../payments/marks.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
 import { cancelAndRefund, closeOpenPayment, isHold, isOverdue } from "./holds.js";
 
@@ -83,6 +84,12 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
   }
   if (open && isHold(open) && open.vehicleId === vehicleId && !replace) return { draft: open };
   if (open && (!replace || !isHold(open) || open.debitSince)) throw refuseAsOpen(open);
+  await requireNoDebt(
+    ctx,
+    trx,
+    user.id,
+    (owed) => `You owe ${owed}. You can start a car once that is paid: see Payments.`,
+  );
 
   const { vehicle, market } = await claimVehicle(trx, vehicleId, open);
   const price = agreePrice(vehicle, user, seen);

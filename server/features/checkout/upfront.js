@@ -1,26 +1,26 @@
 import { formatMoney } from "../../../rules/money.js";
 import { vehicleName } from "../../../rules/vehicle.js";
-import { later } from "../../clock.js";
 import { findRow, updateRow } from "../../db/rows.js";
-import { wrongState } from "../../errors.js";
+import { conflict } from "../../errors.js";
 import { countAttempt } from "../accounts/attempts.js";
+import { isDeclined } from "../approval/standing.js";
 import { notify } from "../notifications/notify.js";
-import { findPendingPayment, openPayment, syncPayment } from "../payments/payments.js";
-import { providerUnavailable } from "../payments/provider.js";
+import { findPendingPayment, openPayment } from "../payments/marks.js";
+import { openSheet } from "../payments/payments.js";
 import {
   amend,
+  findOpenSubscription,
   findOwnSubscription,
   moveTo,
   requireState,
-  withoutFlag,
   withOwnSubscription,
 } from "../subscriptions/subscriptions.js";
 import {
   cancelAndRefund,
+  closeOpenPayment,
   debitOnItsWay,
   isOverdue,
   requireLiveHold,
-  SLOW_DEBIT_MS,
 } from "./holds.js";
 import { applyNewTerms, hasOldTerms, reopenIfOutdated } from "./new-terms.js";
 import { termsChanged } from "./sign.js";
@@ -30,6 +30,12 @@ const findOrOpenPayment = (ctx, userId, id) =>
     requireLiveHold(ctx, subscription);
     if (subscription.debitSince) throw debitOnItsWay();
     requireState(subscription, ["signed"], "pay");
+    if (await isDeclined(trx, user)) {
+      throw conflict(
+        "not_approved",
+        "Your license is no longer approved, so you cannot pay for this car.",
+      );
+    }
     if (await hasOldTerms(trx, subscription)) throw termsChanged();
     const open = await findPendingPayment(trx, id);
     return (
@@ -39,6 +45,7 @@ const findOrOpenPayment = (ctx, userId, id) =>
         userId,
         kind: "upfront",
         amountCents: subscription.upfrontCents,
+        inSheet: true,
         cardOnly: user.cardOnly,
       })
     );
@@ -53,42 +60,40 @@ export async function upfrontIntent(ctx, userId, id) {
     // Asking the provider may have shown that it is paid, and then it keeps its terms.
     if ((await findRow(ctx.db, "subscriptions", id)).state === "draft") throw termsChanged();
   }
-  // The provider may say that the open one has ended meanwhile; the second round then knows.
-  for (let round = 0; round < 2; round += 1) {
-    const opened = await findOrOpenPayment(ctx, userId, id);
-    const { payment, intent } = await syncPayment(ctx, opened.id);
-    if (!intent) throw providerUnavailable();
-    if (payment.providerStatus === "open") {
-      return {
-        paymentId: payment.id,
-        clientSecret: intent.clientSecret,
-        sheetUrl: intent.sheetUrl,
-      };
-    }
-  }
-  throw wrongState("This payment has just changed. Please try again.");
+  return openSheet(ctx, () => findOrOpenPayment(ctx, userId, id));
 }
 
-export function upfrontProcessing(ctx, trx, subscription) {
-  const debitSince = ctx.clock.now();
-  return amend(trx, subscription, { debitSince, holdDueAt: later(debitSince, SLOW_DEBIT_MS) });
+/** Closes the sheet of someone who has just been declined. */
+export async function stopDeclinedCheckout(ctx, userId) {
+  const open = await findOpenSubscription(ctx.db, userId);
+  if (open) await closeOpenPayment(ctx, open.id);
 }
 
-const DEBIT_OVER = { debitSince: null, flags: withoutFlag("slow_debit") };
-
-export async function upfrontSucceeded(ctx, trx, payment, subscription, user) {
-  await moveTo(ctx, trx, subscription, "paid", { ...DEBIT_OVER, holdDueAt: null });
+async function turnDown(ctx, trx, subscription, user) {
+  await cancelAndRefund(ctx, trx, subscription, "declined");
   await notify(ctx, trx, user, {
-    kind: "payment_succeeded",
-    title: `The ${vehicleName(subscription.vehicle)} is yours`,
-    body: `We received your ${formatMoney(payment.amountCents)}. Choose a pickup or delivery time.`,
+    kind: "subscription_cancelled",
+    title: `We cannot give you the ${vehicleName(subscription.vehicle)}`,
+    body: "Your license is no longer approved. What you paid will be refunded.",
   });
 }
 
-async function debitFailed(ctx, trx, payment, subscription, user) {
+async function upfrontSucceeded(ctx, trx, { payment, subscription, user }) {
+  if (await isDeclined(trx, user)) return turnDown(ctx, trx, subscription, user);
+  await moveTo(ctx, trx, subscription, "paid", { debitSince: null, holdDueAt: null });
+  const receipt =
+    payment.amountCents > 0 ? `We received your ${formatMoney(payment.amountCents)}. ` : "";
+  await notify(ctx, trx, user, {
+    kind: "payment_succeeded",
+    title: `The ${vehicleName(subscription.vehicle)} is yours`,
+    body: `${receipt}Choose a pickup or delivery time.`,
+  });
+}
+
+async function debitFailed(ctx, trx, { payment, subscription, user }) {
   await updateRow(trx, "users", user.id, { cardOnly: true });
   const unprotected = await amend(trx, subscription, {
-    ...DEBIT_OVER,
+    debitSince: null,
     holdDueAt: subscription.holdExpiresAt,
   });
   const ended = isOverdue(ctx, unprotected);
@@ -96,12 +101,18 @@ async function debitFailed(ctx, trx, payment, subscription, user) {
   await notify(ctx, trx, user, {
     kind: "payment_failed",
     title: "Your bank payment failed",
-    body: `${payment.failureMessage} ${ended ? "Your hold has ended. Start again and pay" : "Pay"} by card.`,
+    body: `${payment.failureMessage ?? "It was given back."} ${ended ? "Your hold has ended. Start again and pay" : "Pay"} by card.`,
   });
   return ended;
 }
 
-export async function upfrontFailed(ctx, trx, payment, subscription, user, wasDebit) {
-  const ended = wasDebit && (await debitFailed(ctx, trx, payment, subscription, user));
+/** What news of its upfront payment does to a signed subscription. */
+export async function upfrontChanged(ctx, trx, change) {
+  const { payment, before, subscription, user } = change;
+  if (payment.stage === "succeeded") return upfrontSucceeded(ctx, trx, change);
+  if (payment.stage === "processing") {
+    return amend(trx, subscription, { debitSince: ctx.clock.now(), holdDueAt: null });
+  }
+  const ended = before.stage === "processing" && (await debitFailed(ctx, trx, change));
   if (!ended) await reopenIfOutdated(ctx, trx, subscription, user);
 }

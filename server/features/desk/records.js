@@ -51,7 +51,17 @@ export const ScanSummary = withCustomer(
   scanReview,
 );
 
-export const flags = s.arrayOf(s.oneOf(["unpaid", "reversed", "slow_debit", "overdue"]));
+export const flags = s.arrayOf(
+  s.oneOf([
+    "unpaid",
+    "reversed",
+    "slow_debit",
+    "unsettled",
+    "refund_failed",
+    "unrecorded",
+    "overdue",
+  ]),
+);
 
 export const SubscriptionSummary = withCustomer(
   only(Subscription, [

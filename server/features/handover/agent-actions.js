@@ -6,6 +6,7 @@ import { invalid } from "../../errors.js";
 import { closeAppointments } from "../appointments/appointments.js";
 import { HANDOVER_KINDS } from "../appointments/slots.js";
 import { requireFitForHandover } from "../approval/standing.js";
+import { requireNoDebt } from "../billing/balance.js";
 import { billingSchedule } from "../billing/bills.js";
 import { notify } from "../notifications/notify.js";
 import {
@@ -18,9 +19,21 @@ import {
 } from "../subscriptions/subscriptions.js";
 import { requireWithinAYear, returnSchedule } from "./notice.js";
 
+async function requireGoodStanding(ctx, trx, user) {
+  await requireFitForHandover(ctx, trx, user);
+  await requireNoDebt(
+    ctx,
+    trx,
+    user.id,
+    (owed) =>
+      `This customer owes ${owed}, from a reversed or unpaid payment. It must be paid or waived first.`,
+  );
+}
+
 export const markReady = (ctx, staff, id) =>
   withStaffAction(ctx, staff, id, "marked_ready", {}, async (trx, subscription, user) => {
     requireState(subscription, ["scheduled"], "mark the car ready");
+    await requireGoodStanding(ctx, trx, user);
     if (subscription.readyAt) return;
     await amend(trx, subscription, { readyAt: ctx.clock.now() });
     await notify(ctx, trx, user, {
@@ -33,7 +46,7 @@ export const markReady = (ctx, staff, id) =>
 export const confirmHandover = (ctx, staff, id, details) =>
   withStaffAction(ctx, staff, id, "handed_over", details, async (trx, subscription, user) => {
     requireState(subscription, ["scheduled"], "hand over the car");
-    await requireFitForHandover(ctx, trx, user);
+    await requireGoodStanding(ctx, trx, user);
     const { odometer = subscription.odometer } = details;
     const startDate = todayFor(ctx, subscription);
     const schedule = billingSchedule({ ...subscription, startDate });

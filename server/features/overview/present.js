@@ -9,6 +9,7 @@ import { priceFor } from "../../../rules/price.js";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
 import { HOUR, later, midnightIn } from "../../clock.js";
 import { unbilledCents } from "../billing/balance.js";
+import { NO_PAYMENT_ON_ITS_WAY } from "../billing/bills.js";
 import { todayFor } from "../subscriptions/subscriptions.js";
 
 export const noticeCancelDeadline = ({ timeZone, returnDate }) =>
@@ -29,7 +30,7 @@ export const subscriptionRecords = (db) =>
       sql`(select card_only from users where id = subscriptions.user_id)`.as("cardOnly"),
       sql`(select coalesce(sum(amount_cents), 0) from bills
         where subscription_id = subscriptions.id and status = 'owed'
-          and not exists (select from payments where bill_id = bills.id and status = 'pending')
+          and ${NO_PAYMENT_ON_ITS_WAY}
         )`.as("owedCents"),
       sql`(select coalesce(json_agg(json_build_object('id', a.id, 'subscriptionId', a.subscription_id,
           'kind', a.kind, 'slotStart', a.slot_start, 'lotId', a.lot_id, 'lotName', lots.name,

@@ -1,11 +1,15 @@
-import { HOUR } from "../../clock.js";
 import { findRow, insertRow, updateRow } from "../../db/rows.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { withAccount, withUserLock } from "../accounts/lock.js";
 import { syncPayments } from "./payments.js";
-import { askProvider, methodColumns, nextCheck, providerUnavailable } from "./provider.js";
+import {
+  askProvider,
+  isForsaken,
+  methodColumns,
+  nextCheck,
+  providerUnavailable,
+} from "./provider.js";
 
-const SHEET_OPEN_MS = HOUR;
 const SETUP_STATUSES = { open: "pending", processing: "pending", succeeded: "succeeded" };
 
 // A setup is an intent for no money.
@@ -18,7 +22,7 @@ async function bringInLine(ctx, provider, { id, userId, providerRef, createdAt }
         amountCents: 0,
         methods: ["card", "bank"],
       }));
-  const forsaken = intent.status === "open" && ctx.clock.now() - createdAt > SHEET_OPEN_MS;
+  const forsaken = intent.status === "open" && isForsaken(ctx, { createdAt });
   return forsaken ? provider.cancel(intent.ref) : intent;
 }
 
@@ -29,7 +33,7 @@ async function record(ctx, trx, user, id, intent) {
   const status = answered ? (SETUP_STATUSES[intent.status] ?? "failed") : before.status;
   const setup = await updateRow(trx, "methodSetups", id, {
     status,
-    checkAt: status === "pending" ? nextCheck(ctx, before) : null,
+    checkAt: status === "pending" ? nextCheck(ctx, before.createdAt) : null,
     ...(answered && { providerRef: intent.ref, failureMessage: intent.failureMessage }),
   });
   if (!answered || status !== "succeeded") return { setup };

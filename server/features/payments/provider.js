@@ -1,11 +1,13 @@
 import { HOUR, later, MINUTE } from "../../clock.js";
 import { Refusal } from "../../errors.js";
 
+const SHEET_OPEN_MS = HOUR;
+
 export const providerUnavailable = () =>
   new Refusal(
     503,
     "provider_unavailable",
-    "The payment provider is not answering. Nothing was charged. Please try again.",
+    "The payment provider is not answering. Please try again: a payment is taken only once.",
   );
 
 /** Answers null when the provider did not answer, which never means that nothing happened. */
@@ -19,10 +21,13 @@ export async function askProvider(ctx, ask) {
 }
 
 /** When to ask again about something unsettled: soon at first, then less and less often. */
-export function nextCheck(ctx, { createdAt }) {
+export function nextCheck(ctx, since) {
   const now = ctx.clock.now();
-  return later(now, Math.min(Math.max((now - createdAt) / 2, MINUTE), 6 * HOUR));
+  return later(now, Math.min(Math.max((now - since) / 2, MINUTE), 6 * HOUR));
 }
+
+/** Whether a sheet that is still open has been left for good. */
+export const isForsaken = (ctx, { createdAt }) => ctx.clock.now() - createdAt > SHEET_OPEN_MS;
 
 export const methodColumns = ({ method, customerRef }) => ({
   methodRef: method.ref,

@@ -4,9 +4,17 @@ import { publicUrl } from "../../http/origin.js";
 import * as s from "../../http/schema.js";
 import { webhookRoute } from "../../http/webhook.js";
 import { startSetup, syncSetup } from "./method-setups.js";
-import { syncPayment } from "./payments.js";
+import { hearWebhook } from "./reports.js";
 
-export const Sheet = { clientSecret: s.string, sheetUrl: s.string };
+const Sheet = { clientSecret: s.string, sheetUrl: s.string };
+
+export const PaymentSheet = s.record({ paymentId: s.id, amountCents: s.integer, ...Sheet });
+
+/** An adapter may name its sheet by a path on this server. */
+export const withPublicUrl = ({ config }, request, sheet) => ({
+  ...sheet,
+  sheetUrl: publicUrl(config, request, sheet.sheetUrl),
+});
 
 const MethodSetup = s.record({
   id: s.id,
@@ -14,20 +22,13 @@ const MethodSetup = s.record({
   failureMessage: s.nullable(s.string),
 });
 
-// A webhook only says which intent to look at. Its state is fetched afresh, so late, repeated and
-// reordered webhooks are harmless.
-async function hearFromProvider(ctx, { key }) {
-  if (!s.ID_PATTERN.test(key)) return;
-  await ((await findRow(ctx.db, "payments", key)) ? syncPayment : syncSetup)(ctx, key);
-}
-
 export async function paymentRoutes(app, { ctx }) {
   const { db } = ctx;
   await app.register(webhookRoute, {
     path: "/webhooks/payments",
     summary: "The payment provider's signed webhook",
     read: (body, headers) => ctx.providers.payments.readWebhook(body, headers),
-    handle: (event) => hearFromProvider(ctx, event),
+    handle: (event) => hearWebhook(ctx, event),
   });
 
   app.post(
@@ -35,10 +36,7 @@ export async function paymentRoutes(app, { ctx }) {
     s.route("Open the provider's sheet to change the saved method", {
       reply: s.record({ setupId: s.id, ...Sheet }),
     }),
-    async (request) => {
-      const sheet = await startSetup(ctx, request.user.id);
-      return { ...sheet, sheetUrl: publicUrl(ctx.config, request, sheet.sheetUrl) };
-    },
+    async (request) => withPublicUrl(ctx, request, await startSetup(ctx, request.user.id)),
   );
 
   app.get(

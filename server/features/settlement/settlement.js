@@ -1,37 +1,75 @@
-import { formatMoney } from "../../../rules/money.js";
 import { findRow } from "../../db/rows.js";
-import { chargeDebts, chargeFailed, chargeSucceeded, paymentReversed } from "../billing/bills.js";
-import { upfrontFailed, upfrontProcessing, upfrontSucceeded } from "../checkout/upfront.js";
-import { notify } from "../notifications/notify.js";
+import { billOf, chargeDebts, findBill, openCharge } from "../billing/bills.js";
+import { dropSettledFlags } from "../billing/flags.js";
+import { billPaid, chargeFailed, paymentReversed } from "../billing/outcomes.js";
+import { stopDeclinedCheckout, upfrontChanged } from "../checkout/upfront.js";
+import { debtOf } from "../payments/keys.js";
+import { raiseFlag } from "../subscriptions/subscriptions.js";
+import { paymentLate, tellOfRefund } from "./notices.js";
 
-async function paymentChanged(ctx, trx, { payment, before, user }) {
-  const { status, providerStatus } = payment;
-  if (providerStatus === "open") return;
-  if (status === "refunded") {
-    await notify(ctx, trx, user, {
-      kind: "payment_refunded",
-      title: `We refunded ${formatMoney(payment.amountCents)}`,
-      body: "It goes back to the card or account that paid it.",
-    });
+const UNPAID_STATES = ["draft", "cancelled"];
+
+async function settleDebt(ctx, trx, change) {
+  const { payment, before, bill, subscription } = change;
+  if (payment.status === "failed" && before.status === "failed") return;
+  if (subscription.state === "signed") return upfrontChanged(ctx, trx, change);
+  if (payment.stage === "reversed") return paymentReversed(ctx, trx, change);
+  if (!bill || payment.status === "pending") return;
+  if (payment.status === "failed") return chargeFailed(ctx, trx, change);
+  // A refund made at the provider is as final as one made here, so it leaves the bill paid.
+  if (bill.status === "owed") return billPaid(ctx, trx, change);
+}
+
+/** Both can only follow a restore: a key that was used for another amount, or a try that we lack. */
+async function handleUnrecorded(ctx, trx, { payment, before, bill, subscription, user }) {
+  const otherAmount = payment.amountCents !== before.amountCents;
+  const adopted = before.status === "failed" && before.providerStatus === "new";
+  if ((otherAmount || adopted) && payment.status !== "failed") {
+    await raiseFlag(trx, subscription, "unrecorded");
   }
-  // Money that is to be given back settles nothing, and neither does an attempt that had ended.
-  if (payment.refundDue || before.status === "failed") return;
-
-  const subscription = await findRow(trx, "subscriptions", payment.subscriptionId);
-  if (before.status === "succeeded") {
-    if (providerStatus === "reversed") await paymentReversed(ctx, trx, payment, subscription, user);
-  } else if (payment.billId) {
-    if (status === "succeeded") await chargeSucceeded(trx, payment, subscription);
-    else if (status !== "pending") await chargeFailed(ctx, trx, payment, subscription, user);
-  } else if (status === "succeeded") {
-    await upfrontSucceeded(ctx, trx, payment, subscription, user);
-  } else if (status === "pending") {
-    await upfrontProcessing(ctx, trx, subscription);
-  } else {
-    const wasDebit = before.providerStatus === "processing";
-    await upfrontFailed(ctx, trx, payment, subscription, user, wasDebit);
+  if (otherAmount && bill && !before.refundDue && !before.inSheet && before.status === "pending") {
+    await openCharge(ctx, trx, bill, user, before.scheduled);
   }
 }
 
-/** What the payments feature calls, inside its transaction, to hand a result to its owner. */
-export const settlement = { paymentChanged, methodChanged: chargeDebts };
+/** Answers the payment as settling it has left it. */
+async function paymentChanged(ctx, trx, { payment, before, user, wanted }) {
+  if (payment.providerStatus === "open" && wanted) return payment;
+  const subscription = await findRow(trx, "subscriptions", payment.subscriptionId);
+  const change = { payment, before, user, subscription, bill: await billOf(trx, payment) };
+  if (wanted) await settleDebt(ctx, trx, change);
+  await handleUnrecorded(ctx, trx, change);
+  await tellOfRefund(ctx, trx, change);
+  await dropSettledFlags(trx, subscription);
+  return change.bill ? payment : findRow(trx, "payments", payment.id);
+}
+
+/** Whether money that comes after its try was written off is for something that is still to pay. */
+async function acceptsLate(trx, payment) {
+  const bill = await billOf(trx, payment);
+  if (bill) {
+    const sameDebt = debtOf(bill) === payment.debt && bill.amountCents === payment.amountCents;
+    return sameDebt && ["owed", "paid"].includes(bill.status);
+  }
+  const { state } = await findRow(trx, "subscriptions", payment.subscriptionId);
+  return !payment.refundDue && !UNPAID_STATES.includes(state);
+}
+
+/** Whose debt a key names, as a payment's columns. Undefined while we have no such debt. */
+async function findDebt(db, { subscriptionId, fromDate }) {
+  const subscription = await findRow(db, "subscriptions", subscriptionId);
+  const bill = await findBill(db, { subscriptionId, fromDate });
+  if (!subscription || (fromDate && !bill)) return undefined;
+  const { userId } = subscription;
+  return { subscriptionId, userId, billId: bill?.id, kind: fromDate ? "monthly" : "upfront" };
+}
+
+/** What the lower layers call to hand a result to its owner, or to ask about a debt. */
+export const settlement = {
+  paymentChanged,
+  paymentLate,
+  acceptsLate,
+  findDebt,
+  methodChanged: chargeDebts,
+  userDeclined: stopDeclinedCheckout,
+};

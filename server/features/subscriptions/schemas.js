@@ -40,7 +40,9 @@ export const Subscription = s.record({
   holdExpiresAt: s.instant,
   signedAt: s.nullable(s.instant),
   resignReason: s.nullable(s.oneOf(["terms_changed"])),
-  cancelReason: s.nullable(s.oneOf(["user", "expired", "replaced", "debit_failed", "staff"])),
+  cancelReason: s.nullable(
+    s.oneOf(["user", "expired", "replaced", "debit_failed", "declined", "staff"]),
+  ),
   upfrontPayment: s.nullable(UpfrontPayment),
   cardOnly: s.boolean,
   readyAt: s.nullable(s.instant),
