@@ -45,7 +45,7 @@ const FORBID_DEMO = asModule(`
 
 test("production names every missing or misshapen setting before it refuses to start", async () => {
   const { code, output } = await runCommand(["start"], { NODE_ENV: "production", PORT: "eighty" });
-  const missing = Object.keys(SETTINGS).filter((name) => name !== "NODE_ENV");
+  const missing = Object.keys(SETTINGS).filter((name) => !/^(NODE_ENV|PARTNER_)/.test(name));
   assert.deepEqual(output.match(/\w+(?= is not set)/g).sort(), missing.sort());
   assert.match(output, /PORT must be a whole number/);
   assert.equal(code, 1);
@@ -150,6 +150,15 @@ test("production, behind a proxy and with nothing of the demo", async (t) => {
       }
     },
   );
+});
+
+test("production goes live with no partner, and then offers no way to link", async (t) => {
+  const alone = Object.entries(env).filter(([name]) => !name.startsWith("PARTNER_"));
+  const server = await startCommand(Object.fromEntries(alone));
+  t.after(() => server.stop());
+  const { guest, signUp } = await journeysAt(server.origin);
+  assert.deepEqual((await guest.get("/settings")).linkMethods, []);
+  await (await signUp()).refused("400 invalid", "POST", "/driver-link/consent", {});
 });
 
 test("the demo refuses a production database, and production a demo one", async () => {

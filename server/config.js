@@ -3,6 +3,7 @@ import { SetupError } from "./errors.js";
 
 const kind = (expects, read) => ({ expects, read });
 const TEXT = kind("text", (value) => value);
+const LIST = kind("names with commas between", (value) => value.split(/\s*,\s*/));
 const URL_TEXT = kind("a URL", (value) => (URL.canParse(value) ? value : undefined));
 // Drivers' passwords and tokens travel to these.
 const SECURE_URL = kind("an https URL, unless it is on this machine", (value) =>
@@ -67,12 +68,17 @@ const SETTINGS = [
   ["PAYMENTS_TIMEOUT_MS", whole(100, 60_000), 6000],
   ["PARTNER_NAME", TEXT, "Ride Partner"],
   ["PARTNER_LINK_METHODS", someOf("password", "consent"), ["password", "consent"]],
-  ["PARTNER_URL", SECURE_URL, REQUIRED],
-  ["PARTNER_CLIENT_ID", TEXT, REQUIRED],
-  ["PARTNER_CLIENT_SECRET", TEXT, REQUIRED],
-  ["PARTNER_WEBHOOK_SECRET", TEXT, REQUIRED],
-  ["PARTNER_SCOPE", TEXT, "profile driver_status offline_access"],
+  ["PARTNER_URL", SECURE_URL],
+  ["PARTNER_AUTHORIZE_URL", SECURE_URL],
+  ["PARTNER_TOKEN_URL", SECURE_URL],
   ["PARTNER_PROFILE_URL", SECURE_URL],
+  ["PARTNER_REVOKE_URL", SECURE_URL],
+  ["PARTNER_CLIENT_ID", TEXT],
+  ["PARTNER_CLIENT_SECRET", TEXT],
+  ["PARTNER_WEBHOOK_SECRET", TEXT],
+  ["PARTNER_SCOPE", TEXT, "profile driver_status offline_access"],
+  ["PARTNER_ID_CLAIM", TEXT, "sub"],
+  ["PARTNER_NAME_CLAIMS", LIST, ["name"]],
   ["PARTNER_STATUS_CLAIM", TEXT, "driver_status"],
   ["PARTNER_TIMEOUT_MS", whole(100, 60_000), 4000],
   ["APP_SCHEME", TEXT, "carsubscription"],
@@ -84,6 +90,18 @@ const DEMO_SETTINGS = [
 ];
 
 const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, first) => first.toUpperCase());
+
+const PARTNER_CLIENT = ["PARTNER_CLIENT_ID", "PARTNER_CLIENT_SECRET"];
+const PARTNER_ADDRESSES = ["PARTNER_AUTHORIZE_URL", "PARTNER_TOKEN_URL", "PARTNER_PROFILE_URL"];
+
+// An operator may have no partner, but not half of one.
+function missingPartnerSettings(env, production) {
+  const isSet = (name) => Boolean(env[name]?.trim());
+  const fixed = PARTNER_ADDRESSES.slice(0, 2).some(isSet);
+  const addresses = fixed ? PARTNER_ADDRESSES : ["PARTNER_URL"];
+  const needed = production ? [...addresses, ...PARTNER_CLIENT] : addresses;
+  return needed.some(isSet) ? needed.filter((name) => !isSet(name)) : [];
+}
 
 /** Reads the settings, or refuses with every one that is missing or misshapen. */
 export function readConfig(env) {
@@ -104,6 +122,10 @@ export function readConfig(env) {
   if (production && !config.staffEmail !== !config.staffPassword) {
     problems.push("STAFF_EMAIL and STAFF_PASSWORD must be set together.");
   }
+  for (const name of missingPartnerSettings(env, production)) {
+    problems.push(`${name} is not set, and the partner's other settings need it.`);
+  }
+  if (production && !config.partnerClientId) config.partnerLinkMethods = [];
 
   if (problems.length > 0) {
     throw new SetupError(

@@ -19,29 +19,54 @@ const tokensOf = (answer, earlier) => ({
   refreshToken: answer.refresh_token ?? earlier?.refreshToken,
 });
 
+/** From the partner's fixed addresses, or else from its discovery document. */
+async function connect(config) {
+  if (!config.partnerClientId) throw new Error("No partner is set");
+  const address = new URL(config.partnerTokenUrl ?? config.partnerUrl);
+  const client = [config.partnerClientId, config.partnerClientSecret];
+  const timeout = config.partnerTimeoutMs / 1000;
+  // The settings take plain HTTP only on this machine.
+  const execute = address.protocol === "http:" ? [oauth.allowInsecureRequests] : [];
+  if (!config.partnerTokenUrl) {
+    return oauth.discovery(address, ...client, undefined, { timeout, execute });
+  }
+  const metadata = {
+    issuer: config.partnerUrl ?? address.origin,
+    authorization_endpoint: config.partnerAuthorizeUrl,
+    token_endpoint: config.partnerTokenUrl,
+    revocation_endpoint: config.partnerRevokeUrl,
+  };
+  const partner = Object.assign(new oauth.Configuration(metadata, ...client), { timeout });
+  for (const allow of execute) allow(partner);
+  return partner;
+}
+
+function readDriver(config, fields) {
+  const { [config.partnerIdClaim]: id, [config.partnerStatusClaim]: status, email } = fields;
+  // A changed format must look like an outage, or it would revoke every link.
+  if (!id || status == null) {
+    const lacking = id ? config.partnerStatusClaim : config.partnerIdClaim;
+    const error = new Error(`The partner's profile has no ${lacking}`);
+    throw Object.assign(error, { error: "unreadable_profile" });
+  }
+  const names = config.partnerNameClaims.map((claim) => fields[claim]);
+  return {
+    accountId: String(id),
+    name: names.filter(Boolean).join(" "),
+    email: email ? String(email) : undefined,
+    active: status === "active",
+  };
+}
+
 /**
  * The ride-hailing partner, as an OAuth 2.0 client. A function answers null when the partner
  * refuses the credentials or token that it was given, and throws when there is no clear answer.
+ * What it throws has the partner's own code, if there is one, as `error`.
  */
 export function createPartnerAdapter(config) {
-  const webhooks = new Webhook(config.partnerWebhookSecret, { format: "raw" });
-  const issuer = new URL(config.partnerUrl);
   const scope = config.partnerScope;
-  let discovered;
-
-  async function partner() {
-    discovered ??= await oauth.discovery(
-      issuer,
-      config.partnerClientId,
-      config.partnerClientSecret,
-      undefined,
-      {
-        timeout: config.partnerTimeoutMs / 1000,
-        execute: issuer.protocol === "http:" ? [oauth.allowInsecureRequests] : [],
-      },
-    );
-    return discovered;
-  }
+  let connected;
+  const partner = async () => (connected ??= await connect(config));
 
   async function consentUrl({ redirectUri, state, verifier }) {
     return oauth.buildAuthorizationUrl(await partner(), {
@@ -72,20 +97,26 @@ export function createPartnerAdapter(config) {
       .catch((error) => error.response ?? Promise.reject(error));
     const text = await response.text();
     if (response.status === 401) return null;
-    if (!response.ok) throw new Error(`The partner answered ${response.status}`);
-    const { sub, name, [config.partnerStatusClaim]: status } = JSON.parse(text);
-    // A changed format must look like an outage, or it would revoke every link.
-    if (!sub || status == null) throw new Error("The partner's profile lacks its id or status");
-    return { accountId: String(sub), name: String(name ?? ""), active: status === "active" };
+    if (response.ok) return readDriver(config, JSON.parse(text));
+    const error = new Error(`The partner answered ${response.status}`);
+    throw Object.assign(error, response.status === 403 && { error: "insufficient_scope" });
   }
 
+  // With no secret this throws, so a partner whose webhooks we cannot read is never believed.
   function readWebhook(body, headers) {
+    const webhooks = new Webhook(config.partnerWebhookSecret, { format: "raw" });
     const { timestamp, data } = webhooks.verify(body, headers);
     return {
-      accountId: String(data.sub),
+      accountId: String(data[config.partnerIdClaim]),
       active: data[config.partnerStatusClaim] === "active",
       occurredAt: new Date(timestamp),
     };
+  }
+
+  async function revoke({ accessToken, refreshToken }) {
+    const client = await partner();
+    if (!client.serverMetadata().revocation_endpoint) return;
+    await oauth.tokenRevocation(client, refreshToken ?? accessToken);
   }
 
   return {
@@ -96,8 +127,7 @@ export function createPartnerAdapter(config) {
       grant("authorization_code", { code, redirect_uri: redirectUri, code_verifier: verifier }),
     refresh,
     profile,
-    revoke: async ({ accessToken, refreshToken }) =>
-      oauth.tokenRevocation(await partner(), refreshToken ?? accessToken),
+    revoke,
     readWebhook,
   };
 }

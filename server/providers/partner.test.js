@@ -65,9 +65,9 @@ for (const [name, { adapter, account, consent, ...partner }] of Object.entries(P
     }
 
     test("a password gives tokens that read the driver's profile", async () => {
-      const { accountId, ...profile } = await profileOf(await signIn());
+      const { accountId, name, active } = await profileOf(await signIn());
       assert.match(accountId, /\w/);
-      assert.deepEqual(profile, { name: "Ada Park", active: true });
+      assert.deepEqual([name, active], ["Ada Park", true]);
       assert.equal((await profileOf(await signIn("ineligible"), "ineligible")).active, false);
     });
 

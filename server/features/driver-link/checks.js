@@ -10,6 +10,7 @@ import {
   lapseTime,
   verifiedColumns,
 } from "./records.js";
+import { logPartnerFailure } from "./refusals.js";
 import { changeLink, endLink } from "./status.js";
 import { readProfile } from "./tokens.js";
 
@@ -65,7 +66,7 @@ export async function checkLink(ctx, link) {
   try {
     profile = await readProfile(ctx, link);
   } catch (err) {
-    ctx.log.warn({ err }, "the partner did not answer a check");
+    logPartnerFailure(ctx, err.error, err);
     await recordUnanswered(ctx, link);
     return false;
   }

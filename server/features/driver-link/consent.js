@@ -5,7 +5,7 @@ import { publicUrl } from "../../http/origin.js";
 import { randomToken, sha256 } from "../../secrets.js";
 import { countAttempt } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
-import { askPartner, consentExpired, requireMethod } from "./refusals.js";
+import { askPartner, consentExpired, logPartnerFailure, requireMethod } from "./refusals.js";
 import { seal, unseal } from "./sealing.js";
 
 const CONSENT_LIFE_MS = 15 * MINUTE;
@@ -51,14 +51,16 @@ export async function startConsent(ctx, request) {
 }
 
 /** Where a browser that comes back from the partner goes next, with the partner's answer. */
-export async function returnAddress({ db }, { state = "", code, error = "invalid_request" }) {
-  const consent = await db
+export async function returnAddress(ctx, { state = "", code, error = "invalid_request" }) {
+  const consent = await ctx.db
     .selectFrom("driverConsents")
     .select("returnTo")
     .where("stateHash", "=", sha256(state))
     .executeTakeFirst();
   if (!consent) return `${RETURN_PATH}?error=consent_expired`;
-  return `${consent.returnTo}?${new URLSearchParams(code ? { code, state } : { error })}`;
+  const ours = !code && error !== "access_denied" && logPartnerFailure(ctx, error);
+  const answer = code ? { code, state } : { error: ours ? "partner_set_up" : error };
+  return `${consent.returnTo}?${new URLSearchParams(answer)}`;
 }
 
 /** Uses up a `state`, and answers what its code must be redeemed with. */

@@ -24,13 +24,38 @@ export const accountInUse = ({ partnerName }) =>
 export const partnerUnavailable = ({ partnerName }) =>
   new Refusal(503, "partner_unavailable", `${partnerName} is not answering. Nothing has changed.`);
 
+// The codes of OAuth 2.0, and the adapter's own, which say that our settings are wrong.
+const SET_UP_ERRORS = [
+  "insufficient_scope",
+  "invalid_client",
+  "invalid_redirect_uri",
+  "invalid_request",
+  "invalid_scope",
+  "unauthorized_client",
+  "unreadable_profile",
+  "unsupported_grant_type",
+  "unsupported_response_type",
+];
+
+/** Logs a failure with the partner's code, and answers whether it is ours to put right. */
+export function logPartnerFailure({ log }, partnerError, err) {
+  const ours = SET_UP_ERRORS.includes(partnerError);
+  if (ours) log.error({ err, partnerError }, "the partner refused our settings");
+  else log.warn({ err, partnerError }, "the partner did not answer");
+  return ours;
+}
+
+const notSetUp = ({ partnerName }) =>
+  new Refusal(503, "partner_unavailable", `Our connection to ${partnerName} needs fixing.`, {
+    reason: "partner_set_up",
+  });
+
 /** Calls the partner for a user who is waiting, and refuses if it gives no clear answer. */
 export async function askPartner(ctx, ask) {
   try {
     return await ask(ctx.providers.partner);
   } catch (err) {
-    ctx.log.warn({ err }, "the partner did not answer");
-    throw partnerUnavailable(ctx.config);
+    throw (logPartnerFailure(ctx, err.error, err) ? notSetUp : partnerUnavailable)(ctx.config);
   }
 }
 
