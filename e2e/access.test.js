@@ -33,7 +33,7 @@ async function assertUsable(page, labels, name) {
 
 test("above a keyboard, a guest's forms show the field and the button", async (t) => {
   const page = await open(t, "/cars?market=chicago", { viewport: OVER_KEYBOARD });
-  await button(page, "Price").click();
+  await button(page, "Filters").click();
   await assertUsable(page, ["Minimum ($)", "Maximum ($)"], "Show cars");
 
   await page.goto("/sign-in");
@@ -94,9 +94,9 @@ test("asked for less motion, nothing moves while loading or as a sheet or dialog
   await chicago.click();
   const skeletons = page.getByRole("progressbar", { name: "Loading cars" });
   await skeletons.waitFor();
-  await tab(page, "Map").click();
+  await page.getByRole("checkbox", { name: "Map" }).click();
   await page.getByRole("progressbar", { name: "Loading lots" }).waitFor();
-  await button(page, "Price").click();
+  await button(page, "Filters").click();
   await button(page, "Close").click();
   await page.getByRole("checkbox", { name: "Driver offers" }).click();
   await button(page, "Not now").click();

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
 import { NARROW, startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { button } from "./support/locators.js";
 import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
@@ -17,7 +18,7 @@ async function expectList(page, cars) {
 }
 
 async function scrollUntil(page, locator) {
-  await page.mouse.move(200, 500);
+  await page.mouse.move(200, 400);
   for (let turn = 0; turn < 300 && !(await locator.count()); turn += 1) {
     await page.mouse.wheel(0, 400);
     await page.waitForTimeout(80);
@@ -30,27 +31,57 @@ test("filters and sort live in the URL and survive a reload", async (t) => {
   await expectList(page, await carsIn());
   await review(page, "browse");
 
+  await page.getByRole("searchbox").pressSequentially("toy");
   await page.getByRole("radio", { name: "SUV" }).click();
   await page.getByRole("combobox", { name: "Sort" }).selectOption("Highest price first");
-  await page.getByRole("button", { name: "Price", exact: true }).click();
+  await page.getByRole("button", { name: "Filters", exact: true }).click();
+  await page.getByRole("radio", { name: "Gasoline" }).click();
+  await page.getByRole("radio", { name: "5+ seats" }).click();
   await page.getByLabel("Maximum ($)").fill("550");
-  await review(page, "price-filter");
+  await review(page, "filters");
   await page.keyboard.press("Enter");
-  const expected = await carsIn("&bodyType=suv&maxCents=55000&sort=price_desc");
+  const expected = await carsIn(
+    "&q=toy&fuel=gasoline&minSeats=5&bodyType=suv&maxCents=55000&sort=price_desc",
+  );
   await expectList(page, expected);
   assert.deepEqual(Object.fromEntries(new URL(page.url()).searchParams), {
     market: "chicago",
     body: "suv",
     sort: "price_desc",
     max: "550",
+    q: "toy",
+    fuel: "gasoline",
+    seats: "5",
   });
 
   await page.reload();
   await expectList(page, expected);
+  await review(page, "filtered");
+
+  await cardOf(page, expected[0]).click();
+  await page.waitForURL(`/cars/${expected[0].id}`);
+  await page.reload();
+  await page.getByText("Earliest pickup").waitFor();
+  await button(page, "Back").click();
+  await expectList(page, expected);
+  assert.equal(await page.getByRole("searchbox").inputValue(), "toy");
+});
+
+test("a phone shows two whole cars above the tab bar, to guests and to drivers", async (t) => {
+  for (const customer of [undefined, await server.linked(await server.approved())]) {
+    const page = await open(t, CHICAGO, { customer });
+    const cars = await (customer ?? server.guest).all("/vehicles?marketId=chicago");
+    await expectList(page, cars);
+    const bar = await page.getByRole("navigation").boundingBox();
+    for (const car of cars.slice(0, 2)) {
+      const { y, height } = await cardOf(page, car).boundingBox();
+      assert.ok(y + height < bar.y, `${car.model} ends at ${y + height}`);
+    }
+  }
 });
 
 test("scrolling pages to the last car, and Back returns to the same place", async (t) => {
-  const page = await open(t, `${CHICAGO}&min=100`);
+  const page = await open(t, `${CHICAGO}&min=100`, { viewport: NARROW });
   const cars = await carsIn();
   await expectList(page, cars);
   const last = cardOf(page, cars.at(-1));
@@ -72,19 +103,27 @@ test("scrolling pages to the last car, and Back returns to the same place", asyn
 test("tapping a lot on the map lists its cars", async (t) => {
   const page = await open(t, CHICAGO);
   const [lot] = await server.guest.all("/lots?marketId=chicago");
-  await page.getByRole("tab", { name: "Map" }).click();
+  await page.getByRole("checkbox", { name: "Map" }).click();
   await page.getByRole("button", { name: `${lot.name} on the map` }).click();
   await expectList(page, await carsIn(`&lotId=${lot.id}`));
+  await page.waitForFunction(
+    () => document.querySelector('a[href^="/cars/"]').getBoundingClientRect().bottom < 760,
+  );
   await review(page, "map");
 });
 
 test("within my limit hides dearer cars, and no match offers to clear the filters", async (t) => {
   const page = await open(t, `${CHICAGO}&min=501`, { customer: await server.approved() });
-  await page.getByRole("checkbox", { name: "Within my limit" }).press("Space");
+  async function keepWithinLimit() {
+    await button(page, "Filters").click();
+    await page.getByRole("switch", { name: "Within my limit" }).press("Space");
+    await button(page, "Show cars").click();
+  }
+  await keepWithinLimit();
   await page.getByText("No cars match").waitFor();
   await review(page, "no-match");
   await page.getByRole("button", { name: "Clear filters" }).click();
-  await page.getByRole("checkbox", { name: "Within my limit" }).click();
+  await keepWithinLimit();
   await expectList(page, await carsIn("&maxCents=50000"));
 });
 
@@ -136,7 +175,7 @@ test("a guest's Save carries on after sign-in, and a taken car stays in Saved", 
 
 for (const [viewport, columns] of [
   [NARROW, 1],
-  [WIDE, 3],
+  [WIDE, 4],
 ]) {
   test(`at ${viewport.width} wide the cars stand ${columns} abreast`, async (t) => {
     const page = await open(t, CHICAGO, { viewport });
@@ -150,7 +189,10 @@ for (const [viewport, columns] of [
 }
 
 test("a mangled link still leads somewhere", async (t) => {
-  const page = await open(t, `${CHICAGO}&body=tank&min=abc&lot=nowhere&sort=1&sort=2`);
+  const page = await open(
+    t,
+    `${CHICAGO}&body=tank&min=abc&lot=nowhere&fuel=steam&seats=-1&sort=1&sort=2`,
+  );
   await expectList(page, await carsIn());
   for (const [url, text] of [
     ["/cars?market=atlantis", "Where will you drive?"],

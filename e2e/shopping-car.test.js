@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
 import { startWebsite, submitSignIn, WIDE } from "./support/browser.js";
+import { button, seen, tab } from "./support/locators.js";
 import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
@@ -51,6 +52,36 @@ test("a held car says so to others, and lets its holder continue", async (t) => 
   const holder = await open(t, `/cars/${cars[1].id}`, { customer });
   await holder.getByRole("button", { name: "Continue", exact: true }).click();
   await holder.waitForURL(`/checkout/${subscription.id}`);
+});
+
+test("a shared link names its city, is copied by Share, and leads back to that city", async (t) => {
+  const [car] = await server.guest.all("/vehicles?marketId=denver");
+  const page = await open(t, `/cars/${car.id}`, {
+    customer: await server.signUp({ marketId: "boston" }),
+    viewport: WIDE,
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await seen(page, `${car.lotName}, Denver`);
+  await tab(page, "Offers").waitFor();
+  await button(page, "Share").click();
+  await seen(page, "Link copied");
+  assert.equal(await page.evaluate(() => navigator.clipboard.readText()), page.url());
+  await button(page, "OK").click();
+  await button(page, "Back").click();
+  await page.waitForURL("/cars?market=denver");
+});
+
+test("a guest reads the terms and the privacy page from a car that is over the limit", async (t) => {
+  const page = await open(t, `/cars/${cars.at(-1).id}`);
+  await seen(page, "a month over the usual limit");
+  await review(page, "car-over-usual-limit");
+  await page.getByRole("link", { name: "Terms" }).click();
+  await seen(page, "You may drive for ride-hailing");
+  await review(page, "terms");
+  await page.getByRole("link", { name: "Privacy" }).click();
+  await page.reload();
+  await seen(page, "What is erased");
+  await review(page, "privacy");
 });
 
 test("a thumb on the photo turns it sideways and still scrolls the page", async (t) => {

@@ -16,7 +16,7 @@ export default function PromoBanner({ look = "gold", icon, title, message, onPre
   const { fill, disc, text } = LOOKS[look];
   return (
     <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: fill }]}>
-      <IconBox round size={40} name={icon} fill={disc} color={colors.text} />
+      <IconBox round size={36} name={icon} fill={disc} color={colors.text} />
       <View style={styles.texts}>
         <AppText variant="strong" color={text}>
           {title}
@@ -35,8 +35,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radii.button,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1 },
 });

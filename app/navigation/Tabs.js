@@ -2,7 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DRIVING_STATES } from "../../rules/subscription-states";
 import useWide from "../hooks/device/useWide";
 import { useStanding } from "../hooks/subscriptions/subscriptions";
-import { ROUTES, TAB_NAMES } from "../routing/routes";
+import { TAB_NAMES } from "../routing/routes";
+import describeTab from "./describeTab";
 import { screenProps } from "./screenProps";
 import SiteBar from "./SiteBar";
 import TabBar from "./TabBar";
@@ -11,16 +12,12 @@ const Tab = createBottomTabNavigator();
 
 const describeTabs = ({ state, navigation }, unreadReplies) =>
   state.routes.map(({ key, name, params }, index) => {
-    const { title, tab, raised } = ROUTES[name];
     const current = index === state.index;
     function onPress() {
       navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
       if (!current) navigation.navigate(name, params);
     }
-    const marked = name === "Chat" && !current && unreadReplies > 0;
-    const label = marked ? `${title}, new reply` : title;
-    const control = { role: "tab", label, "aria-selected": current, onPress };
-    return { title, icon: tab[Number(current)], raised, current, marked, control };
+    return describeTab(name, { current, unreadReplies, onPress });
   });
 
 export default function Tabs() {

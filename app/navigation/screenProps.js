@@ -5,6 +5,7 @@ import { ROUTES } from "../routing/routes";
 import { useSignedIn } from "../stores/session";
 import { FIRST_SCREENS, loadLaterScreens } from "./screens";
 import SignInGate from "./SignInGate";
+import UnderSiteBar from "./UnderSiteBar";
 
 // A covered screen keeps its scroll position, but a browser's keyboard must not reach into it.
 function Layer({ children }) {
@@ -23,7 +24,8 @@ function propsFor(name) {
   function RoutedScreen(props) {
     const locked = !useSignedIn() && route.account;
     const screen = First ? <First {...props} /> : <Lazy load={loadLaterScreens} {...props} />;
-    return <Layer>{locked ? <SignInGate route={route} /> : screen}</Layer>;
+    const page = locked ? <SignInGate route={route} /> : screen;
+    return <Layer>{route.siteBar ? <UnderSiteBar>{page}</UnderSiteBar> : page}</Layer>;
   }
 
   return {

@@ -1,5 +1,5 @@
 // Every screen's URL and title. `tab` puts it in the tab bar, with its idle and current icons.
-// `account` is what a guest is told in its place.
+// `account` is what a guest is told in its place. `siteBar` keeps the tabs over it on wide screens.
 export const ROUTES = {
   Browse: { path: "cars", title: "Browse", tab: ["search-outline", "search"] },
   Offers: { path: "offers", title: "Offers", tab: ["pricetag-outline", "pricetag"] },
@@ -26,8 +26,15 @@ export const ROUTES = {
   SignIn: { path: "sign-in", title: "Sign in" },
   PasswordReset: { path: "reset-password", title: "Reset password" },
   Market: { path: "market", title: "Choose your city" },
-  CarDetail: { path: "cars/:vehicleId", title: "Car", idParam: "vehicleId" },
-  Saved: { path: "saved", title: "Saved cars", account: "Keep a shortlist of the cars you like." },
+  CarDetail: { path: "cars/:vehicleId", title: "Car", idParam: "vehicleId", siteBar: true },
+  Saved: {
+    path: "saved",
+    title: "Saved cars",
+    account: "Keep a shortlist of the cars you like.",
+    siteBar: true,
+  },
+  Terms: { path: "terms", title: "Terms" },
+  Privacy: { path: "privacy", title: "Privacy" },
   Approval: { path: "approval", title: "Get approved", account: "Then scan your license." },
   Checkout: {
     path: "checkout/:subscriptionId",

@@ -24,13 +24,14 @@ export function startStatus({ vehicle, user, subscription }) {
   if (vehicle.status !== "available") {
     return { kind: "blocked", reason: TAKEN[vehicle.status], suggestOthers: true };
   }
-  const limitCents =
-    user?.approvalStatus === "approved" ? user.approvedMonthlyLimitCents : Infinity;
+  if (user?.approvalStatus !== "approved") return { kind: "start", needsApproval: true };
+  const limitCents = user.approvedMonthlyLimitCents;
   const overCents = centsOverLimit(vehicle.shownMonthlyCents, limitCents);
   if (overCents === 0) return { kind: "start" };
   return {
     kind: "blocked",
     reason: `This car is ${formatMoney(overCents)} a month over your ${formatMoney(limitCents)} limit.`,
+    overLimit: true,
     suggestOthers: true,
   };
 }

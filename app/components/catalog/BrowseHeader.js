@@ -14,7 +14,15 @@ import Touchable from "../Touchable";
 
 const ON_DARK = { fill: colors.darkRaised, color: colors.onDark };
 
-export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved, onOpenAccount }) {
+/** The city and the account, with `search` between them or, on a phone, under them. */
+export default function BrowseHeader({
+  place,
+  user,
+  search,
+  onChangeMarket,
+  onOpenSaved,
+  onOpenAccount,
+}) {
   const wide = useWide();
   const room = useWordRoom(105, 72);
   return (
@@ -44,6 +52,7 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
             <Icon name="chevron-down" size={16} color={colors.onDarkMuted} />
           </Touchable>
         </View>
+        {wide && <View style={styles.wideSearch}>{search}</View>}
         {wide && (
           <AppText variant="support" color={colors.onDarkMuted} style={styles.promise}>
             Warranty, maintenance and roadside help included. Return with {NOTICE_DAYS} days'
@@ -66,6 +75,7 @@ export default function BrowseHeader({ place, user, onChangeMarket, onOpenSaved,
           )}
         </View>
       </View>
+      {!wide && search && <View style={styles.search}>{search}</View>}
     </DarkHeader>
   );
 }
@@ -88,5 +98,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   names: { flexShrink: 1 },
-  promise: { maxWidth: 380, marginRight: space.lg, textAlign: "right" },
+  search: { marginTop: 10, marginBottom: -space.xs },
+  wideSearch: { width: "34%" },
+  promise: {
+    flexBasis: 150,
+    flexGrow: 4,
+    maxWidth: 380,
+    marginHorizontal: space.lg,
+    textAlign: "right",
+  },
 });

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatMoney } from "../../../rules/money";
-import { formatMiles, vehicleName } from "../../../rules/vehicle";
+import { formatMiles, fuelLabel, vehicleName } from "../../../rules/vehicle";
 import { colors, motion, radii, shadows, space } from "../../constants/theme";
 import { goTo, pathTo } from "../../routing/navigate";
 import AppText from "../AppText";
@@ -13,7 +13,7 @@ import DriverBadge from "./DriverBadge";
 import MonthlyPrice from "./MonthlyPrice";
 import SaveButton from "./SaveButton";
 
-/** A link to a car. `onToggleSave(vehicle)` adds the heart; children go above the dashed rule. */
+/** A link to a car. `onToggleSave(vehicle)` adds the heart; children go under the name. */
 function CarCard({
   vehicle,
   saved = false,
@@ -23,6 +23,7 @@ function CarCard({
   children,
 }) {
   const name = vehicleName(vehicle);
+  const facts = [formatMiles(vehicle.mileage), fuelLabel(vehicle)].filter(Boolean);
   const params = { vehicleId: vehicle.id };
   return (
     <View style={[styles.card, style]}>
@@ -37,32 +38,29 @@ function CarCard({
             {vehicle.status !== "available" && (
               <StatusPill tone="finished" label={unavailableLabel} />
             )}
-            {vehicle.driverOffer && <DriverBadge />}
+            {vehicle.driverOffer && <DriverBadge small />}
           </View>
         </CarPhoto>
         <View style={styles.body}>
-          <View style={styles.names}>
-            <AppText variant="cardTitle">{name}</AppText>
-            <AppText variant="support">
-              {formatMiles(vehicle.mileage)} · {vehicle.lotName}
+          <View>
+            <MonthlyPrice cents={vehicle.shownMonthlyCents} standardCents={vehicle.monthlyCents} />
+            <AppText variant="caption" color={colors.text}>
+              {formatMoney(vehicle.upfrontCents)}&nbsp;upfront
             </AppText>
           </View>
-          {children}
           <DashedRule />
-          <View style={styles.prices}>
-            <MonthlyPrice
-              cents={vehicle.shownMonthlyCents}
-              standardCents={vehicle.monthlyCents}
-              variant="title"
-            />
-            <AppText variant="support" color={colors.text} style={styles.upfront}>
-              {formatMoney(vehicle.upfrontCents)} upfront
-            </AppText>
+          <View style={styles.about}>
+            <View style={styles.names}>
+              <AppText variant="strong">{name}</AppText>
+              <AppText variant="caption">{facts.join(" · ")}</AppText>
+            </View>
+            {children}
           </View>
         </View>
       </Touchable>
       {onToggleSave && (
         <SaveButton
+          small
           name={name}
           saved={saved}
           onPress={() => onToggleSave(vehicle)}
@@ -76,29 +74,19 @@ function CarCard({
 export default memo(CarCard);
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderRadius: radii.card, boxShadow: shadows.card },
-  link: { flexGrow: 1, padding: 10, borderRadius: radii.card },
+  card: { backgroundColor: colors.card, borderRadius: radii.button, boxShadow: shadows.card },
+  link: { flexGrow: 1, padding: space.xs, borderRadius: radii.button },
   flags: {
     position: "absolute",
-    top: space.sm,
-    left: space.sm,
+    top: 5,
+    left: 5,
+    right: 38,
     alignItems: "flex-start",
     gap: space.xs,
   },
-  body: { flexGrow: 1, gap: space.md, padding: 6, paddingTop: space.md },
-  names: { flexGrow: 1, gap: 2 },
-  prices: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: space.xs,
-  },
-  upfront: {
-    paddingHorizontal: 10,
-    paddingVertical: space.xs,
-    backgroundColor: colors.page,
-    borderRadius: radii.input,
-  },
-  save: { position: "absolute", top: space.lg, right: space.lg, boxShadow: shadows.control },
+  body: { flexGrow: 1, gap: 6, padding: space.sm },
+  // As wide as the card, with no say in how wide that is.
+  about: { flexGrow: 1, width: 0, minWidth: "100%", gap: space.sm },
+  names: { flexGrow: 1 },
+  save: { position: "absolute", top: 2, right: 2 },
 });

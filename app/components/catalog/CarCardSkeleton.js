@@ -6,17 +6,17 @@ export default function CarCardSkeleton() {
     <View style={styles.card}>
       <View style={[styles.block, styles.photo]} />
       <View style={styles.lines}>
-        <View style={[styles.block, { width: "65%", height: 18 }]} />
+        <View style={[styles.block, { width: "55%", height: 24 }]} />
         <View style={[styles.block, { width: "40%", height: 14 }]} />
-        <View style={[styles.block, { width: "30%", height: 26, marginTop: space.xl }]} />
+        <View style={[styles.block, { width: "85%", height: 34, marginTop: space.xs }]} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 10, backgroundColor: colors.card, borderRadius: radii.card },
+  card: { padding: space.xs, backgroundColor: colors.card, borderRadius: radii.button },
   block: { backgroundColor: colors.track, borderRadius: radii.tag },
   photo: { aspectRatio: layout.photoRatio, borderRadius: radii.panel },
-  lines: { gap: space.sm, padding: 6, paddingTop: 13 },
+  lines: { gap: space.sm, padding: space.sm },
 });

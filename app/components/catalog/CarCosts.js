@@ -23,7 +23,7 @@ export default function CarCosts({
   const total = {
     label: "Due today",
     value: formatMoney(upfrontCents),
-    note: "A one-time upfront fee, paid after you sign. It isn't your first month.",
+    note: "A one-time upfront fee, paid after you sign. It isn't your first month, and it doesn't come back when you return the car.",
   };
   return <PriceSummary title="What you pay" rows={rows} total={total} />;
 }

@@ -10,9 +10,9 @@ import LastUpdated from "../LastUpdated";
 import Pulse from "../Pulse";
 import Spinner from "../Spinner";
 import CarCardSkeleton from "./CarCardSkeleton";
-import CarRow, { intoRows, useCarColumns } from "./CarRow";
+import CarRow, { CARD_GAP, intoRows, useCarColumns } from "./CarRow";
 
-const SHORTEST_ROW = 300;
+const SHORTEST_ROW = 220;
 
 const Gutter = (props) => <Column maxWidth={layout.site} {...props} style={styles.gutter} />;
 
@@ -31,7 +31,7 @@ function Skeletons({ columns }) {
  * error, `empty` or "last updated" as they apply, and fetches further pages if the query has any.
  * `renderCar(vehicle, style)` makes a card. Put it in a Screen with `scroll={false}`.
  */
-export default function CarGrid({ query, renderCar, header, empty, ref }) {
+export default function CarGrid({ query, renderCar, header, empty, onHeaderLayout, ref }) {
   const columns = useCarColumns();
   const { height } = useWindowDimensions();
   const cars = query.data?.items ?? query.data;
@@ -74,7 +74,7 @@ export default function CarGrid({ query, renderCar, header, empty, ref }) {
         </Gutter>
       )}
       ListHeaderComponent={
-        <Column maxWidth={layout.site} style={styles.header}>
+        <Column maxWidth={layout.site} onLayout={onHeaderLayout} style={styles.header}>
           {header}
           <LastUpdated query={query} />
         </Column>
@@ -94,7 +94,7 @@ export default function CarGrid({ query, renderCar, header, empty, ref }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.md, padding: space.lg, paddingBottom: space.md },
-  gutter: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  skeletons: { gap: space.lg },
+  header: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  gutter: { paddingHorizontal: space.lg, paddingBottom: CARD_GAP },
+  skeletons: { gap: CARD_GAP },
 });

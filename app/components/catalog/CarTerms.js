@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { formatMoney } from "../../../rules/money";
 import { NOTICE_DAYS } from "../../../rules/notice";
 import { COVERAGE } from "../../constants/coverage";
 import { colors, space } from "../../constants/theme";
@@ -6,10 +7,20 @@ import AppText from "../AppText";
 import IconBox from "../IconBox";
 import Section from "../Section";
 
-function Point({ icon, title, text }) {
+const GREY = { fill: colors.page, color: colors.textMuted };
+const NOT_INCLUDED = [
+  {
+    icon: "umbrella-outline",
+    title: "Insurance",
+    text: "You need your own policy, covering any ride-hailing that you do.",
+  },
+  { icon: "speedometer-outline", title: "Fuel, tolls and parking", text: "You pay as you go." },
+];
+
+function Point({ icon, title, text, look }) {
   return (
     <View accessible style={styles.point}>
-      <IconBox name={icon} size={44} />
+      <IconBox name={icon} size={44} {...look} />
       <View style={styles.texts}>
         <AppText variant="strong">{title}</AppText>
         <AppText color={colors.textMuted}>{text}</AppText>
@@ -18,32 +29,41 @@ function Point({ icon, title, text }) {
   );
 }
 
-/** What comes with every car, the rules that come with it, and where this one waits. */
-export default function CarTerms({ lot, mileageAllowance, sectionStyle }) {
+/** What comes with every car and what does not, the rules, and where this one waits. */
+export default function CarTerms({ lot, settings, sectionStyle }) {
   return (
     <>
-      <Section title="Included" style={sectionStyle}>
-        {COVERAGE.map((point) => (
-          <Point key={point.title} {...point} />
-        ))}
-      </Section>
+      <View style={[styles.sections, sectionStyle]}>
+        <Section title="Included">
+          {COVERAGE.map((point) => (
+            <Point key={point.title} {...point} />
+          ))}
+        </Section>
+        <Section title="Not included">
+          {NOT_INCLUDED.map((point) => (
+            <Point key={point.title} {...point} look={GREY} />
+          ))}
+        </Section>
+      </View>
       <Section title="Good to know" style={sectionStyle}>
+        {settings && (
+          <>
+            <Point
+              icon="id-card-outline"
+              title="No credit check"
+              text={`Scan your license and sign here, at a fixed price. The usual limit is ${formatMoney(settings.approvalLimitCents)} a month.`}
+            />
+            <Point
+              icon="trail-sign-outline"
+              title={`${settings.mileageAllowance.toLocaleString("en-US")} miles a month`}
+              text="That is the use the price assumes. There is no charge for extra miles."
+            />
+          </>
+        )}
         <Point
           icon="return-down-back-outline"
           title={`Return with ${NOTICE_DAYS} days' notice`}
           text="Keep it as long as you like. In the last month you pay only for the days you use."
-        />
-        {mileageAllowance !== undefined && (
-          <Point
-            icon="speedometer-outline"
-            title={`${mileageAllowance.toLocaleString("en-US")} miles a month`}
-            text="Your mileage allowance, included in the price."
-          />
-        )}
-        <Point
-          icon="document-text-outline"
-          title="Fixed price, no paperwork"
-          text="Scan your license and sign here. Nothing to negotiate."
         />
         {lot && (
           <Point
@@ -58,6 +78,7 @@ export default function CarTerms({ lot, mileageAllowance, sectionStyle }) {
 }
 
 const styles = StyleSheet.create({
+  sections: { gap: space.xxl },
   point: { flexDirection: "row", gap: space.md },
   texts: { flex: 1, justifyContent: "center" },
 });

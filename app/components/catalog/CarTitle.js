@@ -3,12 +3,26 @@ import { formatMoney } from "../../../rules/money";
 import { colors, radii, space } from "../../constants/theme";
 import useWordRoom from "../../hooks/device/useWordRoom";
 import AppText from "../AppText";
+import Icon from "../Icon";
 import DriverBadge from "./DriverBadge";
 import MonthlyPrice from "./MonthlyPrice";
 
+function Line({ icon, children }) {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} color={colors.accentText} />
+      <AppText variant="support" color={colors.text} style={styles.lineText}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
 export default function CarTitle({
   name,
-  vehicle: { lotName, driverOffer, monthlyCents, shownMonthlyCents },
+  city,
+  pickup,
+  vehicle: { trim, lotName, driverOffer, monthlyCents, shownMonthlyCents },
 }) {
   const room = useWordRoom(140);
   return (
@@ -18,11 +32,15 @@ export default function CarTitle({
           <AppText variant="title" level={1}>
             {name}
           </AppText>
-          <AppText variant="support">At {lotName}</AppText>
+          {trim ? <AppText variant="support">{trim}</AppText> : null}
         </View>
         <View style={styles.tag}>
           <MonthlyPrice cents={shownMonthlyCents} standardCents={monthlyCents} />
         </View>
+      </View>
+      <View style={styles.places}>
+        <Line icon="location-outline">{[lotName, city].filter(Boolean).join(", ")}</Line>
+        {pickup && <Line icon="time-outline">Earliest pickup {pickup}</Line>}
       </View>
       {driverOffer && (
         <View style={styles.row}>
@@ -40,6 +58,9 @@ const styles = StyleSheet.create({
   title: { gap: space.md },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
   names: { minWidth: 180, gap: space.xs },
+  places: { gap: space.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: 6 },
+  lineText: { flex: 1 },
   badge: { alignSelf: "center" },
   tag: {
     paddingHorizontal: space.md,

@@ -3,11 +3,11 @@ import { colors, radii, space } from "../../constants/theme";
 import AppText from "../AppText";
 import Icon from "../Icon";
 
-export default function DriverBadge({ label = "Driver offer", style }) {
+export default function DriverBadge({ label = "Driver offer", small = false, style }) {
   return (
     <View style={[styles.flag, style]}>
       <Icon name="pricetag" size={12} />
-      <AppText variant="eyebrow" color={colors.text}>
+      <AppText variant="eyebrow" color={colors.text} style={[styles.label, small && styles.small]}>
         {label}
       </AppText>
     </View>
@@ -15,7 +15,10 @@ export default function DriverBadge({ label = "Driver offer", style }) {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+  small: { textTransform: "none", letterSpacing: 0 },
   flag: {
+    maxWidth: "100%",
     alignSelf: "flex-start",
     flexDirection: "row",
     alignItems: "center",

@@ -13,12 +13,14 @@ const PHOTO_RATIO = 1.36;
 export default function PhoneLayout({
   name,
   photos,
-  save,
+  buttons,
   summary,
   facts,
   similar,
   costs,
+  wholeCost,
   details,
+  links,
   action,
   onRefresh,
 }) {
@@ -28,7 +30,7 @@ export default function PhoneLayout({
 
   return (
     <Screen
-      header={<DetailBar title={name} floating={!pastPhoto} right={save} style={styles.bar} />}
+      header={<DetailBar title={name} floating={!pastPhoto} right={buttons} style={styles.bar} />}
       footer={action}
       onRefresh={onRefresh}
       scrollProps={{ onScroll: handleScroll, scrollEventThrottle: 32 }}
@@ -42,8 +44,12 @@ export default function PhoneLayout({
           {facts}
         </View>
         {similar}
-        {costs}
+        <View style={styles.summary}>
+          {costs}
+          {wholeCost}
+        </View>
         {details}
+        {links}
       </View>
     </Screen>
   );

@@ -3,19 +3,15 @@ import { colors, space } from "../../constants/theme";
 import { SORTS } from "../../utils/browseFilters";
 import { countOf } from "../../utils/format";
 import AppText from "../AppText";
-import SegmentedTabs from "../SegmentedTabs";
+import Chip from "../Chip";
+import PickerChip from "../PickerChip";
 import Touchable from "../Touchable";
 
-const VIEWS = [
-  { value: "list", label: "List", icon: "list" },
-  { value: "map", label: "Map", icon: "map-outline" },
-];
-
-/** How many cars match, a way to clear the filters if `onClear` is given, and List or Map. */
-export default function ResultBar({ total, sort, onMap, onChangeView, onClear }) {
+/** How many cars match, their order and the map. `onChange` gets the route params that changed. */
+export default function ResultBar({ total, sort, onMap, onChange, onClear }) {
   return (
-    <View style={styles.bar}>
-      <View style={styles.count}>
+    <View style={styles.row}>
+      <View style={[styles.row, styles.count]}>
         <View role="status" aria-live="polite">
           <AppText variant="heading">
             {total === undefined ? "Cars" : countOf(total, "car")}
@@ -23,37 +19,40 @@ export default function ResultBar({ total, sort, onMap, onChangeView, onClear })
           <AppText variant="tiny">{SORTS.find(({ value }) => value === sort).label}</AppText>
         </View>
         {onClear && total > 0 && (
-          <Touchable onPress={onClear} style={styles.clear}>
+          <Touchable label="Clear filters" onPress={onClear} style={styles.clear}>
             <AppText variant="support" color={colors.accentText}>
-              Clear filters
+              Clear
             </AppText>
           </Touchable>
         )}
       </View>
-      <SegmentedTabs
-        label="View"
-        options={VIEWS}
-        value={onMap ? "map" : "list"}
-        onChange={onChangeView}
-      />
+      <View style={styles.row}>
+        <PickerChip
+          label="Sort"
+          text="Sort"
+          options={SORTS}
+          value={sort}
+          onChange={(next) => onChange({ sort: next === "price_asc" ? undefined : next })}
+        />
+        <Chip
+          icon="map-outline"
+          label="Map"
+          selected={onMap}
+          onPress={() => onChange({ view: onMap ? undefined : "map" })}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    rowGap: space.xs,
-  },
-  count: {
-    flexShrink: 1,
+  row: {
+    maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: space.sm,
   },
-  clear: { justifyContent: "center" },
+  count: { flexGrow: 1, flexShrink: 1 },
+  clear: { alignItems: "center", justifyContent: "center" },
 });

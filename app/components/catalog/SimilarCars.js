@@ -8,7 +8,7 @@ export default function SimilarCars({ cars }) {
   if (!cars?.length) return null;
   return (
     <Section title="Similar cars you can start">
-      <SideScroller gap={space.lg}>
+      <SideScroller gap={space.md}>
         {cars.map((vehicle) => (
           <CarCard key={vehicle.id} vehicle={vehicle} style={styles.card} />
         ))}
@@ -18,5 +18,5 @@ export default function SimilarCars({ cars }) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 280, borderWidth: 1, borderColor: colors.line, boxShadow: "none" },
+  card: { width: 250, borderWidth: 1, borderColor: colors.line, boxShadow: "none" },
 });

@@ -11,18 +11,20 @@ const PHOTO_WIDTH = 730;
 export default function WideLayout({
   name,
   photos,
-  save,
+  buttons,
   summary,
   facts,
   similar,
   costs,
+  wholeCost,
   details,
+  links,
   action,
   onRefresh,
 }) {
   return (
     <Screen
-      header={<DetailBar title={name} right={save} />}
+      header={<DetailBar title={name} right={buttons} />}
       maxWidth={layout.site}
       onRefresh={onRefresh}
       contentStyle={styles.content}
@@ -31,6 +33,7 @@ export default function WideLayout({
         <View style={styles.look}>
           <Gallery name={name} photos={photos} width={PHOTO_WIDTH} style={styles.gallery} />
           {facts}
+          {wholeCost}
         </View>
         <Card style={styles.offer}>
           {summary}
@@ -40,6 +43,7 @@ export default function WideLayout({
       </View>
       {similar}
       <Card style={styles.details}>{details}</Card>
+      {links}
     </Screen>
   );
 }

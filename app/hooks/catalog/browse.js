@@ -1,5 +1,7 @@
+import { CommonActions, useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { ROUTES } from "../../routing/routes";
+import { keepBrowseParams, lastBrowseParams } from "../../stores/lastBrowse";
 import { useDeviceMarket } from "../../stores/market";
 import { currentUser } from "../../stores/user";
 import { readFilters, toCarQuery, toQuery } from "../../utils/browseFilters";
@@ -8,6 +10,8 @@ import { useMe } from "../accounts/me";
 import useRefetchOnFocus from "../useRefetchOnFocus";
 import { prefetchMarkets, useCurrentMarket, useLots, useMarkets } from "./markets";
 import { prefetchVehicles, storedVehicles, useVehicles } from "./vehicles";
+
+const UNFILTERED_FRESH_MS = 60_000;
 
 /** All that Browse shows for its route's `params`. A market in the URL comes before the user's. */
 export function useBrowse(params, navigation) {
@@ -38,7 +42,31 @@ export function useBrowse(params, navigation) {
     if (market && !chosenId) useDeviceMarket.setState({ marketId: market.id });
   }, [market, params.market, chosenId, navigation]);
 
+  // Offline, the whole list is what a restart and "Clear filters" lead to. A new viewer has none yet.
+  useEffect(() => {
+    if (!cars.data) return;
+    prefetchVehicles(toCarQuery(marketId, readFilters({})), { staleTime: UNFILTERED_FRESH_MS });
+  }, [cars.data, marketId]);
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) keepBrowseParams(params);
+  }, [focused, params]);
+
   return { user, marketId, market, noMarket, filters, onMap, cars, lots };
+}
+
+/** Under a car that was opened by its address, puts its city's cars, filtered as before a reload. */
+export function useBrowseBehind({ navigation, route }, marketId) {
+  const linked = Boolean(route.path);
+  useEffect(() => {
+    if (!linked || !marketId) return;
+    const last = lastBrowseParams();
+    const params = last?.market === marketId ? last : { market: marketId };
+    const source = navigation.getState().routes.find(({ name }) => name === "Tabs")?.key;
+    if (source)
+      navigation.dispatch({ ...CommonActions.setParams({ screen: "Browse", params }), source });
+  }, [linked, marketId, navigation]);
 }
 
 function preloadFirstPhoto(query) {

@@ -13,6 +13,7 @@ import {
   useServerList,
   useServerQuery,
 } from "../useServerQuery";
+import { useMarkets } from "./markets";
 
 /** Refetches every car and lot on show, for after a hold, a cancel or a changed price. */
 export function refreshCars() {
@@ -28,7 +29,8 @@ const listOf = (filters) => ({
   persist: true,
 });
 
-export const prefetchVehicles = (filters) => prefetchServerList(listOf(filters));
+export const prefetchVehicles = (filters, options) =>
+  prefetchServerList({ ...listOf(filters), ...options });
 
 export const storedVehicles = (filters) => storedFirstPage(listOf(filters));
 
@@ -76,6 +78,18 @@ export function useSimilarVehicles(id, { enabled }) {
   });
 }
 
+/** The soonest free pickup at a lot, as `{ day, time }` in its market. */
+function useNextPickup(lotId) {
+  const query = useServerQuery({
+    scope: "public",
+    key: ["next pickup", lotId],
+    queryFn: () => api.getNextPickup(lotId),
+    enabled: Boolean(lotId),
+  });
+  useRefetchOnFocus(query);
+  return query.data?.slot;
+}
+
 /** A car, whether this viewer can start it, and others that they could if not. */
 export function useCarDetail(vehicleId) {
   const query = useVehicle(vehicleId);
@@ -90,6 +104,17 @@ export function useCarDetail(vehicleId) {
   const status = vehicle && startStatus({ vehicle, user, subscription });
   const enabled = Boolean(status?.suggestOthers);
   const similar = useSimilarVehicles(vehicleId, { enabled }).data;
+  const market = useMarkets().data?.find(({ id }) => id === vehicle?.marketId);
+  const pickup = useNextPickup(vehicle?.status === "available" ? vehicle.lotId : undefined);
 
-  return { query, vehicle, missing, subscription, status, similar: enabled ? similar : undefined };
+  return {
+    query,
+    vehicle,
+    market,
+    pickup,
+    missing,
+    subscription,
+    status,
+    similar: enabled ? similar : undefined,
+  };
 }

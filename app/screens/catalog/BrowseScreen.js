@@ -7,6 +7,8 @@ import ComingSoon from "../../components/catalog/ComingSoon";
 import FilterBar from "../../components/catalog/FilterBar";
 import LotFinder from "../../components/catalog/LotFinder";
 import ResultBar from "../../components/catalog/ResultBar";
+import SearchBar from "../../components/catalog/SearchBar";
+import EachWidth from "../../components/EachWidth";
 import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import LoadingState from "../../components/LoadingState";
@@ -15,6 +17,7 @@ import { useDialog } from "../../context/DialogContext";
 import { useBrowse } from "../../hooks/catalog/browse";
 import { useSaveToggle } from "../../hooks/catalog/savedVehicles";
 import { useWaitlist } from "../../hooks/catalog/waitlist";
+import useRevealRows from "../../hooks/device/useRevealRows";
 import useTabScroll from "../../hooks/device/useTabScroll";
 import { useSettings } from "../../hooks/settings";
 import { goTo } from "../../routing/navigate";
@@ -50,7 +53,7 @@ function NoCars({ onClear }) {
     <EmptyState
       icon="funnel-outline"
       title="No cars match"
-      message="Try another body type or a wider price range."
+      message="Try other words, or fewer filters."
       action={{ label: "Clear filters", onPress: onClear }}
     />
   ) : (
@@ -80,6 +83,7 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
   useFocusEffect(
     useCallback(() => (cars.data && !onMap ? keepLastView() : undefined), [cars.data, onMap]),
   );
+  const handleHeaderLayout = useRevealRows(grid, filters.lotId, Boolean(cars.data));
   const clear = hasFilters(filters) ? () => onChange(NO_FILTERS) : undefined;
 
   async function handleWantOffers() {
@@ -90,6 +94,7 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
     <CarGrid
       ref={grid}
       query={cars}
+      onHeaderLayout={handleHeaderLayout}
       renderCar={(vehicle, style) => (
         <CarCard
           vehicle={vehicle}
@@ -113,7 +118,7 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
             total={cars.data?.total}
             sort={filters.sort}
             onMap={onMap}
-            onChangeView={(view) => onChange({ view: view === "map" ? view : undefined })}
+            onChange={onChange}
             onClear={clear}
           />
           {onMap && (
@@ -127,20 +132,29 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
 
 export default function BrowseScreen({ navigation, route: { params = {} } }) {
   const browse = useBrowse(params, navigation);
-  const { marketId, market, noMarket, user } = browse;
+  const { marketId, market, noMarket, user, filters } = browse;
+  const usualLimitCents = useSettings()?.approvalLimitCents;
+  const comingSoon = market?.status === "coming_soon";
+  const change = (changes) => navigation.setParams(changes);
 
   useEffect(() => {
     if (market) navigation.setOptions({ title: `Cars in ${market.name}` });
   }, [market, navigation]);
 
+  const search = !noMarket && !comingSoon && (
+    <SearchBar filters={filters} usualLimitCents={usualLimitCents} onChange={change} />
+  );
   const header = (
-    <BrowseHeader
-      place={market?.name ?? "your city"}
-      user={user}
-      onChangeMarket={changeMarket}
-      onOpenSaved={() => goTo("Saved")}
-      onOpenAccount={() => goTo(user ? "Profile" : "SignIn")}
-    />
+    <EachWidth>
+      <BrowseHeader
+        search={search}
+        place={market?.name ?? "your city"}
+        user={user}
+        onChangeMarket={changeMarket}
+        onOpenSaved={() => goTo("Saved")}
+        onOpenAccount={() => goTo(user ? "Profile" : "SignIn")}
+      />
+    </EachWidth>
   );
 
   if (noMarket) {
@@ -155,7 +169,7 @@ export default function BrowseScreen({ navigation, route: { params = {} } }) {
       </Screen>
     );
   }
-  if (market?.status === "coming_soon") {
+  if (comingSoon) {
     return (
       <Screen header={header} maxWidth={480}>
         <Waitlist market={market} />
@@ -164,11 +178,7 @@ export default function BrowseScreen({ navigation, route: { params = {} } }) {
   }
   return (
     <Screen header={header} scroll={false}>
-      <Results
-        key={marketId}
-        browse={browse}
-        onChange={(changes) => navigation.setParams(changes)}
-      />
+      <Results key={marketId} browse={browse} onChange={change} />
     </Screen>
   );
 }

@@ -1,37 +1,39 @@
 import { useEffect } from "react";
 import { vehicleName } from "../../../rules/vehicle";
-import CarCosts from "../../components/catalog/CarCosts";
-import CarTerms from "../../components/catalog/CarTerms";
+import CarPage from "../../components/catalog/CarPage";
 import CarTitle from "../../components/catalog/CarTitle";
-import PhoneLayout from "../../components/catalog/PhoneLayout";
+import LimitNote from "../../components/catalog/LimitNote";
 import SaveButton from "../../components/catalog/SaveButton";
 import SimilarCars from "../../components/catalog/SimilarCars";
-import Specs, { FactStrip } from "../../components/catalog/Specs";
 import StartAction from "../../components/catalog/StartAction";
-import WideLayout from "../../components/catalog/WideLayout";
+import EachWidth from "../../components/EachWidth";
 import EmptyState from "../../components/EmptyState";
+import IconButton from "../../components/IconButton";
 import LastUpdated from "../../components/LastUpdated";
 import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
+import { colors } from "../../constants/theme";
+import { useDialog } from "../../context/DialogContext";
+import { useBrowseBehind } from "../../hooks/catalog/browse";
 import { useSaveToggle } from "../../hooks/catalog/savedVehicles";
 import { useCarDetail } from "../../hooks/catalog/vehicles";
 import { useStartCar } from "../../hooks/checkout/holds";
-import useWide from "../../hooks/device/useWide";
 import { useSettings } from "../../hooks/settings";
-import { goTo } from "../../routing/navigate";
+import { goTo, pathTo } from "../../routing/navigate";
+import shareLink from "../../utils/shareLink";
+import { formatWeekday } from "../../utils/times";
 import LossBanner from "../driver-link/LossBanner";
 
-const EQUAL_COLUMN = { flex: 1 };
-
 export default function CarDetailScreen({ navigation, route }) {
-  const { query, vehicle, missing, subscription, status, similar } = useCarDetail(
+  const { query, vehicle, market, pickup, missing, subscription, status, similar } = useCarDetail(
     route.params.vehicleId,
   );
   const { start, starting } = useStartCar();
   const { savedIds, toggleSave } = useSaveToggle();
-  const mileageAllowance = useSettings()?.mileageAllowance;
-  const wide = useWide();
+  const settings = useSettings();
+  const dialog = useDialog();
+  useBrowseBehind({ navigation, route }, vehicle?.marketId);
   const name = vehicle && vehicleName(vehicle);
 
   useEffect(() => {
@@ -55,49 +57,61 @@ export default function CarDetailScreen({ navigation, route }) {
     );
   }
 
-  const Layout = wide ? WideLayout : PhoneLayout;
-  const sectionStyle = wide && EQUAL_COLUMN;
+  async function handleShare() {
+    const news = await shareLink(name, pathTo("CarDetail", { vehicleId: vehicle.id }));
+    if (news) dialog.alert({ icon: "link-outline", ...news });
+  }
+
   return (
-    <Layout
-      name={name}
-      photos={vehicle.photos}
-      onRefresh={query.refetch}
-      save={
-        <SaveButton
-          name={name}
-          saved={savedIds.has(vehicle.id)}
-          onPress={() => toggleSave(vehicle)}
-        />
-      }
-      summary={
-        <>
-          <CarTitle name={name} vehicle={vehicle} />
-          <LastUpdated query={query} />
-          <LossBanner />
-        </>
-      }
-      facts={<FactStrip vehicle={vehicle} />}
-      similar={<SimilarCars cars={similar} />}
-      costs={<CarCosts vehicle={vehicle} />}
-      details={
-        <>
-          <CarTerms
-            lot={vehicle.lot}
-            mileageAllowance={mileageAllowance}
-            sectionStyle={sectionStyle}
+    <EachWidth>
+      <CarPage
+        name={name}
+        vehicle={vehicle}
+        settings={settings}
+        onRefresh={query.refetch}
+        buttons={
+          <>
+            <IconButton
+              icon="share-outline"
+              label="Share"
+              fill={colors.card}
+              onPress={handleShare}
+            />
+            <SaveButton
+              name={name}
+              saved={savedIds.has(vehicle.id)}
+              onPress={() => toggleSave(vehicle)}
+            />
+          </>
+        }
+        summary={
+          <>
+            <CarTitle
+              name={name}
+              vehicle={vehicle}
+              city={market?.name}
+              pickup={pickup && `${formatWeekday(pickup.day)}, ${pickup.time}`}
+            />
+            <LastUpdated query={query} />
+            <LossBanner />
+            <LimitNote
+              vehicle={vehicle}
+              status={status}
+              usualLimitCents={settings?.approvalLimitCents}
+            />
+          </>
+        }
+        similar={<SimilarCars cars={similar} />}
+        action={
+          <StartAction
+            vehicle={vehicle}
+            subscription={subscription}
+            status={status}
+            starting={starting}
+            onStart={() => start(vehicle)}
           />
-          <Specs vehicle={vehicle} style={sectionStyle} />
-        </>
-      }
-      action={
-        <StartAction
-          vehicle={vehicle}
-          subscription={subscription}
-          status={status}
-          starting={starting}
-          onStart={() => start(vehicle)}
-        />
-      }
-    />
+        }
+      />
+    </EachWidth>
   );
 }

@@ -23,14 +23,14 @@ test("a guest sees standard prices, cheapest first", async () => {
   await expectCars("Fit", "Corolla", "Forester", "Sienna", "Ranger");
   expect(screen.getByText("5 cars")).toBeOnTheScreen();
   expect(screen.getByRole("link", { name: /Corolla/ })).toHaveTextContent(
-    /18,400 mi.*\$399\/mo.*\$299 upfront/,
+    /\$399\/mo.*\$299 upfront.*18,400 mi · Gasoline/,
   );
   expect(screen.queryByText("Driver offer")).toBeNull();
 });
 
 test("filters narrow the list, are kept in the route, and can be cleared", async () => {
   await renderApp(`${CHICAGO}&sort=price_desc`);
-  await press("Price");
+  await press("Filters");
   await fillIn("Minimum ($)", "399");
   await fillIn("Maximum ($)", "300");
   await press("Show cars");
@@ -47,10 +47,45 @@ test("filters narrow the list, are kept in the route, and can be cleared", async
   await expectCars("Ranger", "Sienna", "Forester", "Corolla", "Fit");
 });
 
+test("search, fuel and seats narrow the list, and each can be removed", async () => {
+  await renderApp(CHICAGO);
+  await fillIn("Search by make or model", "toy ");
+  await expectCars("Corolla", "Sienna");
+  await press("Filters");
+  await press("Hybrid", "radio");
+  await press("7+ seats", "radio");
+  await press("Show cars");
+  await expectCars("Sienna");
+  expect(currentRoute().params).toMatchObject({ q: "toy", fuel: "hybrid", seats: "7" });
+
+  await press("Remove the filter Hybrid");
+  await press("Remove the filter 7+ seats");
+  await expectCars("Corolla", "Sienna");
+  await press("Clear filters");
+  await screen.findByText("5 cars");
+  expect(screen.getByLabelText("Search by make or model")).toHaveDisplayValue("");
+});
+
+test("after signing up with a filter on, all the cars can be read offline", async () => {
+  await renderApp(`${CHICAGO}&body=suv`);
+  await press("Save 2024 Subaru Forester");
+  await press("Sign up", "tab");
+  await fillIn("Name", "Dana");
+  await fillIn("Email", "dana@example.com");
+  await fillIn("Password", "correct horse");
+  await press("Create account");
+  await screen.findByRole("button", { name: "Remove 2024 Subaru Forester from saved" });
+  await setOffline(true);
+  await press("Clear filters");
+  await expectCars("Fit", "Corolla", "Forester", "Sienna", "Ranger");
+});
+
 test("the limit and offer filters follow the driver price", async () => {
   await signInAs({ ...APPROVED, driverLinked: true });
   await renderApp(CHICAGO);
-  await press("Within my limit", "checkbox");
+  await press("Filters");
+  await press(/Within my limit/, "switch");
+  await press("Show cars");
   await expectCars("Fit", "Corolla", "Forester", "Sienna");
   await press("Driver offers", "checkbox");
   await expectCars("Corolla", "Sienna");
@@ -66,7 +101,7 @@ test("to someone unlinked the offer filter is a prompt to link", async () => {
 
 test("choosing a lot lists its cars", async () => {
   await renderApp(CHICAGO);
-  await press("Map", "tab");
+  await press("Map", "checkbox");
   await press(/Midway/, "radio");
   await expectCars("Fit", "Sienna");
 });

@@ -9,15 +9,20 @@ import Screen from "../../components/Screen";
 import Sheet from "../../components/Sheet";
 import ShowMore from "../../components/ShowMore";
 import { useCurrentMarket } from "../../hooks/catalog/markets";
+import useLimitRequest from "../../hooks/chat/limitRequest";
 import { useDraft } from "../../hooks/chat/outbox";
 import { useThread } from "../../hooks/chat/thread";
 import useStayAtEnd from "../../hooks/device/useStayAtEnd";
 import { useOnline } from "../../stores/connection";
 
 // The draft lives here, so that typing does not redraw the thread.
-const DraftComposer = () => <Composer draft={useDraft()} />;
+function DraftComposer({ limitFor }) {
+  const draft = useDraft();
+  useLimitRequest(limitFor, draft.setText);
+  return <Composer draft={draft} />;
+}
 
-export default function ChatScreen() {
+export default function ChatScreen({ route }) {
   const { query, messages } = useThread();
   const timeZone = useCurrentMarket().market?.timeZone;
   const scrollProps = useStayAtEnd(messages.at(-1)?.key);
@@ -29,7 +34,7 @@ export default function ChatScreen() {
   return (
     <Screen
       header={<LightHeader title="Chat" subtitle={subtitle} />}
-      footer={<DraftComposer />}
+      footer={<DraftComposer limitFor={route.params?.limitFor} />}
       scrollProps={scrollProps}
     >
       <QueryState query={query}>
