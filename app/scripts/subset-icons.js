@@ -10,6 +10,7 @@ const SOURCE_FOLDERS = [
   "context",
   "hooks",
   "navigation",
+  "routing",
   "screens",
   "utils",
 ];
