@@ -34,14 +34,14 @@ function CarCard({
         style={styles.link}
       >
         <CarPhoto photo={vehicle.photos[0]}>
-          <View style={styles.flags}>
-            {vehicle.status !== "available" && (
-              <StatusPill tone="finished" label={unavailableLabel} />
-            )}
-            {vehicle.driverOffer && <DriverBadge small />}
-          </View>
+          <View style={styles.flags}>{vehicle.driverOffer && <DriverBadge small />}</View>
         </CarPhoto>
         <View style={styles.body}>
+          {vehicle.status !== "available" && (
+            <View style={styles.status}>
+              <StatusPill tone="finished" label={unavailableLabel} />
+            </View>
+          )}
           <View>
             <MonthlyPrice cents={vehicle.shownMonthlyCents} standardCents={vehicle.monthlyCents} />
             <AppText variant="caption" color={colors.text}>
@@ -81,9 +81,8 @@ const styles = StyleSheet.create({
     top: 5,
     left: 5,
     right: 38,
-    alignItems: "flex-start",
-    gap: space.xs,
   },
+  status: { alignItems: "flex-start" },
   body: { flexGrow: 1, gap: 6, padding: space.sm },
   // As wide as the card, with no say in how wide that is.
   about: { flexGrow: 1, width: 0, minWidth: "100%", gap: space.sm },
