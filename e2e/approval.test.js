@@ -126,7 +126,7 @@ test("typed details wait for an agent, whose decisions appear without a reload",
   await review(page, "approval-unreadable");
   await button(page, "Type the details instead").click();
   await button(page, "Submit for approval").click();
-  await page.getByText("Enter the name on your license.").waitFor();
+  await page.getByText("Enter the name as your license prints it").waitFor();
   await review(page, "approval-mistakes");
   for (const text of ["Jordan Sample", "S123-4567", "il", "4/17/1990", "04172060"]) {
     await page.keyboard.type(text);

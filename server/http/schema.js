@@ -30,8 +30,13 @@ export const nullable = (schema) => ({
 
 /** The schema of something that people type. Its description is the message for a bad value. */
 export function field(name) {
-  const { message, ...limits } = FIELDS[name];
-  return { type: "string", ...limits, description: message };
+  const { message, clean, ...limits } = FIELDS[name];
+  return {
+    type: "string",
+    ...limits,
+    ...(clean && { "x-cleaned-as": name }),
+    description: message,
+  };
 }
 
 /** A request's object: the first fields are required, the second optional, and no others are taken. */

@@ -1,7 +1,7 @@
 import Ajv from "ajv";
 import addFormats from "ajv-formats";
 import { isDay } from "../../rules/days.js";
-import { tooLongMessage } from "../../rules/fields.js";
+import { cleanField, tooLongMessage } from "../../rules/fields.js";
 import { notFound, Refusal } from "../errors.js";
 import { ID_PATTERN } from "./schema.js";
 
@@ -13,6 +13,16 @@ function createAjv(options) {
   ajv.addFormat("date", isDay);
   const isDateTime = ajv.formats["date-time"].validate;
   ajv.addFormat("date-time", (text) => isDateTime(text) && !Number.isNaN(Date.parse(text)));
+  ajv.addKeyword({
+    keyword: "x-cleaned-as",
+    type: "string",
+    before: "maxLength",
+    modifying: true,
+    validate(field, typed, schema, { parentData, parentDataProperty }) {
+      parentData[parentDataProperty] = cleanField(field, typed);
+      return true;
+    },
+  });
   return ajv;
 }
 

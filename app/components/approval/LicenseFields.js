@@ -23,7 +23,13 @@ export default function LicenseFields({ control, scanned, isExpired, onSubmit })
           ? "These came from the barcode. If you change them, an agent checks your license first."
           : "Copy them from the front of the card. An agent compares them with your photos."}
       </AppText>
-      <FormField {...field} {...AS_PRINTED} name="fullName" label="Full name" />
+      <FormField
+        {...field}
+        {...AS_PRINTED}
+        name="fullName"
+        label="Full name"
+        hint="As your license prints it."
+      />
       <FormField {...field} {...AS_PRINTED} name="licenseNumber" label="License number" />
       <FormField {...field} {...AS_PRINTED} name="issuingState" label="State" />
       <FormField {...field} {...DAY} name="dob" label="Date of birth" validate={dayError} />

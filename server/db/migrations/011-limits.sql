@@ -18,3 +18,23 @@ create unique index one_open_roadside_request on roadside_requests (subscription
 
 -- The fields that the server read from a photo's barcode, or why it read none.
 alter table uploads add license_reading jsonb;
+
+-- A reset code is made from this and the app's secret, so that it can be mailed again.
+alter table password_resets add seed text;
+
+-- Stored emails are cleaned as `cleanEmail` cleans typed ones. Where that email is taken, most
+-- likely by the same person trying again, the account keeps its own and also signs in by the alias.
+alter table users add email_alias text;
+update users set email_alias = lower(regexp_replace(btrim(regexp_replace(regexp_replace(
+    normalize(regexp_replace(email, '[‘’ʻʼ´]', '''', 'g'), nfkc),
+    '[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe0f\ufeff]', '', 'g'),
+    '[\u2010-\u2015\u2212]', '-', 'g')),
+    '^mailto: ?([^?]*).*$', '\1'))
+  where email ~ '[^!-~]|^mailto:';
+update users set email_alias = null where email_alias = email;
+create index on users (email_alias) where email_alias is not null;
+update users set email = email_alias, email_alias = null
+where email_alias is not null and not exists (
+  select from users other
+  where other.email = users.email_alias
+    or (other.email_alias = users.email_alias and other.seq > users.seq));

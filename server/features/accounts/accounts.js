@@ -1,17 +1,23 @@
 import { hash, verify } from "@node-rs/argon2";
+import { cleanEmail } from "../../../rules/typed-text.js";
 import { DAY, HOUR, later } from "../../clock.js";
 import { findRow, insertRow, updateRow } from "../../db/rows.js";
 import { isDuplicate } from "../../db/transaction.js";
 import { conflict, invalid, Refusal } from "../../errors.js";
 import { randomToken, sha256 } from "../../secrets.js";
-import { countAttempt, forgetAttempts } from "./attempts.js";
+import { countAttempt } from "./attempts.js";
+import { limitGuesses, PASSWORD_GUESSES, rememberOwner } from "./guesses.js";
 import { withAccount } from "./lock.js";
 
 const SESSION_LIFE_MS = { customer: 90 * DAY, staff: 12 * HOUR };
+// Above what a launch event brings behind one router.
+const SIGN_UPS_PER_ADDRESS = { max: 5000, minutes: 60 };
 // One of OWASP's settings. Above 32 MB, glibc gives the memory back when a hash is done.
 const ARGON2_COST = { memoryCost: 46 * 1024, timeCost: 1 };
 
-export const normalEmail = (email) => email.trim().toLowerCase();
+export const normalEmail = (email) => cleanEmail(email).toLowerCase();
+
+export const callerOf = (email, address) => ({ email: normalEmail(email), address });
 
 // The same password typed on two keyboards can differ in how its accents are encoded.
 export const hashPassword = (password) => hash(password.normalize("NFKC"), ARGON2_COST);
@@ -36,9 +42,9 @@ export async function createUser(ctx, { name, email, password, phone, marketId, 
   if (marketId != null) await requireMarket(ctx.db, marketId);
   return insertRow(ctx.db, "users", {
     role,
-    name: name.trim(),
+    name,
     email: normalEmail(email),
-    phone: phone?.trim(),
+    phone,
     marketId,
     passwordHash: await hashPassword(password),
     createdAt: ctx.clock.now(),
@@ -49,27 +55,38 @@ export async function createUser(ctx, { name, email, password, phone, marketId, 
   });
 }
 
-export async function signUp(ctx, details, ip) {
-  await countAttempt(ctx, `sign-up ${ip}`, { max: 30, minutes: 60 });
-  return openSession(ctx.db, ctx.clock, await createUser(ctx, details));
+export async function signUp(ctx, details, address) {
+  await countAttempt(ctx, `sign-up ${address}`, SIGN_UPS_PER_ADDRESS);
+  const user = await createUser(ctx, details);
+  await rememberOwner(ctx, callerOf(user.email, address));
+  return openSession(ctx.db, ctx.clock, user);
 }
 
-async function passwordFits(user, password) {
-  if (user) return verify(user.passwordHash, password.normalize("NFKC"));
+/** Where an alias makes an email name several accounts, the password chooses among them. */
+async function findByPassword(db, email, password) {
+  const users = await db
+    .selectFrom("users")
+    .selectAll()
+    .where((row) => row.or([row("email", "=", email), row("emailAlias", "=", email)]))
+    .where("deletedAt", "is", null)
+    .orderBy("emailAlias", (order) => order.nullsFirst())
+    .execute();
   // As slow as a real check, so that timing does not tell who has an account.
-  await hashPassword(password);
-  return false;
+  if (users.length === 0) await hashPassword(password);
+  for (const user of users) {
+    if (await verify(user.passwordHash, password.normalize("NFKC"))) return user;
+  }
+  return undefined;
 }
 
-export const signInKey = (email) => `sign-in ${normalEmail(email)}`;
-
-export async function signIn(ctx, { email, password }, ip) {
-  await countAttempt(ctx, `sign-in from ${ip}`, { max: 100, minutes: 15 });
-  await countAttempt(ctx, signInKey(email), { max: 10, minutes: 15 });
-  const user = await findByEmail(ctx.db, email);
+export async function signIn(ctx, { email, password }, address) {
+  const caller = callerOf(email, address);
+  const user = await limitGuesses(ctx, PASSWORD_GUESSES, caller, () =>
+    findByPassword(ctx.db, caller.email, password),
+  );
   const wrong = new Refusal(401, "wrong_credentials", "That email and password do not match.");
-  if (!(await passwordFits(user, password))) throw wrong;
-  await forgetAttempts(ctx, signInKey(email));
+  if (!user) throw wrong;
+  await rememberOwner(ctx, caller);
   return withAccount(ctx, user.id, (trx, current) => {
     if (current.passwordHash !== user.passwordHash) throw wrong;
     return openSession(trx, ctx.clock, current);
@@ -82,9 +99,5 @@ export const signOut = (ctx, tokenHash) =>
 export const updateProfile = (ctx, userId, changes) =>
   withAccount(ctx, userId, async (trx, user) => {
     if (changes.marketId != null) await requireMarket(trx, changes.marketId);
-    return updateRow(trx, "users", userId, {
-      ...changes,
-      name: (changes.name ?? user.name).trim(),
-      phone: changes.phone?.trim(),
-    });
+    return updateRow(trx, "users", userId, { name: user.name, ...changes });
   });

@@ -19,6 +19,20 @@ test("emails ignore letter case and stray spaces", async () => {
   assert.equal(session.user.id, user.id);
 });
 
+test("pasted details are stored clean, and sign in pasted or typed", async () => {
+  const email = "\u202amailto:O’Neil\u200b@example.com\u202c";
+  const { user } = await server.signUp({ email, phone: "\u202d(312)\u00a0555\u20110142\u202c" });
+  assert.deepEqual([user.email, user.phone], ["o'neil@example.com", "(312) 555-0142"]);
+  for (const typed of [email, user.email]) {
+    assert.equal(
+      (await guest.post("/auth/login", { email: typed, password: PASSWORD })).user.id,
+      user.id,
+    );
+  }
+  const invisible = { name: "\u200b", email: "ghost@example.com", password: PASSWORD };
+  await guest.refused("400 invalid", "POST", "/auth/signup", invisible);
+});
+
 test("a wrong password and an unknown email answer alike", async () => {
   const { email } = await server.signUp();
   const signIn = (body) => guest.refused("401 wrong_credentials", "POST", "/auth/login", body);
@@ -96,17 +110,14 @@ test("a reset code works once and ends the other sessions", async (t) => {
   await guest.post("/auth/login", { email: reset.email, password: reset.password });
 });
 
-test("a reset code dies after five guesses or fifteen minutes", async (t) => {
+test("a reset code dies after fifteen minutes", async (t) => {
   const { email } = await server.signUp();
   const refused = (code) =>
     guest.refused("422 bad_code", "POST", CONFIRM, { email, code, password: PASSWORD });
-  const guessed = await mailedCode(t, email);
-  for (let guess = 0; guess < 5; guess += 1)
-    await refused(guessed === "00000000" ? "00000001" : "00000000");
-  await refused(guessed);
   const old = await mailedCode(t, email);
   await server.advance({ minutes: 16 });
   await refused(old);
+  assert.notEqual(await mailedCode(t, email), old);
 });
 
 test("a reset for an unknown email answers alike and mails nothing", async (t) => {

@@ -1,6 +1,7 @@
 import { findRow } from "../../db/rows.js";
 import * as s from "../../http/schema.js";
 import { signIn, signOut, signUp, updateProfile } from "./accounts.js";
+import { addressOf } from "./attempts.js";
 import { resetPassword, sendResetCode } from "./password-reset.js";
 import { User } from "./schemas.js";
 
@@ -18,7 +19,7 @@ export async function accountRoutes(app, { ctx }) {
       body: s.input({ name, email, password }, contact),
       reply: Session,
     }),
-    (request) => signUp(ctx, request.body, request.ip),
+    (request) => signUp(ctx, request.body, addressOf(request)),
   );
 
   app.post(
@@ -28,7 +29,7 @@ export async function accountRoutes(app, { ctx }) {
       body: s.input({ email: s.text(email.maxLength), password: s.text(password.maxLength) }),
       reply: Session,
     }),
-    (request) => signIn(ctx, request.body, request.ip),
+    (request) => signIn(ctx, request.body, addressOf(request)),
   );
 
   app.post("/auth/logout", s.route("End this session"), async (request) => {
@@ -38,7 +39,7 @@ export async function accountRoutes(app, { ctx }) {
   app.post(
     "/auth/password-reset",
     s.route("Email a single-use reset code", { open: true, body: s.input({ email }) }),
-    (request) => sendResetCode(ctx, request.body.email, request.ip),
+    (request) => sendResetCode(ctx, request.body.email, addressOf(request)),
   );
 
   app.post(
@@ -48,7 +49,7 @@ export async function accountRoutes(app, { ctx }) {
       body: s.input({ email, code: s.field("resetCode"), password }),
       reply: Session,
     }),
-    (request) => resetPassword(ctx, request.body, request.ip),
+    (request) => resetPassword(ctx, request.body, addressOf(request)),
   );
 
   app.get("/me", s.route("The signed-in user", { reply: User }), (request) =>

@@ -35,16 +35,10 @@ async function isHeldByAnother(trx, userId, licenseKey) {
   return Boolean(other);
 }
 
-export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...typed }) {
+export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...confirmed }) {
   const read = await readingOf(ctx, userId, backImageRef);
   await countAttempt(ctx, `license ${userId}`, { max: 20, minutes: 60 });
   if (read.refuse === "id_card") throw readRefusal("id_card");
-  const confirmed = {
-    ...typed,
-    fullName: typed.fullName.trim().replace(/\s+/g, " "),
-    licenseNumber: typed.licenseNumber.trim(),
-    issuingState: typed.issuingState.trim().toUpperCase(),
-  };
   const licenseKey = `${confirmed.issuingState} ${squash(confirmed.licenseNumber)}`;
 
   return withAccount(ctx, userId, async (trx, user) => {

@@ -1,7 +1,10 @@
 import { pageOf } from "../../db/paging.js";
 import * as s from "../../http/schema.js";
+import { useQuota } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
 import { addMessage, ChatMessage, findRepeat, markRead, messageFields, threadOf } from "./chat.js";
+
+const CHAT_QUOTA = { max: 500, minutes: 24 * 60, message: "You can send 500 messages a day." };
 
 export async function chatRoutes(app, { ctx }) {
   const { clientId, ...content } = messageFields;
@@ -24,7 +27,10 @@ export async function chatRoutes(app, { ctx }) {
     ({ user, body }) =>
       withAccount(ctx, user.id, async (trx) => {
         const message = { ...body, userId: user.id, fromAgent: false };
-        return (await findRepeat(trx, message)) || addMessage(ctx, trx, user.id, message);
+        const repeat = await findRepeat(trx, message);
+        if (repeat) return repeat;
+        await useQuota(ctx, trx, `chat ${user.id}`, CHAT_QUOTA);
+        return addMessage(ctx, trx, user.id, message);
       }),
   );
 
