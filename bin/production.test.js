@@ -4,7 +4,7 @@ import http from "node:http";
 import { after, test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { createCaller } from "../server/testing/caller.js";
-import { runCommand, startCommand } from "../server/testing/command.js";
+import { freePort, runCommand, startCommand } from "../server/testing/command.js";
 import { lastingDatabase } from "../server/testing/database.js";
 import { createJourneys, PASSWORD } from "../server/testing/journeys.js";
 import { journeysAt, STAFF, startServer, TEST_ENV } from "../server/testing/server.js";
@@ -21,6 +21,9 @@ const SETTINGS = {
   TRUST_PROXY: "loopback",
   APP_SECRET: "a secret of at least thirty-two characters",
   HOTLINE: "+1 800 555 0100",
+  SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+  MAIL_FROM: "Cars <hello@cars.example.com>",
+  PARTNER_LINK_METHODS: "password, consent",
   PAYMENTS_URL: theirs.paymentsUrl,
   PAYMENTS_API_KEY: theirs.paymentsApiKey,
   PAYMENTS_WEBHOOK_SECRET: theirs.paymentsWebhookSecret,
@@ -102,13 +105,11 @@ test("production, behind a proxy and with nothing of the demo", async (t) => {
   await t.test(
     "limits each address that the proxy reports, whatever RATE_LIMITS says",
     async () => {
-      const signUp = async (n, address) => {
-        const account = { name: "Ana", email: `ana${n}@example.com`, password: PASSWORD };
-        return (await guest.send("POST", "/auth/signup", account, { "x-forwarded-for": address }))
-          .status;
-      };
-      await Promise.all(Array.from({ length: 30 }, (_, n) => signUp(n, "192.0.2.1")));
-      assert.deepEqual([await signUp(30, "192.0.2.1"), await signUp(31, "192.0.2.2")], [429, 200]);
+      const wrong = { email: "ana@example.com", password: "wrong" };
+      const guess = async (address) =>
+        (await guest.send("POST", "/auth/login", wrong, { "x-forwarded-for": address })).status;
+      await Promise.all(Array.from({ length: 10 }, () => guess("192.0.2.1")));
+      assert.deepEqual([await guess("192.0.2.1"), await guess("192.0.2.2")], [429, 401]);
     },
   );
 

@@ -38,6 +38,7 @@ function withDemoDefaults(given, origin, { secret, staffPassword }) {
     staffEmail: "staff@example.com",
     staffPassword,
     hotline: "+1 800 555 0199",
+    mailFrom: "no-reply@localhost",
     paymentsUrl: `${origin}/stand-ins/payments`,
     paymentsApiKey: signText(secret, "payments key"),
     paymentsWebhookSecret: signText(secret, "payments webhooks"),

@@ -5,11 +5,15 @@ const kind = (expects, read) => ({ expects, read });
 const TEXT = kind("text", (value) => value);
 const LIST = kind("names with commas between", (value) => value.split(/\s*,\s*/));
 const URL_TEXT = kind("a URL", (value) => (URL.canParse(value) ? value : undefined));
-// Drivers' passwords and tokens travel to these.
+const isOnLoopback = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+// Keys, passwords and tokens travel to these.
 const SECURE_URL = kind("an https URL, unless it is on this machine", (value) =>
-  /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/.test(value)
-    ? URL_TEXT.read(value)
+  URL.canParse(value) && (/^https:/.test(value) || (/^http:/.test(value) && isOnLoopback(value)))
+    ? value
     : undefined,
+);
+const SENDER = kind("an email address at your own domain", (value) =>
+  /@[^\s@.]+(\.[^\s@.]+)+$/.test(value) ? value : undefined,
 );
 const SECRET = kind("at least 32 characters", (value) => (value.length >= 32 ? value : undefined));
 const INSTANT = kind("an ISO 8601 time", (value) =>
@@ -40,6 +44,8 @@ const REQUIRED = Symbol("required in production");
 
 // Name, kind and default. docs/settings.md explains each; `APP_SECRET` is read as `config.appSecret`.
 const SETTINGS = [
+  // A misspelt "production" must not start the demo.
+  ["NODE_ENV", oneOf("production", "development", "test")],
   ["PORT", whole(0, 65535), 3000],
   ["HOST", TEXT, "127.0.0.1"],
   ["PUBLIC_URL", URL_TEXT, REQUIRED],
@@ -58,16 +64,16 @@ const SETTINGS = [
   ["SLOT_CAPACITY", whole(1, 1000), 1],
   ["MAP_TILE_URL", URL_TEXT],
   ["SENTRY_DSN", URL_TEXT],
-  ["SMTP_URL", URL_TEXT],
-  ["MAIL_FROM", TEXT, "no-reply@localhost"],
+  ["SMTP_URL", URL_TEXT, REQUIRED],
+  ["MAIL_FROM", SENDER, REQUIRED],
   ["PAYMENTS_ADAPTER", TEXT],
-  ["PAYMENTS_URL", URL_TEXT, REQUIRED],
-  ["PAYMENTS_SHEET_ORIGIN", URL_TEXT],
+  ["PAYMENTS_URL", SECURE_URL, REQUIRED],
+  ["PAYMENTS_SHEET_ORIGIN", SECURE_URL],
   ["PAYMENTS_API_KEY", TEXT, REQUIRED],
   ["PAYMENTS_WEBHOOK_SECRET", TEXT, REQUIRED],
   ["PAYMENTS_TIMEOUT_MS", whole(100, 60_000), 6000],
   ["PARTNER_NAME", TEXT, "Ride Partner"],
-  ["PARTNER_LINK_METHODS", someOf("password", "consent"), ["password", "consent"]],
+  ["PARTNER_LINK_METHODS", someOf("password", "consent")],
   ["PARTNER_URL", SECURE_URL],
   ["PARTNER_AUTHORIZE_URL", SECURE_URL],
   ["PARTNER_TOKEN_URL", SECURE_URL],
@@ -103,9 +109,19 @@ function missingPartnerSettings(env, production) {
   return needed.some(isSet) ? needed.filter((name) => !isSet(name)) : [];
 }
 
+// The demo's clock can be moved, and months of charges would follow it to a real provider.
+function realServicesInDemo(config) {
+  const real = SETTINGS.filter(([name, type]) => {
+    const url = config[camelCase(name)];
+    return type === SECURE_URL && url && !isOnLoopback(url);
+  }).map(([name]) => name);
+  if (config.paymentsAdapter && !config.paymentsUrl) real.push("PAYMENTS_ADAPTER");
+  return real;
+}
+
 /** Reads the settings, or refuses with every one that is missing or misshapen. */
 export function readConfig(env) {
-  const production = env.NODE_ENV === "production";
+  const production = env.NODE_ENV?.trim() === "production";
   const config = { production, rateLimits: "on" };
   const problems = [];
 
@@ -125,6 +141,13 @@ export function readConfig(env) {
   for (const name of missingPartnerSettings(env, production)) {
     problems.push(`${name} is not set, and the partner's other settings need it.`);
   }
+  for (const name of production ? [] : realServicesInDemo(config)) {
+    problems.push(
+      `${name} may lead off this machine, which the demo refuses. Set NODE_ENV=production.`,
+    );
+  }
+  // RFC 9700 forbids the password grant, so an operator has to ask for it.
+  config.partnerLinkMethods ??= production ? ["consent"] : ["password", "consent"];
   if (production && !config.partnerClientId) config.partnerLinkMethods = [];
 
   if (problems.length > 0) {
