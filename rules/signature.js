@@ -1,9 +1,15 @@
 const MIN_SIGNATURE_POINTS = 20;
+const DOT_SIDE = 10;
 export const MAX_SIGNATURE_POINTS = 20_000;
 
 export const countPoints = (strokes) => strokes.reduce((sum, stroke) => sum + stroke.length, 0);
 
-export const isLongEnough = (strokes) => countPoints(strokes) >= MIN_SIGNATURE_POINTS;
+/** A finger at rest reports many points too, so the ink must also go somewhere. */
+export function isLongEnough(strokes) {
+  if (countPoints(strokes) < MIN_SIGNATURE_POINTS) return false;
+  const { width, height } = signatureBounds(strokes);
+  return Math.max(width, height) > DOT_SIDE;
+}
 
 /** SVG path data for the pad, the console and the PDF. A lone point becomes a dot. */
 export const strokePath = (stroke) =>

@@ -3,7 +3,7 @@ import { APPROVED, fake, signInAs } from "./renderApp";
 
 const STEPS = {
   signed({ id }) {
-    const strokes = [Array(20).fill({ x: 0, y: 0, t: 0 })];
+    const strokes = [Array.from({ length: 20 }, (_, x) => ({ x, y: 0, t: x }))];
     return api.signContract(id, { strokes, termsVersion: "1", consent: true });
   },
   async paid({ id }) {

@@ -24,6 +24,8 @@ test("the server counts the points and needs consent", async () => {
   await customer.refused("409 wrong_state", "POST", `${path}/payment-intent`);
   await customer.refused("409 wrong_state", "GET", `${path}/contract.pdf`);
   await refused("422 signature_too_short", { strokes: strokesOf(19) });
+  const dot = Array.from({ length: 40 }, (_, t) => ({ x: t % 11, y: t % 7, t }));
+  await refused("422 signature_too_short", { strokes: [dot] });
   await refused("400 invalid", { consent: false });
   await refused("413 too_large", { strokes: [Array(20_001).fill({ x: 1, y: 1, t: 1 })] });
   await refused("409 terms_changed", { textHash: sha256("something else") });
@@ -69,6 +71,8 @@ test("a contract link opens that contract alone, for five minutes", async () => 
   assert.equal(await statusOf(url.replace(mine.subscription.id, theirs.subscription.id)), 404);
   await server.advance({ minutes: 6 });
   assert.equal(await statusOf(url), 404);
+  const page = await fetch(url, { headers: { accept: "text/html" } });
+  assert.match(await page.text(), /<h1>This link has expired/);
 });
 
 test("new terms send an unpaid signature back to draft and cancel its intent", async () => {

@@ -10,6 +10,12 @@ import { currentTerms } from "./terms.js";
 
 const LINK_LIFE_MS = 5 * MINUTE;
 
+const EXPIRED_PAGE = `<!doctype html><html lang="en"><title>Link expired</title>
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<main style="font-family: system-ui; max-width: 30em; margin: 15vh auto; padding: 1em">
+<h1>This link has expired</h1>
+<p>A contract's link works for five minutes. Open it again from <a href="/payments">Payments</a>.`;
+
 export const Contract = s.record({
   termsVersion: s.string,
   text: s.string,
@@ -76,8 +82,11 @@ export async function contractRoutes(app, { ctx }) {
       querystring: s.query({ expires: s.integer, proof: s.text(64) }),
       file: "application/pdf",
     }),
-    async ({ params: { id }, query: { expires, proof } }, reply) => {
+    async ({ params: { id }, query: { expires, proof }, headers }, reply) => {
       const holds = expires > clock.now() && sameSecret(proof, linkProof(id, expires));
+      if (!holds && headers.accept?.includes("text/html")) {
+        return reply.status(404).type("text/html; charset=utf-8").send(EXPIRED_PAGE);
+      }
       const subscription = found(holds && (await findRow(db, "subscriptions", id)), "link");
       return sendPdf(reply, await signedPdf(ctx, subscription));
     },
