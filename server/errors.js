@@ -27,6 +27,9 @@ export const tooOften = (message) => new Refusal(429, "too_many_requests", messa
 export const busy = (message = "We are busy just now. Please try again in a moment.") =>
   new Refusal(503, "busy", message);
 
+export const diskFull = () =>
+  new Refusal(503, "disk_full", "Our server's disk is full. Please try again later.");
+
 export const notFound = (what) => new Refusal(404, "not_found", `We could not find that ${what}.`);
 
 export function found(record, what) {

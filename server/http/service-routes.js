@@ -24,6 +24,7 @@ export async function serviceRoutes(app, { ctx }) {
       reply: s.record({ status: s.string }),
     }),
     async () => {
+      ctx.pool.requireRoom?.("serve");
       if (ctx.sweeper.isStalled()) {
         throw new Refusal(503, "timed_work_stalled", "Timed work has stalled. See the log.");
       }
