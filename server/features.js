@@ -26,6 +26,7 @@ import { notificationRoutes } from "./features/notifications/routes.js";
 import { subscriptionRoutes } from "./features/overview/routes.js";
 import { paymentJobs } from "./features/payments/due.js";
 import { paymentRoutes } from "./features/payments/routes.js";
+import { paymentStaffRoutes } from "./features/payments/staff-routes.js";
 import { roadsideRoutes } from "./features/roadside/routes.js";
 import { uploadRoutes } from "./features/uploads/routes.js";
 
@@ -40,6 +41,7 @@ export const ROUTES = [
   approvalRoutes,
   approvalStaffRoutes,
   paymentRoutes,
+  paymentStaffRoutes,
   subscriptionRoutes,
   driverLinkRoutes,
   driverLinkStaffRoutes,

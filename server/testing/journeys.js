@@ -11,6 +11,8 @@ export const METHODS = {
   good: card("4242 4242 4242 4242"),
   declined: card("4000 0000 0000 0002"),
   failsMonthly: card("4000 0000 0000 0341"),
+  asksHolder: card("4000 0027 6000 3184"),
+  refundFails: card("4000 0000 0000 5126"),
   goodBank: bank("000123456789"),
   failingBank: bank("000222222227"),
 };

@@ -4,6 +4,7 @@ import { QUEUE_COUNT_CAP } from "../../../rules/count-caps.js";
 import { pageOf } from "../../db/paging.js";
 import { countUpTo, searchByCustomer } from "../../db/search.js";
 import * as s from "../../http/schema.js";
+import { NEEDS_STAFF } from "../payments/unknown.js";
 import { RoadsideRequest } from "../roadside/routes.js";
 import { Appointment } from "../subscriptions/schemas.js";
 import {
@@ -70,6 +71,19 @@ export const QUEUES = {
     item: withCustomer(RoadsideRequest, aboutSubscription),
   },
   flagged: { table: "subscriptions", waiting: sql`flags <> '{}'`, item: SubscriptionSummary },
+  unknown: {
+    table: "unknownPayments",
+    waiting: NEEDS_STAFF,
+    item: s.record({
+      id: s.id,
+      key: s.string,
+      providerRef: s.nullable(s.string),
+      providerStatus: s.nullable(s.string),
+      amountCents: s.nullable(s.integer),
+      customer: s.nullable(Thread.properties.customer),
+      createdAt: s.instant,
+    }),
+  },
 };
 
 const waitingIn = (db, { table, waiting }) => db.selectFrom(table).where(waiting);

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { STATES } from "../../../rules/subscription-states.js";
 import { pageOf } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
@@ -13,6 +14,9 @@ import { Subscription } from "../subscriptions/schemas.js";
 import { CUSTOMER, flags, searchQuery, SubscriptionSummary, withCustomer } from "./records.js";
 
 const { state, createdAt } = Subscription.properties;
+
+const REFUNDABLE = sql`(select coalesce(sum(amount_cents), 0) from payments
+  where subscription_id = subscriptions.id and stage = 'succeeded')`.as("refundableCents");
 
 export async function deskSubscriptionRoutes(app, { ctx }) {
   const { db } = ctx;
@@ -50,12 +54,15 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
       params: s.idParams,
       reply: withCustomer(Subscription, {
         flags,
+        refundableCents: s.integer,
         driverAccountName: s.nullable(s.string),
         timeline: s.arrayOf(s.record({ state, createdAt })),
       }),
     }),
     async ({ params }) => {
-      const record = subscriptionRecords(db).select(CUSTOMER).where("id", "=", params.id);
+      const record = subscriptionRecords(db)
+        .select([CUSTOMER, REFUNDABLE])
+        .where("id", "=", params.id);
       const subscription = found(await record.executeTakeFirst(), "subscription");
       const timeline = await db
         .selectFrom("subscriptionEvents")

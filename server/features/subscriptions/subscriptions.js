@@ -89,7 +89,7 @@ export async function moveTo(ctx, trx, subscription, state, changes) {
 export const amend = (trx, subscription, changes) =>
   updateRow(trx, "subscriptions", subscription.id, changes);
 
-/** Flags for support: "unpaid", "reversed", "slow_debit" or "overdue". */
+/** Flags it for support. docs/billing.md lists the flags. */
 export const raiseFlag = (trx, subscription, flag) =>
   amend(trx, subscription, { flags: sql`array_append(array_remove(flags, ${flag}), ${flag})` });
 

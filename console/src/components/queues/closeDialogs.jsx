@@ -3,6 +3,7 @@ import { vehicleName } from "../../../../rules/vehicle.js";
 import { post } from "../../api/client.js";
 import { nameOf } from "../../utils/format.js";
 import askFirst from "../askFirst.jsx";
+import ReasonField, { reasonRule } from "../ReasonField.jsx";
 
 export const closeMaintenance = ({ id, vehicle }) =>
   askFirst({
@@ -29,4 +30,17 @@ export const closeRoadside = ({ id, customer }) =>
     label: "Close request",
     submit: () => post(`/staff/roadside/${id}/close`),
     done: "The request is closed.",
+  });
+
+export const closeUnknownPayment = ({ id }) =>
+  askFirst({
+    title: "Close this payment?",
+    explanation:
+      "Closing moves no money. If it should go back, refund it at the provider, and it leaves the queue by itself.",
+    values: { reason: "" },
+    validate: { reason: reasonRule },
+    fields: (form) => <ReasonField form={form} description="Only staff see this." />,
+    label: "Close payment",
+    submit: (values) => post(`/staff/unknown-payments/${id}/close`, values),
+    done: "The payment is closed.",
   });

@@ -1,5 +1,6 @@
 import { Button, CopyButton, Group, Text } from "@mantine/core";
 import { formatDay } from "../../../../rules/days.js";
+import { formatExactMoney } from "../../../../rules/money.js";
 import { vehicleName } from "../../../../rules/vehicle.js";
 import { FLAG_CAUSES } from "../../constants/statuses.js";
 import { formatMoment, formatPosition, formatSlot, fromNow, todayIn } from "../../utils/format.js";
@@ -8,7 +9,7 @@ import CustomerCell from "../CustomerCell.jsx";
 import Icon from "../Icon.jsx";
 import Pill from "../Pill.jsx";
 import TwoLines from "../TwoLines.jsx";
-import { closeMaintenance, closeRoadside } from "./closeDialogs.jsx";
+import { closeMaintenance, closeRoadside, closeUnknownPayment } from "./closeDialogs.jsx";
 
 const Customer = ({ customer }, to) => <CustomerCell customer={customer} to={to} />;
 const Car = ({ vehicle }) => <CarCell vehicle={vehicle} />;
@@ -133,7 +134,7 @@ export const QUEUES = {
   flagged: {
     label: "Flagged",
     icon: "flag",
-    hint: "Unpaid, reversed and overdue subscriptions appear here.",
+    hint: "Subscriptions with an overdue car, or with money unpaid or unsettled, appear here.",
     rowLink: toSubscription,
     columns: {
       Customer,
@@ -145,6 +146,23 @@ export const QUEUES = {
             <Text size="sm">{FLAG_CAUSES[flag]}</Text>
           </Group>
         )),
+    },
+  },
+  unknown: {
+    label: "Unknown payments",
+    icon: "card",
+    hint: "Payments that the provider has and we do not appear here, as after a restore.",
+    columns: {
+      Payment: ({ amountCents, providerRef, key }) => (
+        <TwoLines under={providerRef ?? key}>
+          {amountCents === null ? "Amount not known" : formatExactMoney(amountCents)}
+        </TwoLines>
+      ),
+      Customer: ({ customer }) =>
+        customer ? Customer({ customer }, `/customers/${customer.id}`) : "Not in our records",
+      Status: ({ providerStatus }) => <Pill status={providerStatus ?? "checking"} />,
+      Found: ({ createdAt }) => since(createdAt),
+      Action: (payment) => closeButton(closeUnknownPayment, payment),
     },
   },
 };

@@ -17,13 +17,19 @@ const ACTIONS = {
     button: "Cancel and refund",
     variant: "caution",
     when: ({ state }) => AWAITING_HANDOVER_STATES.includes(state),
-    dialog: ({ customer, upfrontCents, vehicle }) => ({
-      title: "Cancel this subscription?",
-      explanation: `${nameOf(customer)} gets back ${formatExactMoney(upfrontCents)}, and the ${vehicleName(vehicle)} is listed again. This cannot be undone.`,
-      label: `Refund ${formatExactMoney(upfrontCents)}`,
-      variant: "danger",
-      done: "The subscription is cancelled. Its refund shows under Payments.",
-    }),
+    dialog: ({ customer, refundableCents, vehicle }) => {
+      const amount = refundableCents > 0 && formatExactMoney(refundableCents);
+      const money = amount
+        ? `We ask the provider to refund ${amount} to ${nameOf(customer)}.`
+        : `There is no payment to refund, and ${nameOf(customer)} will owe nothing for it.`;
+      return {
+        title: "Cancel this subscription?",
+        explanation: `${money} The ${vehicleName(vehicle)} is listed again. This cannot be undone.`,
+        label: amount ? `Refund ${amount}` : "Cancel subscription",
+        variant: "danger",
+        done: `The subscription is cancelled.${amount ? " Payments shows how the refund stands." : ""}`,
+      };
+    },
   },
   "clear-flag": {
     button: "Clear flag",
