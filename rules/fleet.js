@@ -9,7 +9,7 @@ export const MAX_IMPORT_BYTES = 20 * 2 ** 20;
 export const MAX_CAR_PHOTOS = 20;
 
 /** The statuses that staff set. The other two follow from a subscription. */
-export const STAFF_STATUSES = ["available", "in_service"];
+export const STAFF_STATUSES = ["available", "in_service", "retired"];
 
 const text = (maxLength, message) => ({ type: "string", maxLength, pattern: "\\S", message });
 const between = (type, minimum, maximum, message) => ({ type, minimum, maximum, message });

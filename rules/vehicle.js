@@ -26,7 +26,7 @@ export const fuelLabel = ({ fuelKind, fuel }) => FUEL_LABELS[fuelKind] ?? fuel;
 
 export const MAX_SEARCH_LENGTH = 100;
 
-export const VEHICLE_STATUSES = ["available", "held", "subscribed", "in_service"];
+export const VEHICLE_STATUSES = ["available", "held", "subscribed", "in_service", "retired"];
 
 export const vehicleName = ({ year, make, model }) => `${year} ${make} ${model}`;
 

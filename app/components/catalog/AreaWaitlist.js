@@ -1,20 +1,23 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { fieldError } from "../../../rules/fields";
+import { namesMarket } from "../../../rules/markets";
 import { colors } from "../../constants/theme";
 import Card from "../Card";
+import ListRow from "../ListRow";
 import Section from "../Section";
 import SwitchRow from "../SwitchRow";
 import TextField from "../TextField";
 
 const sameName = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCase();
 
-/** The waitlist for a place outside every market, under the name that the user types. */
-export default function AreaWaitlist({ entries, onJoin, onLeave }) {
+/** The waitlist for a place that the user types. A live market's name leads there instead. */
+export default function AreaWaitlist({ markets, entries, onChoose, onJoin, onLeave }) {
   const [area, setArea] = useState("");
   const [checked, setChecked] = useState(false);
   const error = fieldError("area", area);
   const typedEntry = entries.find((entry) => sameName(entry.area, area));
+  const served = markets.find((market) => market.status === "live" && namesMarket(area, market));
 
   function handleJoin() {
     setChecked(true);
@@ -38,13 +41,23 @@ export default function AreaWaitlist({ entries, onJoin, onLeave }) {
           autoCapitalize="words"
           value={area}
           error={checked ? error : undefined}
-          hint="We'll tell you when we get there."
+          hint={served ? undefined : "We'll tell you when we get there."}
           onChangeText={setArea}
-          onSubmitEditing={handleJoin}
+          onSubmitEditing={served ? () => onChoose(served.id) : handleJoin}
         />
-        <SwitchRow title="Notify me" {...toggle(typedEntry)} />
+        {served ? (
+          <ListRow
+            icon="car-outline"
+            title={`We're already in ${served.name}`}
+            subtitle="See its cars"
+            onPress={() => onChoose(served.id)}
+            style={styles.toggle}
+          />
+        ) : (
+          <SwitchRow title="Notify me" {...toggle(typedEntry)} />
+        )}
         {entries
-          .filter((entry) => entry !== typedEntry)
+          .filter((entry) => served || entry !== typedEntry)
           .map((entry) => (
             <SwitchRow key={entry.id} title={entry.area} {...toggle(entry)} />
           ))}

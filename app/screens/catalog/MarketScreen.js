@@ -53,6 +53,8 @@ export default function MarketScreen() {
 
   const elsewhere = (
     <AreaWaitlist
+      markets={query.data}
+      onChoose={choose}
       entries={waitlist.entries.filter((entry) => !entry.marketId)}
       onJoin={(area) => waitlist.join({ marketId: null, area })}
       onLeave={waitlist.leave}

@@ -62,3 +62,14 @@ test("a place outside every market is waitlisted under the name typed", async ()
   await screen.findByRole("switch", { name: "Notify me", checked: true });
   expect(fake.world.waitlist).toMatchObject([{ marketId: null, area: "Boise" }]);
 });
+
+test("typing a live city leads to its cars, not to a waitlist", async () => {
+  await signInAs({ marketId: null });
+  await renderApp("/market");
+  await fillIn("Your city", "chicago, IL");
+  expect(screen.queryByRole("switch", { name: "Notify me" })).toBe(null);
+  await press(/We're already in Chicago/);
+  await waitFor(() =>
+    expect(currentRoute()).toMatchObject({ name: "Browse", params: { market: "chicago" } }),
+  );
+});

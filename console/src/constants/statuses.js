@@ -9,6 +9,8 @@ export const STATUSES = {
   held: pill("waiting", "Held"),
   subscribed: pill("planned", "Subscribed"),
   in_service: pill("finished", "In service"),
+  retired: pill("finished", "Retired"),
+  ended: pill("finished", "Ended"),
   live: pill("live", "Live"),
   processing: pill("waiting", "Processing"),
   unanswered: pill("waiting", "Unanswered"),
@@ -24,6 +26,12 @@ export const STATUSES = {
   ineligible: pill("waiting", "Ineligible"),
   revoked: APP_LINK_PILLS.revoked,
 };
+
+/** What a subscription's pill says: its state, or the mark on it that tells more. */
+export function statusOf({ state, readyAt, endReason }) {
+  if (endReason) return "ended";
+  return state === "scheduled" && readyAt ? "ready" : state;
+}
 
 export const LINK_PILLS = { none: pill("finished", "Not linked"), ...APP_LINK_PILLS };
 

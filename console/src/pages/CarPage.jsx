@@ -12,18 +12,27 @@ import RecordPage from "../components/RecordPage.jsx";
 import SubscriptionsOf from "../components/subscription/SubscriptionsOf.jsx";
 import useAction from "../hooks/useAction.js";
 
+const RETIRE = {
+  status: "retired",
+  label: "Retire",
+  variant: "default",
+  done: "The car has left the fleet. A search still finds it.",
+};
+
 // The status of a held or subscribed car follows its subscription.
 const STATUS_MOVES = {
-  available: {
-    status: "in_service",
-    label: "Send to service",
-    done: "The car is no longer listed.",
-  },
-  in_service: { status: "available", label: "Make available", done: "The car is listed again." },
+  available: [
+    RETIRE,
+    { status: "in_service", label: "Send to service", done: "The car is no longer listed." },
+  ],
+  in_service: [
+    RETIRE,
+    { status: "available", label: "Make available", done: "The car is listed again." },
+  ],
+  retired: [{ status: "in_service", label: "Restore", done: "The car is in service." }],
 };
 
 function Car({ car }) {
-  const move = STATUS_MOVES[car.status];
   const change = useAction(
     async ({ status, done }) => {
       await patch(`/staff/vehicles/${car.id}`, { status, seen: { status: car.status } });
@@ -31,11 +40,16 @@ function Car({ car }) {
     },
     { done: (message) => message },
   );
-  const actions = move && (
-    <Button variant="dark" loading={change.isPending} onClick={() => change.mutate(move)}>
+  const actions = STATUS_MOVES[car.status]?.map((move) => (
+    <Button
+      key={move.status}
+      variant={move.variant ?? "dark"}
+      loading={change.isPending}
+      onClick={() => change.mutate(move)}
+    >
       {move.label}
     </Button>
-  );
+  ));
   const side = (
     <>
       <CarOffer car={car} />

@@ -1,8 +1,10 @@
-import { Button } from "@mantine/core";
-import { addLot, editLot } from "../components/fleet/lotDialogs.jsx";
+import { Button, Group } from "@mantine/core";
+import { addLot, editLot, retireOrRestoreLot } from "../components/fleet/lotDialogs.jsx";
 import { marketChoice } from "../components/fleet/fleetFilters.js";
 import Icon from "../components/Icon.jsx";
 import Page from "../components/Page.jsx";
+import Pill from "../components/Pill.jsx";
+import RowButton from "../components/RowButton.jsx";
 import SearchableList from "../components/SearchableList.jsx";
 import TwoLines from "../components/TwoLines.jsx";
 import useFilters from "../hooks/useFilters.js";
@@ -14,11 +16,17 @@ export default function LotsPage() {
   const columns = {
     Lot: ({ name, address }) => <TwoLines under={address}>{name}</TwoLines>,
     Market: (lot) => markets.nameOf(lot.marketId),
-    Hours: ({ hours }) => hours,
+    Hours: ({ hours, retired }) => (retired ? <Pill status="retired" /> : hours),
     Action: (lot) => (
-      <Button variant="light" aria-label={`Edit ${lot.name}`} onClick={() => editLot(lot)}>
-        Edit
-      </Button>
+      <Group gap="xs" wrap="nowrap">
+        <RowButton of={lot.name} label="Edit" onClick={() => editLot(lot)} />
+        <RowButton
+          of={lot.name}
+          label={lot.retired ? "Restore" : "Retire"}
+          variant="default"
+          onClick={() => retireOrRestoreLot(lot)}
+        />
+      </Group>
     ),
   };
   const actions = (

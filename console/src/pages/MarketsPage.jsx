@@ -1,32 +1,41 @@
-import { Button, Text } from "@mantine/core";
+import { Button, Group, Text } from "@mantine/core";
 import { WAITLIST_COUNT_CAP } from "../../../rules/count-caps.js";
-import { post } from "../api/client.js";
-import askFirst from "../components/askFirst.jsx";
 import AuditTrail from "../components/AuditTrail.jsx";
 import Card from "../components/Card.jsx";
 import Columns from "../components/Columns.jsx";
+import {
+  addMarket,
+  editMarket,
+  launchMarket,
+  pauseMarket,
+} from "../components/fleet/marketDialogs.jsx";
+import Icon from "../components/Icon.jsx";
 import Page from "../components/Page.jsx";
 import PagedList from "../components/PagedList.jsx";
 import Pill from "../components/Pill.jsx";
+import RowButton from "../components/RowButton.jsx";
 import Rows from "../components/Rows.jsx";
 import TextLink from "../components/TextLink.jsx";
-import { cappedCount, countOf } from "../utils/format.js";
-
-const askToLaunch = ({ id, name, waitlistCount }) =>
-  askFirst({
-    title: `Go live in ${name}?`,
-    explanation: `Its cars are listed at once, and everyone on its waitlist (${cappedCount(waitlistCount, WAITLIST_COUNT_CAP)}) is notified. This cannot be undone.`,
-    label: "Go live and notify",
-    submit: () => post(`/staff/markets/${id}/launch`, undefined, { slow: true }),
-    done: ({ notified }) => `${name} is live. We notified ${countOf(notified, "customer")}.`,
-  });
+import { cappedCount } from "../utils/format.js";
 
 function nextStep(market) {
+  if (market.status === "live") {
+    return (
+      <RowButton
+        of={market.name}
+        label="Pause"
+        variant="default"
+        onClick={() => pauseMarket(market)}
+      />
+    );
+  }
   if (market.lotCount === 0)
     return <TextLink to={`/lots?marketId=${market.id}`}>Add a lot first</TextLink>;
-  if (market.status === "live")
-    return <TextLink to={`/cars?marketId=${market.id}`}>See cars</TextLink>;
-  return <Button onClick={() => askToLaunch(market)}>Go live</Button>;
+  return (
+    <Button flex="none" onClick={() => launchMarket(market)}>
+      Go live
+    </Button>
+  );
 }
 
 const COLUMNS = {
@@ -35,13 +44,44 @@ const COLUMNS = {
   Lots: ({ lotCount }) => lotCount,
   Waitlist: ({ status, waitlistCount }) =>
     status === "live" ? "–" : cappedCount(waitlistCount, WAITLIST_COUNT_CAP),
-  Action: nextStep,
+  Action: (market) => (
+    <Group gap="xs" wrap="nowrap">
+      <RowButton of={market.name} label="Edit" onClick={() => editMarket(market)} />
+      {nextStep(market)}
+    </Group>
+  ),
+};
+
+const AREA_COLUMNS = {
+  Place: ({ area }) => <Text className="as-typed">{area}</Text>,
+  Waiting: ({ waitlistCount }) => waitlistCount.toLocaleString("en-US"),
 };
 
 export default function MarketsPage() {
+  const actions = (
+    <Button leftSection={<Icon name="add" />} onClick={addMarket}>
+      Add a market
+    </Button>
+  );
+  const side = (
+    <>
+      <Card title="Somewhere else">
+        <PagedList
+          path="/staff/waitlist-areas"
+          limit={10}
+          empty={<Text c="dimmed">Nobody waits for a place outside these markets.</Text>}
+        >
+          {(areas) => (
+            <Rows label="Places that shoppers typed" columns={AREA_COLUMNS} items={areas} />
+          )}
+        </PagedList>
+      </Card>
+      <AuditTrail subjectType="market" />
+    </>
+  );
   return (
-    <Page title="Markets" note="Shoppers see cars only in live markets.">
-      <Columns side={<AuditTrail subjectType="market" />}>
+    <Page title="Markets" note="Shoppers see cars only in live markets." actions={actions}>
+      <Columns side={side}>
         <Card>
           <PagedList path="/staff/markets">
             {(markets) => <Rows label="Markets" columns={COLUMNS} items={markets} />}

@@ -12,7 +12,7 @@ import ContractCard from "../components/subscription/ContractCard.jsx";
 import Overview from "../components/subscription/Overview.jsx";
 import RoadsideHistory from "../components/subscription/RoadsideHistory.jsx";
 import SubscriptionActions from "../components/subscription/SubscriptionActions.jsx";
-import { FLAG_CAUSES, STATUSES } from "../constants/statuses.js";
+import { FLAG_CAUSES, STATUSES, statusOf } from "../constants/statuses.js";
 import { formatMoment } from "../utils/format.js";
 
 const CANCEL_REASONS = {
@@ -34,7 +34,7 @@ function eventsOf({ timeline, readyAt, cancelReason, endReason }) {
 }
 
 function Subscription({ subscription }) {
-  const { id, state, readyAt, flags } = subscription;
+  const { id, flags } = subscription;
   const events = eventsOf(subscription);
   const side = (
     <>
@@ -49,7 +49,7 @@ function Subscription({ subscription }) {
     <Page
       kind="Subscription"
       title={vehicleName(subscription.vehicle)}
-      status={<Pill status={state === "scheduled" && readyAt ? "ready" : state} />}
+      status={<Pill status={statusOf(subscription)} />}
       actions={<SubscriptionActions subscription={subscription} />}
     >
       <Notice>{flags.map((flag) => FLAG_CAUSES[flag]).join("\n")}</Notice>

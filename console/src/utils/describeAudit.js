@@ -1,4 +1,6 @@
 import { formatDay } from "../../../rules/days.js";
+import { formatHour } from "../../../rules/fleet.js";
+import { WEEKDAYS } from "../../../rules/lot-hours.js";
 import { formatMoney } from "../../../rules/money.js";
 import { formatMiles } from "../../../rules/vehicle.js";
 import { countOf, formatMoment } from "./format.js";
@@ -33,6 +35,10 @@ const DETAILS = {
   status: spaced,
   cars: (count) => countOf(count, "car"),
   answered: (answered) => !answered && "the partner did not answer",
+  retired: (retired) => (retired ? "retired" : "back in use"),
+  opensHour: (hour) => `opens at ${formatHour(hour)}`,
+  closesHour: (hour) => `closes at ${formatHour(hour)}`,
+  closedDays: (days) => `closed ${days.map((day) => WEEKDAYS[day]).join(", ") || "on no day"}`,
   outage: (outage) => (outage ? "on" : "off"),
 };
 

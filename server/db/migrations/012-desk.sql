@@ -46,3 +46,11 @@ alter table users add words tsvector generated always as (
 create index users_search on users using gin (words) with (gin_pending_list_limit = 256);
 -- Writing a name works its words out again.
 update driver_links set account_name = account_name where account_name ~ '[^A-Za-z .-]';
+
+-- A retired car or lot is kept, as contracts and bookings point at it.
+alter table vehicles drop constraint vehicles_status_check,
+  add constraint vehicles_status_check
+    check (status in ('available', 'held', 'subscribed', 'in_service', 'retired'));
+alter table lots
+  add retired boolean not null default false,
+  add closed_days integer[] not null default '{}';

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { DateTime } from "luxon";
 import { addDays } from "../../../rules/days.js";
+import { isOpenOn } from "../../../rules/lot-hours.js";
 import { AWAITING_HANDOVER_STATES, DRIVING_STATES } from "../../../rules/subscription-states.js";
 import { HOUR, later } from "../../clock.js";
 import { requireState, todayFor } from "../subscriptions/subscriptions.js";
@@ -18,11 +19,17 @@ const STATES_FOR = {
   return: ["returning"],
 };
 
-function daysFor(ctx, subscription, kind) {
+function daysFor(ctx, subscription, kind, place) {
   const today = todayFor(ctx, subscription);
   const { returnDate } = subscription;
-  if (kind === "return" && returnDate >= today) return [returnDate];
-  const days = Array.from({ length: DAYS_AHEAD }, (_, ahead) => addDays(today, ahead));
+  const openDays = (first, count) =>
+    Array.from({ length: count }, (_, ahead) => addDays(first, ahead)).filter(
+      (day) => day >= today && isOpenOn(place, day),
+    );
+  // A lot that is closed on the return date takes the car on its last open day before.
+  const lastInTime = kind === "return" && openDays(addDays(returnDate, -6), 7).at(-1);
+  if (lastInTime) return [lastInTime];
+  const days = openDays(today, DAYS_AHEAD);
   return kind === "maintenance" && returnDate ? days.filter((day) => day < returnDate) : days;
 }
 
@@ -32,28 +39,28 @@ async function placesFor(db, { vehicle: { marketId } }, kind, lotId) {
     .selectFrom("lots")
     .selectAll()
     .where("marketId", "=", marketId)
+    .where("retired", "=", false)
     .$if(Boolean(lotId), (all) => all.where("id", "=", lotId))
     .orderBy("name")
     .execute();
-  return lots.map(({ id, opensHour, closesHour }) => ({
-    place: id,
-    lotId: id,
-    opensHour,
-    closesHour,
-  }));
+  return lots.map((lot) => ({ ...lot, place: lot.id, lotId: lot.id }));
 }
 
 /** Every hourly slot that this subscription could book, taken or not, soonest first. */
 export async function offeredSlots(ctx, db, subscription, { kind, lotId }) {
   requireState(subscription, STATES_FOR[kind], `book a ${kind} time`);
-  const places = await placesFor(db, subscription, kind, lotId);
+  const places = (await placesFor(db, subscription, kind, lotId)).map((place) => ({
+    ...place,
+    days: daysFor(ctx, subscription, kind, place),
+  }));
   const earliest = later(ctx.clock.now(), LEAD_MS);
   const slots = [];
-  for (const day of daysFor(ctx, subscription, kind)) {
+  for (const day of [...new Set(places.flatMap(({ days }) => days))].sort()) {
     const midnight = DateTime.fromISO(day, { zone: subscription.timeZone });
     for (let hour = 0; hour < 24; hour += 1) {
       const open = places.filter(
-        ({ opensHour, closesHour }) => opensHour <= hour && hour < closesHour,
+        ({ days, opensHour, closesHour }) =>
+          days.includes(day) && opensHour <= hour && hour < closesHour,
       );
       if (open.length === 0) continue;
       const local = midnight.set({ hour });

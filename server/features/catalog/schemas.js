@@ -22,6 +22,8 @@ export const Lot = s.record({
   hours: s.string,
   opensHour: s.integer,
   closesHour: s.integer,
+  closedDays: s.arrayOf(s.integer),
+  retired: s.boolean,
   vehicleCount: s.integer,
   fromCents: s.nullable(s.integer),
 });

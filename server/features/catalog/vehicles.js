@@ -78,6 +78,7 @@ export function listLots(db, filters, driverLinked) {
     .selectAll("lots")
     .select(["fromCents", sql`coalesce(stock.count, 0)`.as("vehicleCount")])
     .where("lots.marketId", "=", filters.marketId)
+    .where("retired", "=", false)
     .orderBy("name")
     .execute();
 }

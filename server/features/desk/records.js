@@ -72,6 +72,7 @@ export const SubscriptionSummary = withCustomer(
     "startDate",
     "returnDate",
     "returnedOn",
+    "endReason",
     "createdAt",
   ]),
   { ...aboutSubscription, flags },

@@ -161,11 +161,11 @@ test("a search with many matches finds the same cars as one with few", async () 
 });
 
 test("slots follow a lot's hours", async () => {
-  const added = await staff.post("/staff/lots", { ...LOT, marketId: "chicago" });
+  const inChicago = { ...LOT, marketId: "chicago", lat: 41.9, lng: -87.6 };
+  const added = await staff.post("/staff/lots", inChicago);
   await staff.refused("409 lot_name_taken", "POST", "/staff/lots", {
-    ...LOT,
+    ...inChicago,
     name: "riverside ",
-    marketId: "chicago",
   });
   await staff.refused("400 invalid", "PATCH", `/staff/lots/${added.id}`, { opensHour: 12 });
   const changed = await staff.patch(`/staff/lots/${added.id}`, { closesHour: 13 });

@@ -3,9 +3,18 @@ import { pageOf, pageOfArray } from "../../db/paging.js";
 import { matching } from "../../db/search.js";
 import * as s from "../../http/schema.js";
 import { Lot, Market } from "../catalog/schemas.js";
-import { addLot, changeLot, launchMarket, marketRecords } from "./places.js";
-import { changeOf, lotFields } from "./schemas.js";
+import { addLot, changeLot } from "./lots.js";
+import {
+  addMarket,
+  changeMarket,
+  launchMarket,
+  marketRecords,
+  pauseMarket,
+  wantedAreas,
+} from "./markets.js";
+import { changeOf, closedDays, lotFields, marketFields } from "./schemas.js";
 
+const marketParams = s.input({ id: s.marketId });
 const marketWith = (extra) => s.record({ ...Market.properties, ...extra });
 
 export async function placeRoutes(app, { ctx }) {
@@ -29,15 +38,18 @@ export async function placeRoutes(app, { ctx }) {
 
   app.post(
     "/staff/lots",
-    s.route("Add a lot", { body: s.input({ marketId: s.marketId, ...lotFields }), reply: Lot }),
+    s.route("Add a lot", {
+      body: s.input({ marketId: s.marketId, ...lotFields }, { closedDays }),
+      reply: Lot,
+    }),
     ({ user, body }) => addLot(ctx, user, body),
   );
 
   app.patch(
     "/staff/lots/:id",
-    s.route("Change a lot. New slots follow its hours, and bookings stay", {
+    s.route("Change or retire a lot. New slots follow its hours and `closedDays` (0 is Sunday)", {
       params: s.idParams,
-      body: changeOf(lotFields),
+      body: changeOf({ ...lotFields, closedDays, retired: s.boolean }),
       reply: Lot,
     }),
     ({ user, params, body }) => changeLot(ctx, user, params.id, body),
@@ -53,10 +65,44 @@ export async function placeRoutes(app, { ctx }) {
       pageOfArray(await marketRecords(db).orderBy("status").orderBy("name").execute(), query),
   );
 
+  app.get(
+    "/staff/waitlist-areas",
+    s.route("The 100 places outside every market that most people wait for", {
+      querystring: s.listQuery(),
+      reply: s.listOf(s.record({ area: s.string, waitlistCount: s.integer })),
+    }),
+    async ({ query }) => pageOfArray(await wantedAreas(db), query),
+  );
+
+  app.post(
+    "/staff/markets",
+    s.route("Add a market, as coming soon", { body: s.input(marketFields), reply: Market }),
+    ({ user, body }) => addMarket(ctx, user, body),
+  );
+
+  app.patch(
+    "/staff/markets/:id",
+    s.route("Change a market. Its subscriptions keep their time zone", {
+      params: marketParams,
+      body: changeOf(marketFields),
+      reply: Market,
+    }),
+    ({ user, params, body }) => changeMarket(ctx, user, params.id, body),
+  );
+
+  app.post(
+    "/staff/markets/:id/pause",
+    s.route("Put a market back to coming soon. Its subscriptions carry on", {
+      params: marketParams,
+      reply: Market,
+    }),
+    ({ user, params }) => pauseMarket(ctx, user, params.id),
+  );
+
   app.post(
     "/staff/markets/:id/launch",
     s.route("Make a market live, and notify its waitlist", {
-      params: s.input({ id: s.marketId }),
+      params: marketParams,
       reply: marketWith({ notified: s.integer }),
     }),
     ({ user, params }) => launchMarket(ctx, user, params.id),

@@ -26,6 +26,18 @@ export const carExtras = {
 
 export const lotFields = fieldsNamed(["name", "address", "lat", "lng", "opensHour", "closesHour"]);
 
+export const closedDays = s.arrayOf(
+  { ...s.integer, minimum: 0, maximum: 6 },
+  { uniqueItems: true, maxItems: 6, description: "Leave the lot open on one day at least." },
+);
+
+export const marketFields = {
+  name: { ...s.text(60), pattern: "^\\s*[A-Za-zÀ-ÖØ-öø-ž]", description: "Enter the city's name." },
+  centerLat: fleetField("lat"),
+  centerLng: fleetField("lng"),
+  timeZone: { ...s.text(60), description: "Choose a time zone." },
+};
+
 /** The body of a change to any of `fields`. */
 export const changeOf = (fields) => s.input({}, { ...fields, seen: s.seen(Object.keys(fields)) });
 

@@ -1,7 +1,7 @@
 import { driverPriceMessage, STAFF_STATUSES } from "../../../rules/fleet.js";
 import { isValidDriverPrice } from "../../../rules/price.js";
 import { mapPage, pageOf } from "../../db/paging.js";
-import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
+import { insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { matching, searchVehicles } from "../../db/search.js";
 import { requireUnchanged } from "../../db/stale.js";
 import { isDuplicate, transaction } from "../../db/transaction.js";
@@ -12,11 +12,13 @@ import { findVehicle, presentToStaff, withDetails } from "../catalog/vehicles.js
 const NEW_CAR = { status: "available", driverMonthlyCents: null };
 const VIN_TAKEN = "Another car has this VIN.";
 
+/** Retired cars come only when asked for, by status or by a search. */
 export const fleetVehicles = (db, { q, driverOffer, vehicleId, marketId, status, bodyType }) =>
   db
     .selectFrom("vehicles")
     .$call(matching({ id: vehicleId, marketId, status, bodyType }))
     .$call(searchVehicles(q))
+    .$if(!q && !status && !vehicleId, (cars) => cars.where("status", "<>", "retired"))
     .$if(driverOffer !== undefined, (cars) =>
       cars.where("driverMonthlyCents", driverOffer ? "is not" : "is", null),
     );
@@ -33,10 +35,10 @@ export const changesTo = (record, wanted) =>
   );
 
 async function checkedValues(trx, vehicle, given) {
-  const { status, monthlyCents, driverMonthlyCents } = { ...vehicle, ...given };
+  const { status, lotId, monthlyCents, driverMonthlyCents } = { ...vehicle, ...given };
   if (status !== vehicle.status) {
     if (!STAFF_STATUSES.includes(status))
-      throw invalid("status", "Choose available or in_service.");
+      throw invalid("status", "Choose available, in_service or retired.");
     if (!STAFF_STATUSES.includes(vehicle.status)) {
       throw wrongState(`This car is ${vehicle.status}, so its status follows its subscription.`);
     }
@@ -44,8 +46,12 @@ async function checkedValues(trx, vehicle, given) {
   if (driverMonthlyCents !== null && !isValidDriverPrice(driverMonthlyCents, monthlyCents)) {
     throw invalid("driverMonthlyCents", driverPriceMessage(monthlyCents));
   }
-  const lot = given.lotId && (await findRow(trx, "lots", given.lotId));
-  if (given.lotId && !lot) throw invalid("lotId", "There is no such lot.");
+  // Holding the lot keeps it from being retired meanwhile.
+  const arrives = given.lotId || (vehicle.status === "retired" && status !== "retired");
+  const lot = arrives && (await lockRow(trx, "lots", lotId));
+  if (arrives && !lot) throw invalid("lotId", "There is no such lot.");
+  if (lot?.retired && status !== "retired")
+    throw invalid("lotId", `${lot.name} is retired. Choose another lot.`);
   return {
     ...given,
     ...(given.vin && { vin: given.vin.toUpperCase() }),

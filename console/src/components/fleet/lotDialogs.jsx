@@ -1,14 +1,23 @@
-import { NativeSelect, SimpleGrid, Text, TextInput } from "@mantine/core";
+import { Checkbox, Group, NativeSelect, SimpleGrid, Text, TextInput } from "@mantine/core";
 import { isNotEmpty } from "@mantine/form";
 import { formatHour } from "../../../../rules/fleet.js";
+import { WEEKDAYS } from "../../../../rules/lot-hours.js";
 import { patch, post } from "../../api/client.js";
 import askFirst from "../askFirst.jsx";
 import { AuditEvents } from "../AuditTrail.jsx";
 import NumberField from "../NumberField.jsx";
 import { editsSince, rulesFor } from "./fleetForms.js";
 
-const BLANK = { name: "", address: "", lat: null, lng: null, opensHour: 9, closesHour: 17 };
-const RULES = rulesFor(Object.keys(BLANK));
+const BLANK = {
+  name: "",
+  address: "",
+  lat: null,
+  lng: null,
+  opensHour: 9,
+  closesHour: 17,
+  closedDays: [],
+};
+const RULES = rulesFor(Object.keys(BLANK).filter((name) => name !== "closedDays"));
 
 const hourField = (form, name, label, firstHour) => (
   <NativeSelect
@@ -32,9 +41,21 @@ const lotFields = (form) => (
       {hourField(form, "opensHour", "Opens", 0)}
       {hourField(form, "closesHour", "Closes", 1)}
     </SimpleGrid>
+    <Checkbox.Group
+      label="Closed on"
+      value={form.values.closedDays.map(String)}
+      error={form.errors.closedDays}
+      onChange={(days) => form.setFieldValue("closedDays", days.map(Number).sort())}
+    >
+      <Group gap="xl" mt="md">
+        {WEEKDAYS.map((day, index) => (
+          <Checkbox key={day} value={`${index}`} label={day} />
+        ))}
+      </Group>
+    </Checkbox.Group>
     <Text size="sm" c="dimmed">
-      Customers book hourly slots within these hours, every day, in the market's time. Bookings
-      already made stay.
+      Customers book hourly slots within these hours, in the market's time. Bookings already made
+      stay.
     </Text>
   </>
 );
@@ -79,3 +100,14 @@ export function editLot(lot) {
     done: "The lot is saved.",
   });
 }
+
+export const retireOrRestoreLot = ({ id, name, retired }) =>
+  askFirst({
+    title: retired ? `Use ${name} again?` : `Retire ${name}?`,
+    explanation: retired
+      ? "Customers see it again, and can book visits there."
+      : "Customers no longer see it or book there. It must have no cars or booked visits. You can restore it later.",
+    label: retired ? "Restore lot" : "Retire lot",
+    submit: () => patch(`/staff/lots/${id}`, { retired: !retired }),
+    done: retired ? "The lot is in use." : "The lot is retired.",
+  });

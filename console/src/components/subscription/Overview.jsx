@@ -35,8 +35,8 @@ function timeFacts({ state, appointments, timeZone, ...rest }) {
   return {
     "Hold ends": HOLD_STATES.includes(state) && formatMoment(rest.holdExpiresAt),
     Started: dayIfAny(rest.startDate),
-    "Return date": dayIfAny(rest.returnDate),
-    "Returned on": dayIfAny(rest.returnedOn),
+    "Return date": !rest.endReason && dayIfAny(rest.returnDate),
+    [rest.endReason ? "Ended on" : "Returned on"]: dayIfAny(rest.returnedOn),
     ...Object.fromEntries(booked),
     Odometer: formatMiles(rest.odometer),
   };

@@ -1,5 +1,6 @@
 import { Group } from "@mantine/core";
 import { formatMoney } from "../../../../rules/money.js";
+import { statusOf } from "../../constants/statuses.js";
 import CarCell from "../CarCell.jsx";
 import CustomerCell from "../CustomerCell.jsx";
 import DriverPrice from "../DriverPrice.jsx";
@@ -12,9 +13,9 @@ export const SUBSCRIPTION_COLUMNS = {
   Car: ({ vehicle }, to) => <CarCell vehicle={vehicle} to={to} />,
   Monthly: ({ monthlyCents, priceBasis }) =>
     priceBasis === "driver" ? <DriverPrice cents={monthlyCents} /> : formatMoney(monthlyCents),
-  Status: ({ state, flags }) => (
+  Status: (subscription) => (
     <Group gap={4}>
-      {[state, ...flags].map((status) => (
+      {[statusOf(subscription), ...subscription.flags].map((status) => (
         <Pill key={status} status={status} />
       ))}
     </Group>

@@ -85,7 +85,12 @@ function placeOf(lots, lotId) {
  * answer's `version`, the import does only what the dry run showed.
  */
 export async function importFleet(ctx, staff, bytes, { dryRun, version, choices = {} }) {
-  const lots = await ctx.db.selectFrom("lots").selectAll().orderBy("name").execute();
+  const lots = await ctx.db
+    .selectFrom("lots")
+    .selectAll()
+    .where("retired", "=", false)
+    .orderBy("name")
+    .execute();
   const markets = (await ctx.db.selectFrom("markets").selectAll().execute()).map((market) => ({
     ...market,
     lots: lots.filter(({ marketId }) => marketId === market.id),
