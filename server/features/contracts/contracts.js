@@ -1,5 +1,6 @@
 import { wrongState } from "../../errors.js";
 import { composeContract } from "./compose.js";
+import { storePdf } from "./store-pdf.js";
 import { currentTerms } from "./terms.js";
 
 const signatures = (db, subscription) =>
@@ -36,16 +37,7 @@ export async function findSignature(db, subscription) {
 /** Drawn on first request and then stored, so every later download is the same bytes. */
 export async function signedPdf({ db }, subscription) {
   const signature = await findSignature(db, subscription);
-  if (signature.pdf) return signature.pdf;
-  const { drawContract } = await import("./pdf.js");
-  const drawn = await drawContract(signature, subscription.timeZone);
-  const { pdf } = await db
-    .updateTable("signatures")
-    .set(({ fn, val }) => ({ pdf: fn.coalesce("pdf", val(drawn)) }))
-    .where("id", "=", signature.id)
-    .returning("pdf")
-    .executeTakeFirstOrThrow();
-  return pdf;
+  return signature.pdf ?? storePdf(db, signature, subscription.timeZone);
 }
 
 export const sendPdf = (reply, pdf) =>

@@ -1,3 +1,4 @@
+// Runs in a worker thread.
 import { buffer } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 import PDFDocument from "pdfkit";
@@ -19,11 +20,21 @@ function keepTogether(doc, height) {
   if (doc.y > doc.page.height - MARGIN - height) doc.addPage();
 }
 
+// PDFKit measures all the rest of an unbroken run again for each line, which takes minutes for a
+// long one. So it gets at most 500 characters at a time, cut after a space where there is one.
+const PIECES = /.{1,500}$|.{1,498}\S (?=\S)|.{1,500}/gsu;
+
+function write(doc, text, options) {
+  const pieces = text.match(PIECES);
+  pieces.forEach((piece, at) => doc.text(piece, { ...options, continued: at < pieces.length - 1 }));
+  return doc;
+}
+
 function drawText(doc, text) {
   for (const { heading, body } of contractParagraphs(text)) {
     if (heading) keepTogether(doc, HEADING_BLOCK_HEIGHT);
-    if (heading) doc.font(BOLD, 12).moveDown(0.3).text(heading).moveDown(0.4);
-    if (body) doc.font(REGULAR, 9.5).text(body, { lineGap: 2.5 }).moveDown(0.7);
+    if (heading) write(doc.font(BOLD, 12).moveDown(0.3), heading).moveDown(0.4);
+    if (body) write(doc.font(REGULAR, 9.5), body, { lineGap: 2.5 }).moveDown(0.7);
   }
 }
 
@@ -44,7 +55,7 @@ function drawStrokes(doc, strokes) {
     .stroke();
 }
 
-export function drawContract(signature, timeZone) {
+export default function drawContract({ signature, timeZone }) {
   const { text, strokes, signerName, signedAt, termsVersion, textHash } = signature;
   const doc = new PDFDocument({
     size: "LETTER",
