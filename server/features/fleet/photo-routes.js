@@ -3,16 +3,15 @@ import { transaction } from "../../db/transaction.js";
 import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { recordAudit } from "../audit/audit.js";
-import { loadSharp, receiveImage } from "../uploads/images.js";
+import { loadSharp, receiveImage, smallPhotos } from "../uploads/images.js";
 
 const WIDTHS = [160, 480, 960, 1600];
 
 async function inEverySize(id, image) {
   const sharp = await loadSharp();
   const resize = (width) => sharp(image).resize({ width, withoutEnlargement: true }).webp();
-  return Promise.all(
-    WIDTHS.map(async (width) => ({ id, width, bytes: await resize(width).toBuffer() })),
-  );
+  const inSize = async (width) => ({ id, width, bytes: await resize(width).toBuffer() });
+  return Promise.all(WIDTHS.map((width) => smallPhotos(() => inSize(width))));
 }
 
 export async function photoRoutes(app, { ctx }) {
@@ -24,7 +23,7 @@ export async function photoRoutes(app, { ctx }) {
     }),
     async (request) => {
       const id = randomUUID();
-      const sizes = await inEverySize(id, await receiveImage(request));
+      const sizes = await inEverySize(id, await receiveImage(ctx, request));
       await transaction(ctx.db, async (trx) => {
         await trx.insertInto("carPhotos").values(sizes).execute();
         await recordAudit(ctx, trx, request.user, "photo_uploaded", ["photo", id]);

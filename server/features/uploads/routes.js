@@ -28,7 +28,7 @@ export async function uploadRoutes(app, { ctx }) {
     async (request) => {
       const userId = request.user.id;
       await countAttempt(ctx, `upload ${userId}`, { max: 100, minutes: 60 });
-      const bytes = await receiveImage(request);
+      const bytes = await receiveImage(ctx, request);
       return withAccount(ctx, userId, (trx) =>
         trx
           .insertInto("uploads")
