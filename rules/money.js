@@ -15,3 +15,5 @@ export const formatMoney = (cents) => (cents % 100 === 0 ? WHOLE : EXACT).format
 
 /** "$499.00", for contracts and receipts. */
 export const formatExactMoney = (cents) => EXACT.format(cents / 100);
+
+export const totalOf = (bills) => bills.reduce((sum, { amountCents }) => sum + amountCents, 0);

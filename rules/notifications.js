@@ -8,6 +8,7 @@ export const NOTIFICATION_SCREENS = {
   driver_link_lapsed: "Offers",
   driver_link_restored: "Offers",
   driver_link_revoked: "Offers",
+  hold_expired: "MyCar",
   license_approved: "Approval",
   license_declined: "Approval",
   market_live: "Market",

@@ -109,7 +109,7 @@ for (const [name, enter] of Object.entries(PAID)) {
       await api.giveNotice(id, day);
       await assert.rejects(api.deleteMe(), { code: "subscription_active" });
       await user.takeBack();
-      assert.equal((await api.getBilling()).balanceDueCents, amountCents);
+      assert.equal((await api.getStanding()).money.balanceDueCents, amountCents);
       await assert.rejects(api.deleteMe(), { code: "balance_due" });
       assert.equal((await api.payBalance()).balanceDueCents, 0);
       const [last] = (await api.listPayments()).items;
@@ -148,7 +148,7 @@ test("the fake's records have the server's fields", async () => {
       appointment: await book(user, "maintenance"),
       subscription: await newest(api),
       roadside: await api.requestRoadside({ subscriptionId }),
-      billing: await api.getBilling(),
+      money: (await api.getStanding()).money,
       standing: await api.getStanding(),
       payment: (await api.listPayments()).items[0],
       message: (await api.listChat()).items[0],

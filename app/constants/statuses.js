@@ -13,8 +13,13 @@ export const STATUSES = {
   returning: { tone: "waiting", label: "Returning" },
   returned: { tone: "finished", label: "Returned" },
   cancelled: { tone: "failed", label: "Cancelled" },
+  checking: { tone: "waiting", label: "Checking" },
+  processing: { tone: "waiting", label: "Processing" },
   succeeded: { tone: "live", label: "Succeeded" },
   failed: { tone: "failed", label: "Failed" },
+  reversed: { tone: "failed", label: "Reversed" },
+  refund_pending: { tone: "waiting", label: "Refunding" },
+  refund_failed: { tone: "failed", label: "Refund failed" },
   refunded: { tone: "finished", label: "Refunded" },
   coming_soon: { tone: "planned", label: "Coming soon" },
 };

@@ -6,5 +6,3 @@ export function formatBilledDays({ fromDate, untilDate }) {
   if (last === fromDate) return formatDay(last);
   return `${formatDay(fromDate).replace(`, ${last.slice(0, 4)}`, "")} to ${formatDay(last)}`;
 }
-
-export const totalOf = (bills) => bills.reduce((sum, { amountCents }) => sum + amountCents, 0);

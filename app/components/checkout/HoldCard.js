@@ -6,18 +6,26 @@ import PromoBanner from "../PromoBanner";
 
 const wholeMinutes = (seconds) => Math.ceil(seconds / 60);
 
-function LiveHold({ subscription }) {
-  const { id, state, vehicle, holdExpiresAt, upfrontPayment } = subscription;
-  const minutes = useSecondsLeft(holdExpiresAt, wholeMinutes);
-  const debit = upfrontPayment?.processing;
-  if (!debit && minutes === 0) return null;
+const PAYMENT_NEWS = {
+  checking: { icon: "hourglass-outline", message: "We're checking your payment" },
+  processing: { icon: "business-outline", message: "Your bank payment is on its way" },
+};
+
+function countdown(state, minutes) {
   const next = state === "draft" ? "Review and sign" : "Pay to finish";
+  return minutes > 0 ? `${next} · ${minutes} min left` : "Time is up. We're checking";
+}
+
+function LiveHold({ subscription }) {
+  const { id, state, vehicle, holdExpiresAt, upfrontStatus } = subscription;
+  const minutes = useSecondsLeft(holdExpiresAt, wholeMinutes);
   return (
     <PromoBanner
       look="accent"
-      icon={debit ? "business-outline" : "time-outline"}
+      icon="time-outline"
       title={`Your ${vehicleName(vehicle)} is on hold`}
-      message={debit ? "Your bank payment is on its way" : `${next} · ${minutes} min left`}
+      message={countdown(state, minutes)}
+      {...PAYMENT_NEWS[upfrontStatus]}
       onPress={() => goTo("Checkout", { subscriptionId: id })}
     />
   );

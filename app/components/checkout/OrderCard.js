@@ -4,6 +4,7 @@ import { formatMoney } from "../../../rules/money";
 import { formatMiles, vehicleName } from "../../../rules/vehicle";
 import { space } from "../../constants/theme";
 import useWordRoom from "../../hooks/device/useWordRoom";
+import { upfrontLine } from "../../utils/standingWords";
 import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../catalog/CarPhoto";
@@ -12,9 +13,9 @@ import PriceSummary from "../PriceSummary";
 
 const PHOTO_WIDTH = 104;
 
-/** The car and its amounts as frozen in a subscription. `due` labels the upfront amount. */
-export default function OrderCard({ subscription, due = "Due today", children }) {
-  const { vehicle, upfrontCents, monthlyCents } = subscription;
+/** The car and its amounts as frozen in a subscription. */
+export default function OrderCard({ subscription, children }) {
+  const { vehicle, monthlyCents } = subscription;
   const { firstChargeDate, firstChargeIsEstimate } = subscription;
   const room = useWordRoom(100);
   const rows = [
@@ -25,11 +26,6 @@ export default function OrderCard({ subscription, due = "Due today", children })
       note: firstChargeIsEstimate && "An estimate: one month after you get the car.",
     },
   ];
-  const total = {
-    label: due,
-    value: formatMoney(upfrontCents),
-    note: "A one-time upfront fee, not your first month.",
-  };
   return (
     <Card>
       <View style={styles.car}>
@@ -44,7 +40,7 @@ export default function OrderCard({ subscription, due = "Due today", children })
         </View>
       </View>
       <LockedDriverPrice subscription={subscription} />
-      <PriceSummary rows={rows} total={total} />
+      <PriceSummary rows={rows} total={upfrontLine(subscription)} />
       {children}
     </Card>
   );

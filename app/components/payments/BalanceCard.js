@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../../rules/days";
-import { formatExactMoney } from "../../../rules/money";
+import { formatExactMoney, formatMoney } from "../../../rules/money";
 import { space } from "../../constants/theme";
 import AppText from "../AppText";
 import Button from "../Button";
@@ -12,10 +12,17 @@ import ValueRow from "../ValueRow";
 
 const METHOD_ICONS = { card: "card-outline", bank: "business-outline" };
 
-/** The saved method, the `next` subscription to be charged, and what can be paid now. */
-export default function BalanceCard({ billing, next, paying, opening, onPay, onChangeMethod }) {
-  const { method, balanceDueCents } = billing;
-  const owing = balanceDueCents > 0;
+const PENDING_LABELS = { checking: "Checking…", processing: "On its way" };
+
+function payButton({ balanceDueCents, pendingCents, pendingStage }) {
+  if (balanceDueCents === 0) return { label: PENDING_LABELS[pendingStage], disabled: true };
+  return { label: pendingCents > 0 ? `Pay the other ${formatMoney(balanceDueCents)}` : "Pay now" };
+}
+
+/** The standing's `money`, with the actions of `useSettling`. A debt stays until it is settled. */
+export default function BalanceCard({ money, payment, inSheet, changing }) {
+  const { method, nextCharge: next, balanceDueCents, pendingCents } = money;
+  const leftCents = balanceDueCents + pendingCents;
   return (
     <Card>
       <View style={styles.method}>
@@ -29,27 +36,35 @@ export default function BalanceCard({ billing, next, paying, opening, onPay, onC
         small
         variant="quiet"
         label={method ? "Change method" : "Add a method"}
-        busy={opening}
-        onPress={onChangeMethod}
+        busy={changing.opening}
+        onPress={changing.present}
       />
-      {(next || owing) && <DashedRule />}
+      {(next || leftCents > 0) && <DashedRule />}
       {next && (
         <ValueRow
-          label={`Next charge, ${formatDay(next.nextChargeDate)}`}
-          value={formatExactMoney(next.nextChargeCents)}
+          label={`Next charge, ${formatDay(next.date)}`}
+          value={formatExactMoney(next.cents)}
           note={
-            next.state === "returned" &&
+            next.payableNow &&
             "Your last bill. It counts in what is left to pay, so you can settle it early."
           }
         />
       )}
-      {owing && (
+      {leftCents > 0 && (
         <TotalAction
           caption="Left to pay"
-          total={formatExactMoney(balanceDueCents)}
-          label="Pay now"
-          busy={paying}
-          onPress={onPay}
+          total={formatExactMoney(leftCents)}
+          {...payButton(money)}
+          busy={payment.busy || inSheet.checking}
+          onPress={payment.run}
+        />
+      )}
+      {(money.unpaidCents > 0 || money.failureMessage) && (
+        <Button
+          variant="link"
+          label="Pay another way"
+          busy={inSheet.opening}
+          onPress={inSheet.present}
         />
       )}
     </Card>

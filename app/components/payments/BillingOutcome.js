@@ -2,28 +2,47 @@ import Notice from "../Notice";
 
 const Done = (props) => <Notice tone="live" icon="checkmark-circle" {...props} />;
 
-/** How the `lastTried` of "Pay now" or a change of method went, by the server's books. */
-export default function BillingOutcome({ lastTried, billing, setup, newestPayment }) {
-  if (lastTried === "method" && setup?.status === "failed") {
-    return <Notice tone="failed" title="Your method is unchanged" message={setup.failureMessage} />;
+const PENDING = {
+  checking: {
+    icon: "hourglass-outline",
+    title: "We're checking a payment",
+    message:
+      "The payment provider hasn't said yet whether it went through. You're never charged twice.",
+  },
+  processing: {
+    icon: "time-outline",
+    title: "A payment is on its way",
+    message: "A bank payment can take a few days. There's nothing you need to do.",
+  },
+};
+
+const FAILURE_TITLES = {
+  payment: "That payment didn't go through",
+  method: "Your new method is saved, but it couldn't pay",
+};
+
+function DebtOutcome({ tried, money }) {
+  const { pendingStage, failureMessage, balanceDueCents } = money;
+  if (pendingStage) return <Notice {...PENDING[pendingStage]} />;
+  if (failureMessage) {
+    const title = FAILURE_TITLES[tried] ?? "Your last payment didn't go through";
+    return <Notice tone="failed" title={title} message={failureMessage} />;
   }
-  if (billing.paymentPending) {
-    return (
-      <Notice
-        icon="time-outline"
-        title="A payment is on its way"
-        message="A bank payment can take a few days. There's nothing you need to do."
-      />
-    );
-  }
-  if (lastTried === "method") return setup && <Done title="Your new method is saved" />;
-  if (lastTried !== "payment") return null;
-  if (billing.balanceDueCents === 0) return <Done title="You're all paid up" />;
+  return tried === "payment" && balanceDueCents === 0 && <Done title="You're all paid up" />;
+}
+
+/** How the user's `money` stands, and how the `lastTried` of a payment or a new `method` went. */
+export default function BillingOutcome({ lastTried, money, method }) {
+  const setup = lastTried === "method" ? method.result : null;
+  const saved = setup?.status === "succeeded";
   return (
-    <Notice
-      tone="failed"
-      title="That payment didn't go through"
-      message={`${newestPayment?.failureMessage ?? ""} Change your method, and we'll try again.`.trim()}
-    />
+    <>
+      {method.checking && <Notice icon="hourglass-outline" title="Checking your new method" />}
+      {setup?.status === "failed" && (
+        <Notice tone="failed" title="Your method is unchanged" message={setup.failureMessage} />
+      )}
+      {saved && !money.failureMessage && <Done title="Your new method is saved" />}
+      <DebtOutcome tried={lastTried === "method" && !saved ? null : lastTried} money={money} />
+    </>
   );
 }

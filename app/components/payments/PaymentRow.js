@@ -8,9 +8,14 @@ import { rowStyle } from "../RowContent";
 import StatusPill from "../StatusPill";
 
 const KINDS = { upfront: "Upfront payment", monthly: "Monthly payment" };
+const NOTES = {
+  refund_pending: "It's on its way back to the card or account that paid it.",
+  refund_failed: "We couldn't send it back. Our team will be in touch.",
+};
 
 export default function PaymentRow({ payment, timeZone }) {
-  const { kind, amountCents, status, processing, failureMessage, methodLabel } = payment;
+  const { kind, amountCents, stage, flagged, failureMessage, methodLabel } = payment;
+  const note = NOTES[stage] ?? (flagged && "This is taking too long. Our team is looking into it.");
   const when = formatDayOf(payment.createdAt, timeZone);
   return (
     <View role="listitem" accessible style={[rowStyle, styles.row]}>
@@ -20,15 +25,16 @@ export default function PaymentRow({ payment, timeZone }) {
       </View>
       <View style={styles.line}>
         <AppText variant="caption">{when}</AppText>
-        <StatusPill status={status} label={processing ? "Processing" : undefined} />
+        <StatusPill status={stage} />
       </View>
       {methodLabel && <AppText variant="caption">{methodLabel}</AppText>}
       {payment.fromDate && <AppText variant="caption">For {formatBilledDays(payment)}</AppText>}
-      {status === "failed" && failureMessage ? (
+      {["failed", "reversed"].includes(stage) && failureMessage ? (
         <AppText variant="caption" color={colors.danger}>
           {failureMessage}
         </AppText>
       ) : null}
+      {note && <AppText variant="caption">{note}</AppText>}
     </View>
   );
 }

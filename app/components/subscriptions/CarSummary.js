@@ -20,20 +20,26 @@ function Figure({ label, value, note }) {
 }
 
 function paymentFigure(subscription) {
-  const { startDate, returnDate, nextChargeDate, nextChargeCents } = subscription;
+  const { startDate, returnDate, nextChargeDate, nextChargeCents, overdue } = subscription;
   if (!startDate) {
     const note = `billed around ${formatDay(subscription.firstChargeDate)}`;
     return { label: "First month", value: formatMoney(subscription.monthlyCents), note };
   }
-  if (!nextChargeDate) return { label: "Next payment", value: "None", note: "Every day is billed" };
+  if (!nextChargeDate) {
+    return overdue
+      ? { label: "Extra days", value: formatMoney(overdue.cents), note: "billed on return" }
+      : { label: "Monthly bills", value: "Finished", note: "no new ones are coming" };
+  }
+  const isLast = !overdue && returnDate && returnDate <= nextChargeDate;
   return {
-    label: returnDate && returnDate <= nextChargeDate ? "Last bill" : "Next payment",
+    label: isLast ? "Last bill" : "Next payment",
     value: formatMoney(nextChargeCents),
     note: `on ${formatDay(nextChargeDate)}`,
   };
 }
 
-function odometerNote({ startDate, returnedOn }) {
+function odometerNote({ startDate, returnedOn, endReason }) {
+  if (endReason) return "last read";
   if (returnedOn) return "at return";
   return startDate ? "at handover" : "as listed";
 }
@@ -44,7 +50,11 @@ export default function CarSummary({ subscription }) {
   return (
     <Card>
       <CarPhoto photo={vehicle.photos[0]} width={600} style={styles.photo}>
-        <StatusPill status={statusOf(subscription)} style={styles.status} />
+        <StatusPill
+          status={statusOf(subscription)}
+          label={subscription.endReason ? "Ended" : undefined}
+          style={styles.status}
+        />
       </CarPhoto>
       <AppText variant="heading" level={2}>
         {vehicleName(vehicle)}

@@ -1,5 +1,6 @@
 import { formatMoney } from "../../../rules/money";
 import { formatMiles } from "../../../rules/vehicle";
+import { upfrontLine } from "../../utils/standingWords";
 import AppText from "../AppText";
 import Card from "../Card";
 import LockedDriverPrice from "../catalog/LockedDriverPrice";
@@ -16,7 +17,7 @@ export default function Plan({ subscription }) {
       </AppText>
       <ValueRow label="Allowance" value={`${formatMiles(subscription.mileageAllowance)} a month`} />
       <ValueRow label="VIN" value={vehicle.vin} />
-      <ValueRow label="Upfront, once" value={formatMoney(subscription.upfrontCents)} />
+      <ValueRow {...upfrontLine(subscription)} />
       <DashedRule />
       <ValueRow total label="Monthly" value={formatMoney(monthlyCents)} />
       <LockedDriverPrice subscription={subscription} />

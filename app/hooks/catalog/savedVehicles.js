@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef } from "react";
-import { asOwnCar } from "../../../rules/standing";
+import { asOwnCar } from "../../../rules/own-car";
 import { api } from "../../api";
 import { queryClient } from "../../stores/queryCache";
 import { pricedKey } from "../../stores/queryKeys";

@@ -1,12 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { HOLD_STATES } from "../../../rules/subscription-states";
 import { api } from "../../api";
 import { isNotFound } from "../../api/ApiError";
 import { checkoutStep } from "../../utils/checkoutStep";
 import { refreshCars } from "../catalog/vehicles";
 import useSecondsLeft from "../device/useSecondsLeft";
-import { usePaymentSheet } from "../payments/paymentSheet";
+import { useAskProvider, usePaymentSheet } from "../payments/paymentSheet";
 import { refreshSubscriptions, useCurrentSubscription } from "../subscriptions/subscriptions";
 import useRefetchOnFocus from "../useRefetchOnFocus";
 import { useServerQuery } from "../useServerQuery";
@@ -24,7 +23,7 @@ export function useCheckout(id) {
     queryFn: () => api.getSubscription(id),
     initialData: current.data?.id === id ? current.data : undefined,
     initialDataUpdatedAt: current.dataUpdatedAt,
-    refetchInterval: ({ state }) => focused && HOLD_STATES.includes(state.data?.state) && POLL_MS,
+    refetchInterval: ({ state }) => focused && !isNotFound(state.error) && POLL_MS,
   });
   useRefetchOnFocus(query);
   const subscription = query.data;
@@ -46,7 +45,7 @@ export function useCheckout(id) {
 const MOVED_ON = ["terms_changed", "hold_expired", "wrong_state"];
 
 /** The provider's sheet for the upfront amount, and the `failure` message of the last attempt. */
-export function useUpfrontPayment({ id, upfrontPayment: latest }) {
+export function useUpfrontPayment({ id, upfrontStatus, upfrontPayment: latest }) {
   const sheet = usePaymentSheet({
     async open() {
       const { paymentId, sheetUrl } = await api.createPaymentIntent(id);
@@ -63,12 +62,13 @@ export function useUpfrontPayment({ id, upfrontPayment: latest }) {
     errorTitle: "The payment sheet didn't open",
     offlineMessage: "Paying needs a connection. Reconnect and try again.",
   });
+  useAskProvider(latest?.status === "pending" ? latest.id : null);
 
   const { result } = sheet;
   const known = result && result.id !== latest?.id ? result : latest;
   // Between the payment's answer and the subscription's, Pay must not come back.
   const catchingUp = Boolean(result) && result.status !== "failed" && known.status !== "failed";
-  const checking = sheet.checking || catchingUp;
+  const checking = upfrontStatus === "checking" || sheet.checking || catchingUp;
   const failed = [result, latest].find((payment) => payment?.status === "failed");
   const failure = checking || latest?.cancelled ? null : failed?.failureMessage;
   return { ...sheet, checking, failure };

@@ -68,6 +68,11 @@ export async function offerScan(dialog, { message }, vehicleId) {
   if (agreed) goTo("Approval", { vehicleId });
 }
 
+async function offerPayments({ dialog, error: { message } }) {
+  const question = { title: "You have an unpaid bill", confirmLabel: "Go to Payments", ...NOT_NOW };
+  if (await dialog.confirm({ icon: "card-outline", message, ...question })) goTo("Payments");
+}
+
 const explain =
   (icon, title) =>
   async ({ dialog, error }) => {
@@ -79,6 +84,7 @@ export const START_REFUSALS = {
   not_approved: ({ choice: { vehicleId } }) => goTo("Approval", { vehicleId }),
   license_expired: ({ dialog, error, choice }) => offerScan(dialog, error, choice.vehicleId),
   subscription_open: offerSwap,
+  balance_due: offerPayments,
   price_changed: offerNewPrice,
   vehicle_unavailable: explain("car-sport-outline", "This car was just taken"),
   over_limit: explain("wallet-outline", "This car is over your limit"),

@@ -19,9 +19,9 @@ export function useNotice({ id }) {
 }
 
 /** The bills still to come if the car goes back on `returnDate`, as the server works them out. */
-export function useReturnQuote({ id, nextChargeDate }, returnDate) {
+export function useReturnQuote({ id, nextChargeDate, today }, returnDate) {
   return useServerQuery({
-    key: ["return-quote", id, returnDate, nextChargeDate],
+    key: ["return-quote", id, returnDate, nextChargeDate, today],
     queryFn: async () => (await api.getReturnQuote(id, returnDate)).bills,
   });
 }

@@ -4,50 +4,40 @@ import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
 import { refreshSubscriptions } from "../subscriptions/subscriptions";
 import useAction from "../useAction";
-import { useServerList, useServerQuery } from "../useServerQuery";
+import { useServerList } from "../useServerQuery";
 import { usePaymentSheet } from "./paymentSheet";
 
 /** Refetches everything that a charge can change. */
 export const refreshBilling = () =>
   Promise.all([refreshQueries(accountKey("billing")), refreshSubscriptions()]);
 
-/** The saved method, and what the user owes on all their subscriptions. */
-export function useBilling(options) {
-  return useServerQuery({
-    key: ["billing", "balance"],
-    queryFn: () => api.getBilling(),
-    persist: true,
-    ...options,
-  });
-}
-
-export function usePaymentHistory(options) {
+export function usePaymentHistory() {
   return useServerList({
     key: ["billing", "payments"],
     fetchPage: (cursor) => api.listPayments({ cursor }),
     persist: true,
-    ...options,
   });
 }
-
-const PENDING_POLL_MS = 5000;
 
 async function openSetup() {
   const { setupId, sheetUrl } = await api.createMethodSetup();
   return { id: setupId, sheetUrl };
 }
 
-/** The balance and history, and the two ways to settle a debt. `lastTried` names the latest. */
-export function usePayments() {
+async function openBillPayment() {
+  const { paymentId, sheetUrl } = await api.createBillPaymentIntent();
+  return { id: paymentId, sheetUrl };
+}
+
+const PAYING = {
+  offlineMessage: "Paying needs a connection. Reconnect and try again.",
+  // With no answer the charge may still have been made, and a refusal means that the debt changed.
+  onError: () => void refreshBilling(),
+};
+
+/** The ways to settle a debt. `lastTried` says whether a "payment" or a "method" ended last. */
+export function useSettling() {
   const [lastTried, setLastTried] = useState(null);
-  const billing = useBilling({
-    refetchInterval: ({ state }) => Boolean(state.data?.paymentPending) && PENDING_POLL_MS,
-  });
-  const history = usePaymentHistory({
-    refetchInterval: ({ state }) =>
-      Boolean(state.data?.pages[0].items.some(({ status }) => status === "pending")) &&
-      PENDING_POLL_MS,
-  });
 
   async function settled(what) {
     await refreshBilling();
@@ -55,11 +45,16 @@ export function usePayments() {
   }
 
   const payment = useAction(() => api.payBalance(), {
+    ...PAYING,
     errorTitle: "We couldn't confirm the payment",
-    offlineMessage: "Paying needs a connection. Reconnect and try again.",
     onSuccess: () => settled("payment"),
-    // With no answer, the charge may still have been made.
-    onError: () => void refreshBilling(),
+  });
+  const inSheet = usePaymentSheet({
+    ...PAYING,
+    open: openBillPayment,
+    check: (id) => api.getPayment(id),
+    onResult: () => settled("payment"),
+    errorTitle: "The payment sheet didn't open",
   });
   const method = usePaymentSheet({
     open: openSetup,
@@ -68,5 +63,5 @@ export function usePayments() {
     offlineMessage: "Changing your payment method needs a connection.",
   });
 
-  return { billing, history, payment, method, lastTried };
+  return { payment, inSheet, method, lastTried };
 }

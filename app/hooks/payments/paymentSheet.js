@@ -1,12 +1,24 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { api } from "../../api";
 import { useOnline } from "../../stores/connection";
 import useAction from "../useAction";
 import { useServerQuery } from "../useServerQuery";
 
-const POLL_MS = { confirmed: 1000, waiting: 4000 };
+const POLL_MS = { confirmed: 1000, waiting: 4000, inDoubt: 15_000 };
 
 /** A bank debit stays pending for days, but the sheet has done its part. */
 const isOver = (result) => Boolean(result && (result.status !== "pending" || result.processing));
+
+/** Has the server ask the provider about a payment, sooner than its sweep would. */
+export function useAskProvider(paymentId) {
+  useServerQuery({
+    key: ["payment-in-doubt", paymentId],
+    queryFn: () => api.getPayment(paymentId),
+    enabled: Boolean(paymentId),
+    refetchInterval: POLL_MS.inDoubt,
+    gcTime: 0,
+  });
+}
 
 /**
  * Presents the provider's sheet and asks our server how it went: the sheet's word is only a hint.

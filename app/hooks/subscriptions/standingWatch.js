@@ -4,9 +4,12 @@ import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
 import { refreshMe } from "../accounts/me";
 import { refreshCars } from "../catalog/vehicles";
+import { useAskProvider } from "../payments/paymentSheet";
 import { useStanding } from "./subscriptions";
 
-const POLL_MS = { withCar: 5000, browsing: 15_000 };
+const POLL_MS = { busy: 5000, quiet: 15_000 };
+
+const isQuiet = (standing) => !standing?.subscription && !standing?.money.pendingStage;
 
 /** Runs `react` when a value that was known becomes another. */
 function useChange(value, react) {
@@ -21,8 +24,9 @@ function useChange(value, react) {
 /** Follows the user's standing, and refetches whatever a change in it has outdated. */
 export default function useStandingWatch() {
   const standing = useStanding({
-    refetchInterval: ({ state }) => (state.data?.subscription ? POLL_MS.withCar : POLL_MS.browsing),
+    refetchInterval: ({ state }) => (isQuiet(state.data) ? POLL_MS.quiet : POLL_MS.busy),
   }).data;
+  useAskProvider(standing?.money.checkingPaymentId);
 
   useChange(standing, () => {
     refreshQueries(accountKey("billing"));

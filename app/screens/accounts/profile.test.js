@@ -115,3 +115,9 @@ test("crash reports start only with a DSN, and follow the user's id", async () =
   await waitFor(() => expect(Sentry.setUser).toHaveBeenCalledWith({ id }));
   expect(Sentry.init.mock.lastCall[0]).toMatchObject({ sendDefaultPii: false, maxBreadcrumbs: 0 });
 });
+
+test("a paused driver link is called paused", async () => {
+  await signInAs({ driverLinkStatus: "lapsed" });
+  await renderApp("/profile");
+  await screen.findByText("Paused");
+});

@@ -149,3 +149,12 @@ test("a change of user during an upload sends nothing as the new one", async () 
   await waitFor(() => expect(useOutbox.getState().sendingId).toBeNull());
   expect(bodies()).toEqual([]);
 });
+
+test("a reply marks the Chat tab until it is read", async () => {
+  fake.world.reply(await signInAs(), "Hello");
+  await renderApp("/profile");
+  await press("Chat, new reply", "tab");
+  await screen.findByText("Hello");
+  await press("Profile", "tab");
+  await screen.findByRole("tab", { name: "Chat" });
+});

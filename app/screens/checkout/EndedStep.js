@@ -6,6 +6,7 @@ import CheckoutFrame from "../../components/checkout/CheckoutFrame";
 import Verdict from "../../components/checkout/Verdict";
 import { useHoldCar } from "../../hooks/checkout/holds";
 import { goTo, replaceWith } from "../../routing/navigate";
+import { moneyBackText } from "../../utils/standingWords";
 import SignedContractRow from "./SignedContractRow";
 
 const PHOTO_WIDTH = 280;
@@ -15,30 +16,33 @@ const ENDINGS = {
   expired: {
     icon: "time-outline",
     title: "Your hold has ended",
-    message: `The ${HOLD_MINUTES} minutes are up, and you pay nothing. If the car is still free, you can hold it again.`,
+    why: `The ${HOLD_MINUTES} minutes are up.`,
+    wanted: true,
   },
-  user: { icon: "close", title: "Your hold is cancelled", message: "You pay nothing." },
-  replaced: {
-    icon: "swap-horizontal",
-    title: "A newer hold replaced this one",
-    message: "You pay nothing for this one.",
-  },
+  user: { icon: "close", title: "Your hold is cancelled" },
+  replaced: { icon: "swap-horizontal", title: "A newer hold replaced this one", wanted: true },
   debit_failed: {
     icon: "business-outline",
     title: "Your bank payment didn't go through",
-    message: "The hold has ended, and you pay nothing. Hold the car again and pay by card.",
+    why: "The hold has ended, and the next one needs a card.",
+    wanted: true,
+  },
+  declined: {
+    icon: "id-card-outline",
+    title: "We couldn't go ahead",
+    why: "Your license was no longer approved when the payment arrived.",
   },
   staff: {
     icon: "close",
     title: "Our team cancelled this subscription",
-    message: "Anything you paid is refunded in full. Ask us about it in Chat.",
+    why: "Ask us about it in Chat.",
   },
 };
 
 export default function EndedStep({ subscription, current }) {
   const { id, vehicleId, vehicle, upfrontCents, monthlyCents, upfrontPayment } = subscription;
   const reason = subscription.cancelReason ?? "expired";
-  const ending = ENDINGS[reason];
+  const { icon, title, why, wanted } = ENDINGS[reason];
   const hold = useHoldCar(replaceWith);
 
   const again = {
@@ -51,14 +55,24 @@ export default function EndedStep({ subscription, current }) {
     label: `Continue with the ${current.vehicle.model}`,
     onPress: () => replaceWith("Checkout", { subscriptionId: current.id }),
   };
-  const unwanted = reason === "user" || reason === "staff";
-  const choices = unwanted ? [browse, again] : [again, browse];
+  // A draft whose time is up on this device still holds its car until the server agrees.
+  const free = subscription.vehicleAvailable || subscription.state === "draft";
+  const choices = free && wanted ? [again, browse] : [browse, free && again];
   const [main, other] = current && current.id !== id ? [carryOn, browse] : choices;
-  const bankSaid = reason === "debit_failed" ? `${upfrontPayment.failureMessage} ` : "";
+  const sentences = [
+    reason === "debit_failed" && upfrontPayment.failureMessage,
+    why,
+    moneyBackText(subscription) ?? "You pay nothing.",
+  ];
 
   return (
     <CheckoutFrame title="Checkout" footer={<Button {...main} />}>
-      <Verdict tone="waiting" {...ending} message={bankSaid + ending.message} />
+      <Verdict
+        tone="waiting"
+        icon={icon}
+        title={title}
+        message={sentences.filter(Boolean).join(" ")}
+      />
       <CarPhoto
         photo={vehicle.photos[0]}
         alt={vehicleName(vehicle)}
@@ -66,7 +80,7 @@ export default function EndedStep({ subscription, current }) {
         style={PHOTO}
       />
       {subscription.signedAt && <SignedContractRow subscription={subscription} />}
-      <Button variant="link" {...other} />
+      {other && <Button variant="link" {...other} />}
     </CheckoutFrame>
   );
 }

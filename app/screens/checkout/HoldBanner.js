@@ -1,10 +1,19 @@
 import HoldCard from "../../components/checkout/HoldCard";
-import { useCurrentSubscription } from "../../hooks/subscriptions/subscriptions";
+import DebtBanner from "../../components/subscriptions/DebtBanner";
+import OverdueBanner from "../../components/subscriptions/OverdueBanner";
+import { useDismissal } from "../../hooks/subscriptions/dismissal";
+import { useStanding } from "../../hooks/subscriptions/subscriptions";
 import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import EndedBanner from "./EndedBanner";
 
-/** Browse's way back to an unpaid hold, made on this device or another. */
+/** Browse's row for the user's standing: a debt or an overdue car, or else a hold or its end. */
 export default function HoldBanner() {
-  const current = useCurrentSubscription();
-  useRefetchOnFocus(current);
-  return <HoldCard subscription={current.data} />;
+  const standing = useStanding();
+  useRefetchOnFocus(standing);
+  const { subscription, ended, money } = standing.data ?? {};
+  const { dismissed, dismiss } = useDismissal(ended?.id);
+  if (money?.unpaidCents > 0) return <DebtBanner money={money} />;
+  if (subscription?.overdue) return <OverdueBanner subscription={subscription} />;
+  if (ended && !dismissed) return <EndedBanner ended={ended} onDismiss={dismiss} />;
+  return <HoldCard subscription={subscription} />;
 }

@@ -11,6 +11,7 @@ import TotalAction from "../../components/TotalAction";
 import { useUpfrontPayment } from "../../hooks/checkout/checkout";
 import useScrollToNews from "../../hooks/device/useScrollToNews";
 import { useOnline } from "../../stores/connection";
+import { upfrontLine } from "../../utils/standingWords";
 import CancelHold from "./CancelHold";
 import RestartOffer from "./RestartOffer";
 import SignedContractRow from "./SignedContractRow";
@@ -27,10 +28,13 @@ const METHODS = {
 };
 
 export default function PayStep({ subscription }) {
-  const { holdExpiresAt, upfrontCents, monthlyCents, cardOnly } = subscription;
+  const { holdExpiresAt, upfrontStatus, monthlyCents, cardOnly } = subscription;
   const { present, opening, checking, failure, sheetProps } = useUpfrontPayment(subscription);
   const online = useOnline();
   const page = useScrollToNews(checking || failure);
+  // This device can know that a payment was sent before the server does.
+  const shown = checking ? { ...subscription, upfrontStatus: "checking" } : subscription;
+  const fee = upfrontLine(shown);
   const payLabel = failure ? "Try again" : "Pay now";
 
   return (
@@ -47,8 +51,8 @@ export default function PayStep({ subscription }) {
               : "You're offline. Paying needs a connection."}
           </AppText>
           <TotalAction
-            caption="Due today"
-            total={formatMoney(upfrontCents)}
+            caption={fee.label}
+            total={fee.value}
             label={checking ? "Checking…" : payLabel}
             busy={opening || checking}
             onPress={present}
@@ -62,7 +66,7 @@ export default function PayStep({ subscription }) {
           title="Checking your payment"
           message="The answer appears here by itself. If nothing went through, you can pay again: you're never charged twice."
         >
-          {online && (
+          {online && upfrontStatus !== "checking" && (
             <Button variant="link" label="Open the payment sheet again" onPress={present} />
           )}
         </Notice>
@@ -75,7 +79,7 @@ export default function PayStep({ subscription }) {
         />
       ) : null}
       {!checking && <RestartOffer subscription={subscription} />}
-      <OrderCard subscription={subscription} />
+      <OrderCard subscription={shown} />
       <ListRow icon="card-outline" {...METHODS[cardOnly ? "card" : "any"]} />
       <SignedContractRow subscription={subscription} />
       {!checking && <CancelHold subscription={subscription} />}

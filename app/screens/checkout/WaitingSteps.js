@@ -20,7 +20,7 @@ export function DebitStep({ subscription }) {
         title="Your bank payment is on its way"
         message="Banks take a few days, and it can't be cancelled meanwhile. We hold the car until it arrives, then notify you to choose pickup or delivery."
       />
-      <OrderCard subscription={subscription} due="On its way" />
+      <OrderCard subscription={subscription} />
       <SignedContractRow subscription={subscription} />
     </CheckoutFrame>
   );

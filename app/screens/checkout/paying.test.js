@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { noteContact } from "../../stores/connection";
 import { confirmInSheet, openCheckout } from "../../testing/checkout";
+import { reach } from "../../testing/reach";
 import {
   callsTo,
   currentRoute,
@@ -51,6 +52,32 @@ test("a sheet that says nothing still ends when the payment does", async () => {
   await openSheet();
   fake.world.settleUpfront("succeeded");
   await screen.findByText("The Corolla is yours");
+});
+
+test("a payment page that fails to load can be tried again", async () => {
+  await openSheet();
+  fireEvent(screen.getByTestId("provider-page"), "httpError");
+  await screen.findByText(/payment page did not arrive/);
+  await press("Try again");
+  await screen.findByTestId("provider-page");
+});
+
+test("a fee of nothing is not called received", async () => {
+  fake.world.vehicles.find(({ id }) => id === "corolla").upfrontCents = 0;
+  await openCheckout("paid");
+  await screen.findByText("We saved your payment method for the monthly charges.");
+});
+
+test("an ended hold is held again from Browse, or its news is dismissed", async () => {
+  await reach("draft");
+  fake.world.passMinutes(31);
+  await renderApp("/cars");
+  await press(/^Your hold on the 2024 Toyota Corolla has ended.*Hold it again/);
+  await screen.findByText("Accept and sign");
+  fake.world.passMinutes(31);
+  await press("Browse cars");
+  await press("Dismiss");
+  expect(screen.queryByText(/Corolla has ended/)).toBeNull();
 });
 
 test("a deadline that passes offline is not called lost before the server says", async () => {

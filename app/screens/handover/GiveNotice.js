@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { formatDay } from "../../../rules/days";
-import { formatExactMoney } from "../../../rules/money";
+import { formatExactMoney, totalOf } from "../../../rules/money";
 import { NOTICE_CANCEL_HOURS, NOTICE_DAYS } from "../../../rules/notice";
 import { vehicleName } from "../../../rules/vehicle";
 import Calendar from "../../components/handover/Calendar";
@@ -12,7 +12,6 @@ import TotalAction from "../../components/TotalAction";
 import { useDialog } from "../../context/DialogContext";
 import { useNotice, useReturnQuote } from "../../hooks/handover/notice";
 import { useOnline } from "../../stores/connection";
-import { totalOf } from "../../utils/bills";
 import { formatWeekday } from "../../utils/times";
 
 export default function GiveNotice({ header, query }) {

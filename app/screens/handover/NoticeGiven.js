@@ -11,6 +11,7 @@ import { useNotice, useReturnQuote } from "../../hooks/handover/notice";
 import { goTo } from "../../routing/navigate";
 import { serverNow, useOnline } from "../../stores/connection";
 import { appointmentOf } from "../../utils/appointments";
+import { overdueWords } from "../../utils/standingWords";
 import { formatMeeting } from "../../utils/times";
 import BookedAppointment from "../appointments/BookedAppointment";
 import BookingSheet from "../appointments/BookingSheet";
@@ -52,12 +53,11 @@ function CancelNotice({ subscription }) {
 }
 
 export default function NoticeGiven({ subscription }) {
-  const { returnDate, today, vehicle, timeZone } = subscription;
+  const { returnDate, overdue, vehicle, timeZone } = subscription;
   const quote = useReturnQuote(subscription, returnDate);
   const online = useOnline();
   const [booking, setBooking] = useState(false);
   const dropOff = appointmentOf(subscription, "return");
-  const overdue = returnDate < today;
   const book = () => setBooking(true);
 
   return (
@@ -68,7 +68,7 @@ export default function NoticeGiven({ subscription }) {
         title={`${overdue ? "It was due back on" : "Notice given for"} ${formatDay(returnDate)}`}
         message={
           overdue
-            ? `Please bring the ${vehicleName(vehicle)} back. Each extra day is billed.`
+            ? `Please bring the ${vehicleName(vehicle)} back. ${overdueWords(subscription).message}`
             : `The ${vehicleName(vehicle)} and its roadside help are yours until then.`
         }
       />
@@ -83,7 +83,7 @@ export default function NoticeGiven({ subscription }) {
           onPress={book}
         />
       )}
-      {online && <RemainingBills quote={quote} />}
+      {online && <RemainingBills quote={quote} today={subscription.today} />}
       <CancelNotice subscription={subscription} />
       {booking && (
         <BookingSheet subscription={subscription} kind="return" onClose={() => setBooking(false)} />

@@ -12,11 +12,16 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import Section from "../../components/Section";
 import ShowMore from "../../components/ShowMore";
+import OverdueBanner from "../../components/subscriptions/OverdueBanner";
 import { space } from "../../constants/theme";
 import { useCurrentMarket } from "../../hooks/catalog/markets";
-import { refreshBilling, usePayments } from "../../hooks/payments/billing";
-import { useSubscriptionHistory } from "../../hooks/subscriptions/subscriptions";
+import { refreshBilling, usePaymentHistory, useSettling } from "../../hooks/payments/billing";
+import { useStanding, useSubscriptionHistory } from "../../hooks/subscriptions/subscriptions";
+import EndedBanner from "../checkout/EndedBanner";
 import SignedContractRow from "../checkout/SignedContractRow";
+
+// A sheet that was only opened is no payment to the user.
+const NEVER_SENT = ["open", "cancelled"];
 
 const Unloaded = ({ query }) =>
   query.isError ? <ErrorState error={query.error} onRetry={refreshBilling} /> : <LoadingState />;
@@ -26,7 +31,8 @@ function History({ query, subscriptions }) {
   const zoneOf = ({ subscriptionId }) =>
     subscriptions.find(({ id }) => id === subscriptionId)?.timeZone ?? marketZone;
   if (!query.data) return <Unloaded query={query} />;
-  if (query.data.items.length === 0) {
+  const payments = query.data.items.filter(({ stage }) => !NEVER_SENT.includes(stage));
+  if (payments.length === 0 && !query.hasNextPage) {
     return (
       <EmptyState
         icon="receipt-outline"
@@ -38,7 +44,7 @@ function History({ query, subscriptions }) {
   return (
     <Section small title="History">
       <View role="list" aria-label="Payments" style={styles.list}>
-        {query.data.items.map((payment) => (
+        {payments.map((payment) => (
           <PaymentRow key={payment.id} payment={payment} timeZone={zoneOf(payment)} />
         ))}
       </View>
@@ -66,37 +72,26 @@ function Contracts({ query }) {
 }
 
 export default function PaymentsScreen() {
-  const { billing, history, payment, method, lastTried } = usePayments();
+  const standing = useStanding();
+  const history = usePaymentHistory();
   const contracts = useSubscriptionHistory();
-  const subscriptions = contracts.data?.items ?? [];
-  const [next] = subscriptions
-    .filter(({ nextChargeDate }) => nextChargeDate)
-    .sort((a, b) => a.nextChargeDate.localeCompare(b.nextChargeDate));
+  const { payment, inSheet, method, lastTried } = useSettling();
 
   return (
     <Screen header={<PageHeader title="Payments" />} onRefresh={refreshBilling}>
-      <QueryState query={billing}>
-        {(balance) => (
+      <QueryState query={standing}>
+        {({ subscription, ended, money }) => (
           <>
-            <BillingOutcome
-              lastTried={lastTried}
-              billing={balance}
-              setup={method.result}
-              newestPayment={history.data?.items[0]}
-            />
-            <BalanceCard
-              billing={balance}
-              next={next}
-              paying={payment.busy}
-              opening={method.opening}
-              onPay={payment.run}
-              onChangeMethod={method.present}
-            />
-            <History query={history} subscriptions={subscriptions} />
+            <BillingOutcome lastTried={lastTried} money={money} method={method} />
+            <OverdueBanner subscription={subscription} />
+            {ended?.cancelReason === "debit_failed" && <EndedBanner ended={ended} />}
+            <BalanceCard money={money} payment={payment} inSheet={inSheet} changing={method} />
+            <History query={history} subscriptions={contracts.data?.items ?? []} />
             <Contracts query={contracts} />
           </>
         )}
       </QueryState>
+      <PaymentSheet title="Payment" {...inSheet.sheetProps} />
       <PaymentSheet title="Payment method" {...method.sheetProps} />
     </Screen>
   );

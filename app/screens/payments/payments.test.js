@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { confirmInSheet } from "../../testing/checkout";
 import { reach } from "../../testing/reach";
-import { expectText, fake, press, renderApp, setOffline } from "../../testing/renderApp";
+import { callsTo, expectText, fake, press, renderApp, setOffline } from "../../testing/renderApp";
 
 async function openInDebt() {
   const subscription = await reach("active");
@@ -24,6 +24,22 @@ test("Pay now says when it fails, and a new method settles the debt", async () =
   await expectText("Your new method is saved");
   await expectText("Visa ending in 1111");
   expect(screen.queryByRole("button", { name: "Pay now" })).toBeNull();
+});
+
+test("a new method that cannot pay the debt says so, and is not asked about again", async () => {
+  await openInDebt();
+  await press("Change method");
+  await screen.findByTestId("provider-page");
+  fake.world.settleSetup("Visa ending in 0341", { declining: true });
+  await confirmInSheet();
+  await expectText("Your new method is saved, but it couldn't pay");
+  expect(screen.queryByText("Your new method is saved")).toBeNull();
+
+  fake.calls.length = 0;
+  await waitFor(() => expect(callsTo("getStanding").length).toBeGreaterThan(2));
+  expect(callsTo("getMethodSetup")).toEqual([]);
+  await press("Pay another way");
+  await expectText("You're all paid up");
 });
 
 test("offline the history is readable and paying is refused", async () => {

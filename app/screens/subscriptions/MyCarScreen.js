@@ -1,13 +1,14 @@
 import { formatDay } from "../../../rules/days";
-import { formatMoney } from "../../../rules/money";
 import DarkHeader from "../../components/DarkHeader";
-import LoadingState from "../../components/LoadingState";
-import PromoBanner from "../../components/PromoBanner";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { COLUMNS_WIDTH } from "../../components/subscriptions/Columns";
-import { useMyCar } from "../../hooks/subscriptions/myCar";
-import { goTo } from "../../routing/navigate";
+import DebtBanner from "../../components/subscriptions/DebtBanner";
+import OverdueBanner from "../../components/subscriptions/OverdueBanner";
+import { refreshBilling, usePaymentHistory } from "../../hooks/payments/billing";
+import { useStanding, useSubscriptionHistory } from "../../hooks/subscriptions/subscriptions";
+import useRefetchOnFocus from "../../hooks/useRefetchOnFocus";
+import EndedBanner from "../checkout/EndedBanner";
 import Awaiting from "./Awaiting";
 import Driving from "./Driving";
 import Held from "./Held";
@@ -22,41 +23,41 @@ const VIEWS = {
   returning: Driving,
 };
 
-function subtitleOf({ startDate, returnDate, returnedOn }) {
-  if (returnedOn) return `Returned ${formatDay(returnedOn)}`;
+function subtitleOf({ startDate, returnDate, returnedOn, endReason }) {
+  if (returnedOn) return `${endReason ? "Ended" : "Returned"} ${formatDay(returnedOn)}`;
   if (returnDate) return `Due back ${formatDay(returnDate)}`;
   return startDate ? `Since ${formatDay(startDate)}` : "Almost yours";
 }
 
-export default function MyCarScreen() {
-  const { query, returned, settling, overdueCents, refresh } = useMyCar();
-  const shown = query.data || returned;
+function Standing({ subscription, ended, returned, money }) {
+  const Car = VIEWS[subscription?.state];
+  return (
+    <>
+      <DebtBanner money={money} />
+      <OverdueBanner subscription={subscription} />
+      {ended && <EndedBanner ended={ended} />}
+      {Car ? <Car subscription={subscription} /> : <NoCar returned={returned} />}
+    </>
+  );
+}
 
-  function renderCar(subscription) {
-    if (settling) return <LoadingState />;
-    if (!subscription) return <NoCar returned={returned} />;
-    const Car = VIEWS[subscription.state];
-    return <Car subscription={subscription} />;
-  }
+export default function MyCarScreen() {
+  const query = useStanding();
+  useRefetchOnFocus(query);
+  // Loaded here too, so that Payments opens offline before it was ever visited.
+  usePaymentHistory();
+  useSubscriptionHistory();
+  const shown = query.data?.subscription ?? query.data?.returned;
 
   return (
     <Screen
       maxWidth={COLUMNS_WIDTH}
-      onRefresh={refresh}
+      onRefresh={refreshBilling}
       header={
         <DarkHeader title="My Car" subtitle={shown && subtitleOf(shown)} maxWidth={COLUMNS_WIDTH} />
       }
     >
-      {overdueCents > 0 && (
-        <PromoBanner
-          look="dark"
-          icon="card"
-          title={`${formatMoney(overdueCents)} is unpaid`}
-          message="Pay now, or change your payment method."
-          onPress={() => goTo("Payments")}
-        />
-      )}
-      <QueryState query={query}>{renderCar}</QueryState>
+      <QueryState query={query}>{(standing) => <Standing {...standing} />}</QueryState>
     </Screen>
   );
 }

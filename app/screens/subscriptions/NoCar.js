@@ -1,5 +1,6 @@
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
+import Notice from "../../components/Notice";
 import CarSummary from "../../components/subscriptions/CarSummary";
 import Columns from "../../components/subscriptions/Columns";
 import { goTo } from "../../routing/navigate";
@@ -21,6 +22,13 @@ export default function NoCar({ returned }) {
   }
   return (
     <Columns first={<CarSummary subscription={returned} />}>
+      {returned.endReason && (
+        <Notice
+          tone="finished"
+          title="Our team ended this subscription"
+          message={returned.endReason}
+        />
+      )}
       <Papers subscription={returned} />
       <Button label="Find your next car" onPress={browse} />
     </Columns>

@@ -1,16 +1,24 @@
 import { sql } from "kysely";
 import { remainingBills } from "../../../rules/billing.js";
-import { formatMoney } from "../../../rules/money.js";
+import { formatMoney, totalOf } from "../../../rules/money.js";
 import { findRow } from "../../db/rows.js";
 import { conflict } from "../../errors.js";
+import * as s from "../../http/schema.js";
 import { todayFor } from "../subscriptions/subscriptions.js";
 import { NO_PAYMENT_ON_ITS_WAY, owedBills } from "./bills.js";
 
-const total = (bills) => bills.reduce((sum, bill) => sum + bill.amountCents, 0);
+export const Balance = s.record({
+  method: s.nullable(s.record({ kind: s.oneOf(["card", "bank"]), label: s.string })),
+  balanceDueCents: s.integer,
+  pendingCents: s.integer,
+  paymentPending: s.boolean,
+  pendingStage: s.nullable(s.oneOf(["checking", "processing"])),
+  refundPending: s.boolean,
+});
 
 /** Days of a returned car that no bill covers yet. */
 export const unbilledCents = (subscription) =>
-  subscription.state === "returned" ? total(remainingBills(subscription)) : 0;
+  subscription.state === "returned" ? totalOf(remainingBills(subscription)) : 0;
 
 export const returnedUnbilled = (db, userId) =>
   db
@@ -27,7 +35,7 @@ export async function debtCents(ctx, db, userId) {
   const awaitingSweep = (await returnedUnbilled(db, userId)).flatMap((subscription) =>
     remainingBills(subscription).filter(({ dueDate }) => dueDate <= todayFor(ctx, subscription)),
   );
-  return total([...raised, ...awaitingSweep]);
+  return totalOf([...raised, ...awaitingSweep]);
 }
 
 /** Refuses someone in debt. `explain(amount)` words it for whoever is asking. */
@@ -49,8 +57,8 @@ export async function balanceOf(db, user) {
   const pendingStage = ["checking", "processing"].find(has) ?? null;
   return {
     method: user.methodRef && { kind: user.methodKind, label: user.methodLabel },
-    balanceDueCents: total([...bills.filter(({ payable }) => payable), ...unbilled]),
-    pendingCents: total(bills.filter(({ payable }) => !payable)),
+    balanceDueCents: totalOf([...bills.filter(({ payable }) => payable), ...unbilled]),
+    pendingCents: totalOf(bills.filter(({ payable }) => !payable)),
     paymentPending: Boolean(pendingStage),
     pendingStage,
     refundPending: has("refund_pending"),

@@ -3,18 +3,9 @@ import { ownedBy } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { syncPayment } from "../payments/payments.js";
 import { PaymentSheet, withPublicUrl } from "../payments/routes.js";
-import { readBalance } from "./balance.js";
+import { Balance, readBalance } from "./balance.js";
 import { billIntent, payNow } from "./pay-now.js";
 import { Payment, paymentRecords } from "./payment-records.js";
-
-const Balance = s.record({
-  method: s.nullable(s.record({ kind: s.oneOf(["card", "bank"]), label: s.string })),
-  balanceDueCents: s.integer,
-  pendingCents: s.integer,
-  paymentPending: s.boolean,
-  pendingStage: s.nullable(s.oneOf(["checking", "processing"])),
-  refundPending: s.boolean,
-});
 
 export async function billingRoutes(app, { ctx }) {
   const { db } = ctx;

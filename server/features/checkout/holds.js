@@ -1,6 +1,8 @@
-import { HOLD_STATES } from "../../../rules/subscription-states.js";
+import { HOLD_MINUTES, HOLD_STATES } from "../../../rules/subscription-states.js";
+import { vehicleName } from "../../../rules/vehicle.js";
 import { conflict, wrongState } from "../../errors.js";
 import { dropSettledFlags } from "../billing/flags.js";
+import { notify } from "../notifications/notify.js";
 import { abandonPayments, giveUpPayments } from "../payments/marks.js";
 import { syncPayments } from "../payments/payments.js";
 import {
@@ -60,10 +62,19 @@ export async function cancelHold(ctx, userId, id) {
   });
 }
 
+export async function endOverdueHold(ctx, trx, subscription, user) {
+  await cancelAndRefund(ctx, trx, subscription, "expired");
+  await notify(ctx, trx, user, {
+    kind: "hold_expired",
+    title: `Your hold on the ${vehicleName(subscription.vehicle)} has ended`,
+    body: `The ${HOLD_MINUTES} minutes are up. While the car is free, you can hold it again in My Car.`,
+  });
+}
+
 export async function expireHold(ctx, id) {
   await closeOpenPayment(ctx, id, (subscription) => isOverdue(ctx, subscription));
-  await withSubscription(ctx, id, async (trx, subscription) => {
-    if (isOverdue(ctx, subscription)) return cancelAndRefund(ctx, trx, subscription, "expired");
+  await withSubscription(ctx, id, async (trx, subscription, user) => {
+    if (isOverdue(ctx, subscription)) return endOverdueHold(ctx, trx, subscription, user);
     const timed = isHold(subscription) && !subscription.debitSince;
     return amend(trx, subscription, { holdDueAt: timed ? subscription.holdExpiresAt : null });
   });

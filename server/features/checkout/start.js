@@ -12,7 +12,7 @@ import { vehicleDescription } from "../catalog/schemas.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
 import { findPendingPayment } from "../payments/marks.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
-import { cancelAndRefund, closeOpenPayment, isHold, isOverdue } from "./holds.js";
+import { cancelAndRefund, closeOpenPayment, endOverdueHold, isHold, isOverdue } from "./holds.js";
 
 function refuseAsOpen(open) {
   const replaceable = isHold(open) && !open.debitSince;
@@ -79,7 +79,7 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
   // The deadline can pass while the partner is asked, or the provider be too slow for the gate.
   if (open && isOverdue(ctx, open)) {
     if (!providerAsked) return { closeFirst: open };
-    await cancelAndRefund(ctx, trx, open, "expired");
+    await endOverdueHold(ctx, trx, open, user);
     open = undefined;
   }
   if (open && isHold(open) && open.vehicleId === vehicleId && !replace) return { draft: open };

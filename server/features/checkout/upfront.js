@@ -100,8 +100,8 @@ async function debitFailed(ctx, trx, { payment, subscription, user }) {
   if (ended) await cancelAndRefund(ctx, trx, unprotected, "debit_failed");
   await notify(ctx, trx, user, {
     kind: "payment_failed",
-    title: "Your bank payment failed",
-    body: `${payment.failureMessage ?? "It was given back."} ${ended ? "Your hold has ended. Start again and pay" : "Pay"} by card.`,
+    title: `Your bank payment for the ${vehicleName(subscription.vehicle)} failed`,
+    body: `${payment.failureMessage ?? "It was given back."} ${ended ? "Your hold has ended. Hold the car again and pay" : "Pay"} by card.`,
   });
   return ended;
 }

@@ -1,6 +1,7 @@
 import { remainingBills } from "../../../rules/billing.js";
 import { addDays, formatDay } from "../../../rules/days.js";
 import { earliestReturnDate, latestReturnDate, NOTICE_DAYS } from "../../../rules/notice.js";
+import { overdueOf } from "../../../rules/standing.js";
 import { midnightIn } from "../../clock.js";
 import { conflict, invalid, unprocessable } from "../../errors.js";
 import { closeAppointments } from "../appointments/appointments.js";
@@ -40,7 +41,10 @@ function requireEnoughNotice(ctx, subscription, returnDate) {
 export function quoteReturn(ctx, subscription, returnDate) {
   const alreadySet = subscription.startDate && returnDate === subscription.returnDate;
   if (!alreadySet) requireEnoughNotice(ctx, subscription, returnDate);
-  return { returnDate, bills: remainingBills({ ...subscription, returnDate }) };
+  // An overdue car is quoted as if it came back today.
+  const today = todayFor(ctx, subscription);
+  const billedTo = overdueOf(subscription, today) ? today : returnDate;
+  return { returnDate, bills: remainingBills({ ...subscription, returnDate: billedTo }) };
 }
 
 export const giveNotice = (ctx, userId, id, returnDate) =>

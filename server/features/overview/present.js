@@ -5,9 +5,11 @@ import {
   latestReturnDate,
   NOTICE_CANCEL_HOURS,
 } from "../../../rules/notice.js";
+import { totalOf } from "../../../rules/money.js";
 import { priceFor } from "../../../rules/price.js";
+import { overdueOf, upfrontStatusOf } from "../../../rules/standing.js";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
-import { HOUR, later, midnightIn } from "../../clock.js";
+import { dayIn, HOUR, later, midnightIn } from "../../clock.js";
 import { unbilledCents } from "../billing/balance.js";
 import { NO_PAYMENT_ON_ITS_WAY } from "../billing/bills.js";
 import { todayFor } from "../subscriptions/subscriptions.js";
@@ -25,13 +27,20 @@ export const subscriptionRecords = (db) =>
           'processing', provider_status = 'processing', 'cancelled', provider_status = 'cancelled')
         from payments where subscription_id = subscriptions.id and kind = 'upfront'
         order by seq desc limit 1)`.as("upfrontPayment"),
+      sql`(select coalesce(json_agg(stage), '[]') from payments
+        where subscription_id = subscriptions.id and kind = 'upfront')`.as("upfrontStages"),
+      sql`(select status from bills where subscription_id = subscriptions.id and kind = 'upfront'
+        order by created_at desc limit 1)`.as("upfrontBillStatus"),
+      sql`exists (select from vehicles where id = subscriptions.vehicle_id
+        and status = 'available')`.as("vehicleAvailable"),
       sql`(select max(created_at) from subscription_events
         where subscription_id = subscriptions.id and state = 'cancelled')`.as("cancelledAt"),
       sql`(select card_only from users where id = subscriptions.user_id)`.as("cardOnly"),
-      sql`(select coalesce(sum(amount_cents), 0) from bills
+      sql`(select coalesce(json_agg(json_build_object('amountCents', amount_cents, 'dueAt', due_at)
+          order by due_at), '[]') from bills
         where subscription_id = subscriptions.id and status = 'owed'
           and ${NO_PAYMENT_ON_ITS_WAY}
-        )`.as("owedCents"),
+        )`.as("owedBills"),
       sql`(select coalesce(json_agg(json_build_object('id', a.id, 'subscriptionId', a.subscription_id,
           'kind', a.kind, 'slotStart', a.slot_start, 'lotId', a.lot_id, 'lotName', lots.name,
           'address', coalesce(a.address, lots.address), 'status', a.status) order by a.slot_start), '[]')
@@ -49,6 +58,15 @@ function restartMonthlyCents({ state, pricedToday, debitSince, monthlyCents }) {
   return today < monthlyCents ? today : null;
 }
 
+function nextCharge(ctx, record) {
+  // Pay now raises a last bill before its day. If that try fails, the charge is still to come.
+  const early = record.owedBills.find(({ dueAt }) => new Date(dueAt) > ctx.clock.now());
+  if (!early)
+    return { nextChargeCents: (record.startDate && nextBill(record)?.amountCents) ?? null };
+  const nextChargeDate = dayIn(record.timeZone, new Date(early.dueAt));
+  return { nextChargeDate, nextChargeCents: early.amountCents };
+}
+
 export function presentSubscription(ctx, record) {
   const { state, startDate } = record;
   const today = todayFor(ctx, record);
@@ -59,8 +77,10 @@ export function presentSubscription(ctx, record) {
     firstChargeDate: chargeDate(startDate ?? today, 1),
     firstChargeIsEstimate: !startDate,
     restartMonthlyCents: restartMonthlyCents(record),
-    nextChargeCents: (startDate && nextBill(record)?.amountCents) ?? null,
-    balanceDueCents: record.owedCents + unbilledCents(record),
+    upfrontStatus: upfrontStatusOf(state, record.upfrontStages, record.upfrontBillStatus),
+    ...nextCharge(ctx, record),
+    overdue: overdueOf(record, today),
+    balanceDueCents: totalOf(record.owedBills) + unbilledCents(record),
     earliestReturnDate: state === "active" ? earliestReturnDate(today) : null,
     latestReturnDate: state === "active" ? latestReturnDate(today) : null,
     noticeCancelDeadline: state === "returning" ? noticeCancelDeadline(record) : null,

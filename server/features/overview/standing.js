@@ -5,21 +5,30 @@ import * as s from "../../http/schema.js";
 import { User } from "../accounts/schemas.js";
 import { threadOf } from "../chat/chat.js";
 import { Subscription } from "../subscriptions/schemas.js";
+import { Money, readMoney } from "./money.js";
 import { presentSubscription, subscriptionRecords } from "./present.js";
 
 export const Standing = s.record({
   subscription: s.nullable(Subscription),
   ended: s.nullable(Subscription),
   returned: s.nullable(Subscription),
+  money: Money,
   approvalStatus: User.properties.approvalStatus,
   driverLinkStatus: User.properties.driverLinkStatus,
   unreadReplies: s.integer,
 });
 
-async function newestOf(ctx, subscriptions) {
-  const record = await subscriptions.orderBy("seq", "desc").limit(1).executeTakeFirst();
-  return record && presentSubscription(ctx, record);
-}
+/** The newest subscription, the last returned, and any other that still has a bill to come. */
+const recentRecords = (db, userId) =>
+  subscriptionRecords(db)
+    .where("userId", "=", userId)
+    .where(
+      sql`(seq in (select max(seq) from subscriptions where user_id = ${userId} group by state = 'returned')
+        or next_charge_date is not null
+        or id in (select subscription_id from bills where user_id = ${userId} and status = 'owed'))`,
+    )
+    .orderBy("seq", "desc")
+    .execute();
 
 const countUnreadReplies = (db, userId) =>
   threadOf(db, userId)
@@ -32,17 +41,17 @@ const countUnreadReplies = (db, userId) =>
 /** Where a customer stands. The app's screens put this into words, and work nothing out. */
 export async function readStanding(ctx, userId) {
   const { db } = ctx;
-  const { approvalStatus, driverLinkStatus } = await findRow(db, "users", userId);
-  const own = subscriptionRecords(db).where("userId", "=", userId);
-  const newest = await newestOf(ctx, own);
-  const lastReturned =
-    newest?.state === "cancelled"
-      ? await newestOf(ctx, own.where("state", "=", "returned"))
-      : newest;
+  const [user, records, unread] = await Promise.all([
+    findRow(db, "users", userId),
+    recentRecords(db, userId),
+    countUnreadReplies(db, userId),
+  ]);
+  const subscriptions = records.map((record) => presentSubscription(ctx, record));
   return {
-    ...subscriptionsInView({ newest, lastReturned }, ctx.clock.now()),
-    ...(await countUnreadReplies(db, userId)),
-    approvalStatus,
-    driverLinkStatus,
+    ...subscriptionsInView(subscriptions, ctx.clock.now()),
+    money: await readMoney(ctx, user, subscriptions),
+    approvalStatus: user.approvalStatus,
+    driverLinkStatus: user.driverLinkStatus,
+    ...unread,
   };
 }

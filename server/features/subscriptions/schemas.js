@@ -1,3 +1,4 @@
+import { UPFRONT_STATUSES } from "../../../rules/standing.js";
 import { STATES } from "../../../rules/subscription-states.js";
 import * as s from "../../http/schema.js";
 import { vehicleDescription } from "../catalog/schemas.js";
@@ -29,6 +30,7 @@ export const Subscription = s.record({
   vehicleId: s.id,
   state: s.oneOf(STATES),
   vehicle: s.record(vehicleDescription),
+  vehicleAvailable: s.boolean,
   timeZone: s.string,
   today: s.day,
   upfrontCents: s.integer,
@@ -44,6 +46,7 @@ export const Subscription = s.record({
     s.oneOf(["user", "expired", "replaced", "debit_failed", "declined", "staff"]),
   ),
   upfrontPayment: s.nullable(UpfrontPayment),
+  upfrontStatus: s.oneOf(UPFRONT_STATUSES),
   cardOnly: s.boolean,
   readyAt: s.nullable(s.instant),
   appointments: s.arrayOf(Appointment),
@@ -59,6 +62,7 @@ export const Subscription = s.record({
   noticeGivenAt: s.nullable(s.instant),
   noticeCancelDeadline: s.nullable(s.instant),
   returnDate: s.nullable(s.day),
+  overdue: s.nullable(s.record({ days: s.integer, cents: s.integer })),
   returnedOn: s.nullable(s.day),
   endReason: s.nullable(s.string),
   flagged: s.boolean,
