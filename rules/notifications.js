@@ -1,5 +1,6 @@
 // Every kind of notification, and the screen of the app where it can be acted on.
 export const NOTIFICATION_SCREENS = {
+  bill_waived: "Payments",
   car_active: "MyCar",
   car_ready: "MyCar",
   car_returned: "MyCar",
@@ -19,6 +20,7 @@ export const NOTIFICATION_SCREENS = {
   payment_succeeded: "MyCar",
   refund_failed: "Payments",
   refund_pending: "Payments",
+  refund_requested: "Payments",
   return_extended: "MyCar",
   return_overdue: "MyCar",
   subscription_cancelled: "MyCar",

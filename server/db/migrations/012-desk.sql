@@ -54,3 +54,5 @@ alter table vehicles drop constraint vehicles_status_check,
 alter table lots
   add retired boolean not null default false,
   add closed_days integer[] not null default '{}';
+
+create index on payments (created_at);

@@ -165,7 +165,9 @@ test("staff read the contract and payments that the customer has, also after del
     [
       await staff.get(`/staff${path}/contract`),
       await staff.get(`/staff${path}/contract.pdf`),
-      await staff.all(`/staff/payments?subscriptionId=${subscription.id}`),
+      (await staff.all(`/staff/payments?subscriptionId=${subscription.id}`)).map(
+        ({ customer, vehicle, timeZone, day, ...payment }) => payment,
+      ),
     ],
     own,
   );

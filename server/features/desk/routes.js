@@ -4,6 +4,7 @@ import { matching } from "../../db/search.js";
 import * as s from "../../http/schema.js";
 import { deskChatRoutes } from "./chat-routes.js";
 import { customerRoutes } from "./customer-routes.js";
+import { moneyRoutes } from "./money-routes.js";
 import { queueRoutes } from "./queue-routes.js";
 import { deskSubscriptionRoutes } from "./subscription-routes.js";
 
@@ -35,7 +36,13 @@ const Terms = s.record({ termsVersion: s.string, text: s.string, publishedAt: s.
 /** What the console reads. Most of what it does lives with the feature that it acts on. */
 export async function deskRoutes(app, { ctx }) {
   const { db } = ctx;
-  for (const routes of [queueRoutes, deskChatRoutes, customerRoutes, deskSubscriptionRoutes]) {
+  for (const routes of [
+    queueRoutes,
+    deskChatRoutes,
+    customerRoutes,
+    deskSubscriptionRoutes,
+    moneyRoutes,
+  ]) {
     await app.register(routes, { ctx });
   }
 

@@ -7,7 +7,6 @@ import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { contractOf, sendPdf, signedPdf } from "../contracts/contracts.js";
 import { Contract } from "../contracts/routes.js";
-import { Payment, paymentRecords } from "../billing/payment-records.js";
 import { presentSubscription, subscriptionRecords } from "../overview/present.js";
 import { RoadsideRequest } from "../roadside/routes.js";
 import { Subscription } from "../subscriptions/schemas.js";
@@ -101,20 +100,5 @@ export async function deskSubscriptionRoutes(app, { ctx }) {
     "/staff/subscriptions/:id/contract.pdf",
     s.route("A customer's signed copy", { params: s.idParams, file: "application/pdf" }),
     async (request, reply) => sendPdf(reply, await signedPdf(ctx, await named(request))),
-  );
-
-  app.get(
-    "/staff/payments",
-    s.route("Payments, newest first", {
-      querystring: s.listQuery({}, { userId: s.id, subscriptionId: s.id }),
-      reply: s.listOf(Payment),
-    }),
-    ({ query }) => {
-      const filters = {
-        "payments.userId": query.userId,
-        "payments.subscriptionId": query.subscriptionId,
-      };
-      return pageOf(paymentRecords(db).$call(matching(filters)), query, { by: ["payments.seq"] });
-    },
   );
 }
