@@ -99,7 +99,6 @@ test("the decision survives a reload, and no license data stays in the browser",
   const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   assert.match(stored, /approved/);
   assert.doesNotMatch(stored, /QUILLON|Q70012345678|1990-04-17|data:image/);
-  await button(page, "Back to your car").click();
   await button(page, "Start").click();
   await page.waitForURL(/\/checkout\//);
 });

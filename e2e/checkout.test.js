@@ -108,11 +108,9 @@ test("a stranger on a fresh device picks a city and a car, signs up, is approved
   await page.locator(`a[href="/cars/${car.id}"]`).click();
   await button(page, "Start").click();
 
-  await page.getByRole("tab", { name: "Sign up" }).click();
   await page.getByLabel("Name", { exact: true }).fill("Jordan Sample");
   await submitSignIn(page, { email });
   await scanLicense(page);
-  await button(page, "Back to your car").click();
   await button(page, "Start").click();
   await page.getByRole("heading", { name: vehicleName(car), level: 2 }).waitFor();
   await sign(page);

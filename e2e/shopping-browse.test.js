@@ -112,6 +112,25 @@ test("tapping a lot on the map lists its cars", async (t) => {
   await review(page, "map");
 });
 
+test("in every city, no label on the map covers another lot's pin or label", async (t) => {
+  const page = await open(t, CHICAGO, { viewport: NARROW });
+  for (const { id, status } of await server.guest.all("/markets")) {
+    if (status !== "live") continue;
+    await page.goto(`/cars?market=${id}&view=map`);
+    await page.locator(".leaflet-tooltip").first().waitFor();
+    await page.waitForFunction(() => {
+      const boxes = (selector) =>
+        [...document.querySelectorAll(selector)].map((part) => part.getBoundingClientRect());
+      const [labels, pins] = [boxes(".leaflet-tooltip"), boxes(".leaflet-marker-icon")];
+      const meet = (a, b) =>
+        a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+      return labels.every((label, own) =>
+        pins.every((pin, at) => at === own || !(meet(label, pin) || meet(label, labels[at]))),
+      );
+    });
+  }
+});
+
 test("within my limit hides dearer cars, and no match offers to clear the filters", async (t) => {
   const page = await open(t, `${CHICAGO}&min=501`, { customer: await server.approved() });
   async function keepWithinLimit() {

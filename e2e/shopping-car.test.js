@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { vehicleName } from "../rules/vehicle.js";
+import { PASSWORD } from "../server/testing/journeys.js";
 import { startWebsite, submitSignIn, WIDE } from "./support/browser.js";
-import { button, seen, tab } from "./support/locators.js";
+import { sign } from "./support/checkout.js";
+import { button, field, seen, tab } from "./support/locators.js";
 import { review } from "./support/review.js";
 
 const { server, open } = await startWebsite();
@@ -37,10 +39,69 @@ test("a guest's Start carries on after signing in, and not after giving up", asy
   await review(page, "sign-in");
   await page.goBack();
   await startButton(page).click();
+  await tab(page, "Sign in").click();
   await submitSignIn(page, await server.signUp());
   await page.waitForURL(`/approval?vehicleId=${cars[0].id}`);
   await page.goBack();
   await page.waitForURL(`/cars/${cars[0].id}`);
+});
+
+test("from a shared link, a new shopper signs a contract in seven taps", async (t) => {
+  const email = "seven.taps@example.com";
+  const page = await open(t, `/cars/${cars[2].id}`);
+  await page.evaluate(() => {
+    window.taps = 0;
+    // Drawing the signature is no tap, and neither is typing.
+    const counts = ({ target }) => !target.closest("[aria-label^='Signature pad']");
+    addEventListener("pointerdown", (event) => (window.taps += counts(event)), true);
+  });
+  await startButton(page).click();
+  for (const [label, text] of Object.entries({
+    Name: "Sam Lee",
+    Email: email,
+    Password: PASSWORD,
+  })) {
+    await field(page, label).fill(text);
+  }
+  await button(page, "Create account").click();
+  await button(page, "Use a sample license").click();
+  await button(page, "Submit for approval").click();
+  await seen(page, "You're approved");
+  await startButton(page).click();
+  await sign(page);
+
+  assert.equal(await page.evaluate(() => window.taps), 7);
+  const { token } = await server.guest.post("/auth/login", { email, password: PASSWORD });
+  const [{ state, vehicleId, monthlyCents }] = await server.callerFor(token).all("/subscriptions");
+  assert.deepEqual([state, vehicleId, monthlyCents], ["signed", cars[2].id, cars[2].monthlyCents]);
+});
+
+test("every tap on an arrow turns the photo with the dot, however soon it comes", async (t) => {
+  const page = await open(t, `/cars/${cars[0].id}`);
+  let position = 0;
+  for (const pauses of [
+    [0],
+    [600],
+    [600],
+    [600],
+    [0, 0],
+    [150, 150],
+    [0, 0, 0],
+    [600],
+    [60, 300],
+  ]) {
+    for (const pause of pauses) {
+      await page.waitForTimeout(pause);
+      await button(page, "Next photo").click();
+      position = (position + 1) % 3;
+    }
+    await page.waitForTimeout(700);
+    await page.getByRole("status", { name: `Photo ${position + 1} of 3` }).waitFor();
+    await page.waitForFunction(
+      (ending) => [20, 370].every((x) => document.elementFromPoint(x, 150).alt?.endsWith(ending)),
+      `${position + 1} of 3`,
+    );
+  }
 });
 
 test("a held car says so to others, and lets its holder continue", async (t) => {

@@ -49,7 +49,6 @@ test("the app shows the result of everything that an agent does, from license to
   });
 
   await t.test("the car is signed for and paid", async () => {
-    await button(app, "Back to your car").click();
     await button(app, "Start").click();
     await sign(app);
     await pay(app);

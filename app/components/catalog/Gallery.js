@@ -9,7 +9,7 @@ const loadSwiper = () => import("./Swiper");
 
 /** A car's photos. The arrows work at once; swiping joins in when its code has arrived. */
 export default function Gallery({ name, photos, width, overlap = 0, style }) {
-  const [index, setIndex] = useState(0);
+  const [{ index, turn }, setShown] = useState({ index: 0, turn: 0 });
   const count = photos.length;
   const renderPhoto = (position) => (
     <CarPhoto
@@ -21,8 +21,11 @@ export default function Gallery({ name, photos, width, overlap = 0, style }) {
   );
   const arrow = (step) => ({
     fill: colors.clear,
-    onPress: () => setIndex((index + step + count) % count),
+    onPress: () => setShown({ index: (index + step + count) % count, turn: turn + 1 }),
   });
+  // A swipe that settles after an arrow was tapped no longer counts.
+  const handleSwipe = (next) =>
+    setShown((now) => (now.turn === turn ? { index: next, turn } : now));
 
   if (count < 2) return <View style={[styles.gallery, style]}>{renderPhoto(0)}</View>;
   return (
@@ -32,7 +35,8 @@ export default function Gallery({ name, photos, width, overlap = 0, style }) {
         fallback={renderPhoto(index)}
         photos={photos}
         index={index}
-        onIndexChange={setIndex}
+        turn={turn}
+        onIndexChange={handleSwipe}
         renderPhoto={renderPhoto}
       />
       <View style={[styles.controls, { bottom: overlap }]}>

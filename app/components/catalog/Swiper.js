@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Carousel } from "react-native-reanimated-carousel";
-import useReducedMotion from "../../hooks/device/useReducedMotion";
 
 // Only a clearly sideways drag turns the photo, so that the page still scrolls under a thumb.
 function sidewaysOnly(gesture) {
@@ -10,23 +9,19 @@ function sidewaysOnly(gesture) {
   gesture.config.touchAction = "pan-y";
 }
 
-export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
-  const carousel = useRef(null);
-  const [firstIndex] = useState(index);
-  const [dragged, setDragged] = useState(false);
-  const animated = !useReducedMotion();
-
-  useEffect(() => {
-    if (carousel.current?.getCurrentIndex() !== index)
-      carousel.current?.scrollTo({ index, animated });
-  }, [index, animated]);
+/**
+ * The carousel drops a command that comes while it is measuring or moving. So it is given none:
+ * each `turn` by an arrow starts a new one at `index`.
+ */
+export default function Swiper({ photos, index, turn, onIndexChange, renderPhoto }) {
+  const [draggedTurn, setDraggedTurn] = useState(null);
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <Carousel
-        ref={carousel}
+        key={turn}
         data={photos}
-        defaultIndex={firstIndex}
+        defaultIndex={index}
         loop={false}
         // Paging springs back from a drag that ends at rest, however far it went.
         snapMode="nearest"
@@ -34,13 +29,13 @@ export default function Swiper({ photos, index, onIndexChange, renderPhoto }) {
         // A hard fling would otherwise settle past the last photo, and count as the first.
         overscrollEnabled={false}
         renderItem={({ index: position }) => renderPhoto(position)}
-        onScrollStart={() => setDragged(true)}
+        onScrollStart={() => setDraggedTurn(turn)}
         onSnapToItem={onIndexChange}
         onConfigurePanGesture={sidewaysOnly}
         style={styles.carousel}
       />
       {/* The slides lie in a heap for their first frames, so the photo on show covers them. */}
-      {!dragged && index === firstIndex && (
+      {draggedTurn !== turn && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
           {renderPhoto(index)}
         </View>

@@ -8,6 +8,7 @@ import Touchable from "../Touchable";
 import addBaseLayer from "./addBaseLayer";
 import "./leaflet.css";
 import LotPin, { PIN_SIZE, pinLabel } from "./LotPin";
+import placeLabels from "./placeLabels";
 import regionAround from "./regionAround";
 
 const CANVAS = {
@@ -23,8 +24,9 @@ function Pin({ map, lot: { lat, lng, name }, children }) {
     const icon = L.divIcon({ html, className: "", iconSize: [PIN_SIZE, PIN_SIZE] });
     const label = Object.assign(document.createElement("span"), { textContent: name });
     const marker = L.marker([lat, lng], { icon, keyboard: false, riseOnHover: true })
-      .bindTooltip(label, { permanent: true, direction: "bottom", offset: [0, 12] })
+      .bindTooltip(label, { permanent: true })
       .addTo(map);
+    placeLabels(map);
     return () => marker.remove();
   }, [map, html, lat, lng, name]);
   return createPortal(children, html);
@@ -48,6 +50,7 @@ export default function MapCanvas({ lots, selectedId, onSelect, pinText, tileUrl
       [latitude - latitudeDelta / 2, longitude - longitudeDelta / 2],
       [latitude + latitudeDelta / 2, longitude + longitudeDelta / 2],
     ]);
+    created.on("zoomend", () => placeLabels(created));
     L.control.scale({ metric: false }).addTo(created);
     // Offline, the pins alone still show how the lots lie.
     addBaseLayer(created, tileUrl).catch(() => {});

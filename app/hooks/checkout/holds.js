@@ -45,14 +45,21 @@ export function useHoldCar(navigate) {
   });
 }
 
+/** The choice of a car at the price that is on show. */
+export const asShown = ({ id, upfrontCents, shownMonthlyCents }) => ({
+  vehicleId: id,
+  upfrontCents,
+  monthlyCents: shownMonthlyCents,
+});
+
 /** A car page's Start: sign in, then get approved, then hold the car. */
 export function useStartCar() {
   const hold = useHoldCar(goTo);
-  const start = useWithAccount(({ id: vehicleId, upfrontCents, shownMonthlyCents }) => {
+  const start = useWithAccount((vehicle) => {
     const user = currentUser();
     return user && user.approvalStatus !== "approved"
-      ? goTo("Approval", { vehicleId })
-      : hold.run({ vehicleId, upfrontCents, monthlyCents: shownMonthlyCents });
+      ? goTo("Approval", { vehicleId: vehicle.id })
+      : hold.run(asShown(vehicle));
   }, "start");
   return { start, starting: hold.busy };
 }

@@ -26,7 +26,9 @@ const REASONS = new Map([
 const requirePassword = (value) => (value ? undefined : "Enter your password.");
 
 export default function SignInScreen({ route: { params } }) {
-  const [mode, setMode] = useState(params?.mode === "sign-up" ? "sign-up" : "sign-in");
+  // Most who start a car as guests have no account yet.
+  const isNew = params?.mode === "sign-up" || params?.reason === "start";
+  const [mode, setMode] = useState(isNew ? "sign-up" : "sign-in");
   const signingUp = mode === "sign-up";
   const { form, control, submit, busy, error, clearError } = useSignIn({
     signingUp,

@@ -50,7 +50,7 @@ async function choosePhotos(text) {
   }
 }
 
-test("a live scan is confirmed and approved, and leads back to the same car", async () => {
+test("a live scan is confirmed and approved, and starts the chosen car at its price", async () => {
   await openApproval("/approval?vehicleId=corolla");
   await scanWithCamera({ data: barcode() });
   expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("TOVA RUHL");
@@ -59,8 +59,21 @@ test("a live scan is confirmed and approved, and leads back to the same car", as
   expect(await screen.findByText("$500")).toBeOnTheScreen();
   expect(currentUser().approvalStatus).toBe("approved");
   expect(callsTo("uploadImage")).toHaveLength(2);
-  await press("Back to your car");
-  expect(currentRoute()).toMatchObject({ name: "CarDetail", params: { vehicleId: "corolla" } });
+  await screen.findByText("$399/mo");
+  await press("Start");
+  await screen.findByText("Review & Sign");
+  expect(fake.world.subscriptions).toMatchObject([{ vehicleId: "corolla", monthlyCents: 399_00 }]);
+});
+
+test("approved below the chosen car's price, the main button asks for more", async () => {
+  await openApproval("/approval?vehicleId=ranger");
+  await screen.findByText("No credit check. The usual limit is $500 a month.");
+  expect(screen.getByRole("link", { name: "Privacy" })).toBeOnTheScreen();
+  await scanWithCamera({ data: barcode() });
+  await screen.findByLabelText("Full name");
+  await press("Submit for approval");
+  await press("Ask for a higher limit");
+  await screen.findByDisplayValue(/2024 Ford Ranger/);
 });
 
 test("Android's shortened text is passed over for the raw barcode", async () => {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../../rules/days";
+import { formatMoney } from "../../../rules/money";
 import LicenseFields from "../../components/approval/LicenseFields";
 import PhotoSlot from "../../components/approval/PhotoSlot";
 import ReadingNotice from "../../components/approval/ReadingNotice";
@@ -9,6 +10,7 @@ import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ErrorNotice from "../../components/ErrorNotice";
+import LegalLinks from "../../components/legal/LegalLinks";
 import Notice from "../../components/Notice";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
@@ -31,7 +33,7 @@ export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
   const license = useLicenseForm({ onSubmitted });
   const { photos, reading, details, showsDetails, canSubmit } = license;
   const [cameraSide, setCameraSide] = useState(null);
-  const inDemo = useSettings()?.demo;
+  const settings = useSettings();
   const missingSide = SIDES.find((side) => !photos[side]);
   const started = Boolean(photos.front ?? photos.back);
   const problem = reading && (license.blocked || reading.refuse || reading.error);
@@ -94,6 +96,12 @@ export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
           <AppText>
             Photograph the front, and we read the barcode on the back. Most answers come at once.
           </AppText>
+          {settings && (
+            <AppText variant="strong">
+              No credit check. The usual limit is {formatMoney(settings.approvalLimitCents)} a
+              month.
+            </AppText>
+          )}
         </View>
       )}
       {!started && lapsedOn && (
@@ -144,7 +152,8 @@ export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
         icon="lock-closed"
         message="Only you and our staff see your photos. Deleting your account erases them."
       />
-      {inDemo && !showsDetails && <SampleLicenses onChoose={license.addSample} />}
+      {settings?.demo && !showsDetails && <SampleLicenses onChoose={license.addSample} />}
+      <LegalLinks />
     </Screen>
   );
 }

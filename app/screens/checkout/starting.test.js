@@ -24,6 +24,8 @@ test("a guest signs in, and Start carries on", async () => {
   fake.world.addUser(APPROVED);
   await openCorolla();
   await press("Start");
+  await screen.findByRole("heading", { name: "Create your account" });
+  await press("Sign in", "tab");
   await fillIn("Email", "dana@example.com");
   await fillIn("Password", "correct horse");
   await press("Sign in");
