@@ -1,9 +1,10 @@
-import { busy, Refusal, tooLarge } from "../errors.js";
+import { busy, diskFull, Refusal, tooLarge } from "../errors.js";
 
 // PostgreSQL's codes for text that it cannot store, such as a NUL.
 const UNSTORABLE_TEXT = ["22021", "22P05"];
 // And for a lock or a statement that ran out of time.
 const TIMED_OUT = ["55P03", "57014"];
+const NO_SPACE = ["53100", "ENOSPC"];
 
 function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
@@ -19,6 +20,7 @@ function asRefusal(error, request) {
   }
   request.log.error({ err: error }, "request failed");
   if (TIMED_OUT.includes(error.code)) return busy();
+  if (NO_SPACE.includes(error.code)) return diskFull();
   return new Refusal(500, "server_error", "Something went wrong on our side. Please try again.");
 }
 
