@@ -49,7 +49,7 @@ test("above a keyboard, a subscriber's forms show the field and the button", asy
   const { customer, subscription } = await server.reach("paid");
   const page = await open(t, `/delivery/${subscription.id}`, { customer, viewport: OVER_KEYBOARD });
   await tab(page, "Delivery").click();
-  await assertUsable(page, ["Delivery address"], "Book delivery");
+  await assertUsable(page, ["Street address", "City", "ZIP code"], "Book delivery");
 
   await page.goto("/profile/details");
   await assertUsable(page, ["Name", "Phone"], "Save");

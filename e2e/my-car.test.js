@@ -43,13 +43,15 @@ test("a pickup is booked in the market's time, moved to a delivery, and handed o
   await button(page, "Change pickup").click();
   await tab(page, "Delivery").click();
   await button(page, "Book delivery").click();
-  await seen(page, "Enter the delivery address.");
+  await seen(page, "Enter the number and street.");
   await review(page, "delivery-address");
-  await page.getByLabel("Delivery address").fill("233 S Wacker Dr, Chicago");
+  await page.getByLabel("Street address").fill("233 S Wacker Dr");
+  await page.getByLabel("City").fill("Chicago");
+  await page.getByLabel("ZIP code").fill("60606");
   await button(page, "Book delivery").click();
   await button(page, "Change delivery").waitFor();
   await seen(page, /Wed, Mar 3, 11:00\sAM CST/);
-  await seen(page, "233 S Wacker Dr, Chicago");
+  await seen(page, "233 S Wacker Dr, Chicago 60606");
 
   await server.staff.post(`/staff/subscriptions/${subscription.id}/ready`);
   await seen(page, "Your car is ready");

@@ -52,8 +52,20 @@ export const FIELDS = {
   address: {
     clean: cleanLine,
     maxLength: 300,
-    pattern: NOT_BLANK,
-    message: "Enter the delivery address.",
+    pattern: "^(?=.*\\p{L})[\\s,]*([^\\s,]+[\\s,]+){3,}\\d{5}\\b",
+    message: "Enter the street, city and ZIP code.",
+  },
+  street: {
+    clean: cleanLine,
+    maxLength: 200,
+    pattern: "\\S\\s+\\S",
+    message: "Enter the number and street.",
+  },
+  city: { clean: cleanLine, maxLength: 80, pattern: "\\p{L}", message: "Enter the city." },
+  zip: {
+    clean: cleanPlain,
+    pattern: "^\\d{5}([ -]?\\d{4})?$",
+    message: "Enter the 5-digit ZIP code.",
   },
   note: { maxLength: 1000, message: "Enter a note." },
   chatBody: { maxLength: 4000, message: "Enter a message." },

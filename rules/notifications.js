@@ -23,6 +23,7 @@ export const NOTIFICATION_SCREENS = {
   refund_requested: "Payments",
   return_extended: "MyCar",
   return_overdue: "MyCar",
+  service_cancelled: "MyCar",
   subscription_cancelled: "MyCar",
   subscription_ended: "Payments",
   terms_changed: "MyCar",

@@ -78,14 +78,14 @@ for (const [name, enter] of Object.entries(PAID)) {
       const user = await enter();
       await assert.rejects(book(user, "maintenance"), { code: "wrong_state" });
       await assert.rejects(book(user, "delivery"), {
-        fields: { address: "Enter the delivery address." },
+        fields: { address: "Enter the street, city and ZIP code." },
       });
       await book(user, "pickup");
-      const { id } = await book(user, "delivery", { address: "1 Main St" });
+      const { id } = await book(user, "delivery", { address: "1 Main St, Chicago 60606" });
       const { state, appointments } = await newest(user.api);
       assert.deepEqual(
         [state, ...appointments.map(({ address }) => address)],
-        ["scheduled", "1 Main St"],
+        ["scheduled", "1 Main St, Chicago 60606"],
       );
       await assert.rejects(user.api.cancelAppointment(id), { code: "wrong_state" });
     });
@@ -147,7 +147,7 @@ test("the fake's records have the server's fields", async () => {
       slot: (await api.listSlots({ subscriptionId, kind: "maintenance" })).items[0],
       appointment: await book(user, "maintenance"),
       subscription: await newest(api),
-      roadside: await api.requestRoadside({ subscriptionId }),
+      roadside: await api.requestRoadside({ subscriptionId, note: "Flat" }),
       money: (await api.getStanding()).money,
       standing: await api.getStanding(),
       payment: (await api.listPayments()).items[0],

@@ -13,6 +13,9 @@ const KEYBOARDS = {
   },
   password: { icon: "lock-closed-outline", secret: true },
   phone: { icon: "call-outline", autoComplete: "tel", inputMode: "tel" },
+  street: { icon: "home-outline", autoComplete: "street-address", autoCapitalize: "words" },
+  city: { autoCapitalize: "words" },
+  zip: { autoComplete: "postal-code", inputMode: "numeric" },
   resetCode: { icon: "keypad-outline", autoComplete: "one-time-code", inputMode: "numeric" },
 };
 

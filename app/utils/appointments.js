@@ -13,3 +13,11 @@ export const handoverOf = (subscription) => appointmentOf(subscription, "pickup"
 /** The state, or "ready": a mark that an agent sets on a scheduled subscription. */
 export const statusOf = ({ state, readyAt }) =>
   state === "scheduled" && readyAt ? "ready" : state;
+
+export const joinAddress = ({ street, city, zip }) =>
+  `${street.trim()}, ${city.trim()} ${zip.match(/\d{5}/)}`;
+
+export function splitAddress(address = "") {
+  const [, street = address, city = "", zip = ""] = /^(.*), (.*) (\d{5})$/.exec(address) ?? [];
+  return { street, city, zip };
+}

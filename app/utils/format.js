@@ -1,10 +1,11 @@
-/** "Mar 4, 9:30 AM", in the given time zone or else the device's. */
+/** "Mar 4, 9:30 AM CST", in the given time zone or else the device's. */
 export const formatInstant = (instant, timeZone) =>
   new Date(instant).toLocaleString("en-US", {
     month: "short",
     day: "numeric",
     hour: "numeric",
     minute: "2-digit",
+    timeZoneName: "short",
     timeZone,
   });
 

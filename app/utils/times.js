@@ -1,7 +1,7 @@
 const format = (instant, options) => new Date(instant).toLocaleString("en-US", options);
 
 const WEEKDAY = { weekday: "short", month: "short", day: "numeric" };
-const CLOCK = { hour: "numeric", minute: "2-digit" };
+const CLOCK = { hour: "numeric", minute: "2-digit", timeZoneName: "short" };
 
 /** "Thu, Mar 4", for a calendar day. */
 export const formatWeekday = (day) => format(day, { ...WEEKDAY, timeZone: "UTC" });
@@ -14,9 +14,9 @@ export const formatMonth = (day) =>
 export const formatDayOf = (instant, timeZone) =>
   format(instant, { dateStyle: "medium", timeZone });
 
-/** "9:30 AM". */
+/** "9:30 AM CST". */
 export const formatClock = (instant, timeZone) => format(instant, { ...CLOCK, timeZone });
 
 /** "Thu, Mar 4, 9:00 AM CST", for a time that the user has to keep. */
 export const formatMeeting = (instant, timeZone) =>
-  format(instant, { ...WEEKDAY, ...CLOCK, timeZoneName: "short", timeZone });
+  format(instant, { ...WEEKDAY, ...CLOCK, timeZone });

@@ -6,11 +6,13 @@ import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";
 import IconBox from "../IconBox";
+import Notice from "../Notice";
 
 export default function AppointmentCard({ appointment, timeZone, onChange, onCancel, cancelling }) {
-  const { kind, slotStart, lotName, address } = appointment;
+  const { kind, slotStart, lotName, address, missed } = appointment;
   const { title, icon } = APPOINTMENT_KINDS[kind];
   const name = title.toLowerCase();
+  const verb = missed ? "Rebook" : "Change";
   return (
     <Card>
       <View style={styles.row}>
@@ -21,12 +23,15 @@ export default function AppointmentCard({ appointment, timeZone, onChange, onCan
           <AppText variant="caption">{lotName ? `${lotName}, ${address}` : address}</AppText>
         </View>
       </View>
+      {missed && (
+        <Notice title="This time has passed" message="If you missed it, choose another." />
+      )}
       <View style={styles.buttons}>
         <Button
           small
           variant="quiet"
-          label="Change"
-          aria-label={`Change ${name}`}
+          label={verb}
+          aria-label={`${verb} ${name}`}
           onPress={onChange}
           style={styles.button}
         />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { api } from "../../api";
 import { useDialog } from "../../context/DialogContext";
+import { joinAddress, splitAddress } from "../../utils/appointments";
 import { useLots } from "../catalog/markets";
 import { refreshSubscriptions } from "../subscriptions/subscriptions";
 import useAction from "../useAction";
@@ -40,21 +41,25 @@ export function useBooking({ subscription, kind, earlier, onBooked }) {
     );
 
   const form = useServerForm({
-    defaultValues: { address: earlier?.kind === "delivery" ? earlier.address : "" },
+    defaultValues: splitAddress(earlier?.kind === "delivery" ? earlier.address : ""),
     offlineMessage: "Booking needs a connection. Reconnect and try again.",
-    send: ({ address }) =>
+    send: (address) =>
       api.bookAppointment({
         subscriptionId,
         kind,
         lotId,
         slotStart: slot.slotStart,
-        address: delivered ? address : null,
+        address: delivered ? joinAddress(address) : null,
       }),
     async onSuccess() {
       await refreshSubscriptions();
       onBooked();
     },
-    onError: () => void slots.refetch(),
+    onError() {
+      slots.refetch();
+      // With no answer, the booking may have been made all the same.
+      refreshSubscriptions();
+    },
   });
 
   function chooseSlot(choice) {

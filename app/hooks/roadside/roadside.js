@@ -3,21 +3,25 @@ import { useState } from "react";
 import { api } from "../../api";
 import { useDialog } from "../../context/DialogContext";
 import findPosition from "../../utils/findPosition";
+import { refreshSubscriptions } from "../subscriptions/subscriptions";
 import useServerForm from "../useServerForm";
 
 /** Calling the hotline, which needs no server, and sending a request, which needs no location. */
 export function useRoadside(subscriptionId, hotline) {
   const dialog = useDialog();
   const [locationProblem, setLocationProblem] = useState(null);
-  const [sent, setSent] = useState(null);
+  const [sent, setSent] = useState(false);
 
   const request = useServerForm({
     defaultValues: { note: "" },
     offlineMessage: "You're offline. Call the hotline instead.",
     async send({ note }) {
-      const { problem, lat, lng } = locationProblem ? {} : await findPosition({ precise: true });
-      if (problem) setLocationProblem(problem);
-      else setSent(await api.requestRoadside({ subscriptionId, note, lat, lng }));
+      const { problem, ...position } = locationProblem ? {} : await findPosition({ precise: true });
+      if (problem) return setLocationProblem(problem);
+      await api
+        .requestRoadside({ subscriptionId, note, ...position })
+        .finally(refreshSubscriptions);
+      return setSent(true);
     },
   });
 
@@ -31,7 +35,7 @@ export function useRoadside(subscriptionId, hotline) {
     );
 
   const mayClose = async () =>
-    Boolean(sent) ||
+    sent ||
     !request.form.getValues("note").trim() ||
     dialog.confirm({
       title: "Close without sending?",

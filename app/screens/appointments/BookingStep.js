@@ -2,11 +2,14 @@ import { useState } from "react";
 import BookAction from "../../components/appointments/BookAction";
 import LotPicker from "../../components/appointments/LotPicker";
 import SlotPicker from "../../components/appointments/SlotPicker";
+import AppText from "../../components/AppText";
 import FormField from "../../components/FormField";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
+import Section from "../../components/Section";
 import SegmentedTabs from "../../components/SegmentedTabs";
 import { useBooking } from "../../hooks/appointments/appointments";
+import { useMarkets } from "../../hooks/catalog/markets";
 import { useSettings } from "../../hooks/settings";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { APPOINTMENT_KINDS, handoverOf } from "../../utils/appointments";
@@ -21,6 +24,7 @@ export default function BookingStep({ title, subscription, onBooked, onGiveUp })
   const earlier = handoverOf(subscription);
   const [kind, setKind] = useState(earlier?.kind ?? "pickup");
   const booking = useBooking({ subscription, kind, earlier, onBooked });
+  const market = useMarkets().data?.find(({ id }) => id === subscription.vehicle.marketId);
   const tileUrl = useSettings()?.mapTileUrl;
   const mayLeave = useLeaveGuard(booking.form.formState.isDirty, {
     title: "Leave without booking?",
@@ -37,15 +41,22 @@ export default function BookingStep({ title, subscription, onBooked, onGiveUp })
       {kind === "pickup" ? (
         <LotPicker withMap tileUrl={tileUrl} booking={booking} />
       ) : (
-        <FormField
-          control={booking.control}
-          name="address"
-          label="Delivery address"
-          icon="home-outline"
-          autoComplete="street-address"
-          hint="Street, number and city. Be there with your driver's license."
-          onSubmitEditing={booking.slot && booking.submit}
-        />
+        <Section small title="Where">
+          {market && <AppText>We deliver in and around {market.name}.</AppText>}
+          <FormField
+            control={booking.control}
+            name="street"
+            label="Street address"
+            hint="Be there with your driver's license."
+          />
+          <FormField control={booking.control} name="city" label="City" />
+          <FormField
+            control={booking.control}
+            name="zip"
+            label="ZIP code"
+            onSubmitEditing={booking.slot && booking.submit}
+          />
+        </Section>
       )}
     </Screen>
   );

@@ -8,11 +8,17 @@ test("a delivery needs an address, and then starts the timeline", async () => {
   await press("Delivery", "tab");
   await expectText("9:00 AM");
   await press("Book delivery");
-  await expectText("Enter the delivery address.");
-  await fillIn("Delivery address", "1 Main St");
+  await expectText("Enter the number and street.");
+  await fillIn("Street address", "1 Main St");
+  await fillIn("City", "Chicago");
+  await fillIn("ZIP code", "60606");
   await press("Book delivery");
   await screen.findByLabelText("Scheduled: current");
-  expect(subscription.appointments).toMatchObject([{ kind: "delivery", address: "1 Main St" }]);
+  expect(subscription.appointments).toMatchObject([
+    { kind: "delivery", address: "1 Main St, Chicago 60606" },
+  ]);
+  await press("Change delivery");
+  expect(await screen.findByLabelText("ZIP code")).toHaveDisplayValue("60606");
 });
 
 test("a slot that was just taken is refused, and the next one offered", async () => {
@@ -40,10 +46,10 @@ test("Back from changing a booking asks before it drops a typed address", async 
   await renderApp(`/delivery/${id}`);
   await press("Change pickup");
   await press("Delivery", "tab");
-  await fillIn("Delivery address", "1 Main St");
+  await fillIn("Street address", "1 Main St");
   await press("Back");
   await press("Stay");
-  expect(screen.getByLabelText("Delivery address")).toHaveDisplayValue("1 Main St");
+  expect(screen.getByLabelText("Street address")).toHaveDisplayValue("1 Main St");
 
   await press("Back");
   await press("Leave");
@@ -54,4 +60,13 @@ test("an unpaid car has nothing to arrange", async () => {
   const { id } = await reach("draft");
   await renderApp(`/delivery/${id}`);
   await expectText("Nothing to arrange");
+});
+
+test("a missed appointment asks for another time", async () => {
+  const subscription = await reach("scheduled");
+  subscription.appointments[0].missed = true;
+  await renderApp("/my-car");
+  await expectText("This time has passed");
+  await press("Rebook pickup");
+  await screen.findByRole("button", { name: "Book pickup" });
 });

@@ -4,6 +4,7 @@ import DashedRule from "../../components/DashedRule";
 import ErrorNotice from "../../components/ErrorNotice";
 import FormField from "../../components/FormField";
 import Notice from "../../components/Notice";
+import OpenRequest from "../../components/roadside/OpenRequest";
 import Sheet from "../../components/Sheet";
 import { useRoadside } from "../../hooks/roadside/roadside";
 import { useSettings } from "../../hooks/settings";
@@ -54,16 +55,8 @@ export default function RoadsideSheet({ subscription, onClose }) {
       <AppText>We answer day and night. If anyone is hurt or in danger, call 911 first.</AppText>
       {hotline && <Button icon="call" label={`Call ${hotline}`} onPress={roadside.call} />}
       <DashedRule />
-      {sent ? (
-        <Notice
-          tone="live"
-          icon="checkmark-circle"
-          title={sent.lat === null ? "We have your request" : "We have your location"}
-          message="Our team can see it now. Calling is the fastest way to get help moving."
-        />
-      ) : (
-        <Note roadside={roadside} />
-      )}
+      <OpenRequest request={subscription.roadsideRequest} />
+      {!sent && <Note roadside={roadside} />}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { formatDay } from "../../../rules/days";
 import { NOTICE_DAYS } from "../../../rules/notice";
+import OpenRequest from "../../components/roadside/OpenRequest";
 import CarSummary from "../../components/subscriptions/CarSummary";
 import Columns from "../../components/subscriptions/Columns";
 import Plan from "../../components/subscriptions/Plan";
@@ -44,6 +45,7 @@ export default function Driving({ subscription }) {
     <Columns
       first={
         <>
+          {sheet !== "roadside" && <OpenRequest request={subscription.roadsideRequest} />}
           <CarSummary subscription={subscription} />
           <Shortcuts shortcuts={shortcuts} />
         </>

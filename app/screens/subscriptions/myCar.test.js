@@ -65,8 +65,23 @@ test("a roadside request carries a precise position", async () => {
   await press(/^Roadside Help/);
   await press("Share my location");
   await expectText("We have your location");
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: 4 });
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: 4, maximumAge: 0 });
   expect(fake.world.roadsideRequests).toMatchObject([{ lat: 1, lng: 2 }]);
+});
+
+test("an approximate position is sent as one, and My Car keeps the open request", async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Location.getCurrentPositionAsync.mockResolvedValueOnce({
+    coords: { latitude: 1, longitude: 2, accuracy: 3218.4 },
+  });
+  await reach("active");
+  await renderApp("/my-car");
+  await press(/^Roadside Help/);
+  await press("Share my location");
+  await expectText(/only within about 2.0 mi/);
+  expect(fake.world.roadsideRequests).toMatchObject([{ accuracyMeters: 3218 }]);
+  await press("Close");
+  await expectText("We know roughly where you are");
 });
 
 test("with location denied, a request goes only when the user says so", async () => {
@@ -88,7 +103,12 @@ test("maintenance is booked at the chosen lot, and cancelled", async () => {
   await press(/^Midway/, "radio");
   await expectText("9:00 AM");
   await press("Book service");
+  await expectText("You're booked");
+  await press("Done");
   await expectText("Midway, 5500 S Cicero Ave");
+  await press(/^Book Maintenance/);
+  await expectText("This replaces your booking");
+  await press("Close");
   await press("Cancel maintenance");
   await press("Cancel it");
   await waitFor(() => expect(subscription.appointments).toEqual([]));

@@ -1,7 +1,9 @@
+import { inZone } from "../../clock.js";
 import { findRow, insertRow, updateRow } from "../../db/rows.js";
 import { lockName } from "../../db/transaction.js";
 import { conflict, found, invalid, wrongState } from "../../errors.js";
 import * as s from "../../http/schema.js";
+import { notify } from "../notifications/notify.js";
 import { amend, moveTo, withOwnSubscription } from "../subscriptions/subscriptions.js";
 import { bookedAppointments, HANDOVER_KINDS, offeredSlots } from "./slots.js";
 
@@ -14,6 +16,30 @@ export const closeAppointments = (trx, subscription, kinds, status) =>
     .where("kind", "in", kinds)
     .where("status", "=", "booked")
     .execute();
+
+/** Tells a customer that we called off their service visit. `advice` is what to do about it. */
+export const tellServiceCancelled = (ctx, trx, user, { timeZone }, { slotStart }, advice) =>
+  notify(ctx, trx, user, {
+    kind: "service_cancelled",
+    title: "Your service visit is cancelled",
+    body: `It was for ${inZone(slotStart, timeZone).toFormat("MMM d 'at' h:mm a ZZZZ")}. ${advice}`,
+  });
+
+/** Calls off a service visit that the car will no longer be there for. */
+export async function cancelServiceFrom(ctx, trx, user, subscription, instant) {
+  const visit = await trx
+    .updateTable("appointments")
+    .set({ status: "cancelled" })
+    .where("subscriptionId", "=", subscription.id)
+    .where("kind", "=", "maintenance")
+    .where("status", "=", "booked")
+    .where("slotStart", ">=", instant)
+    .returningAll()
+    .executeTakeFirst();
+  if (!visit) return;
+  const advice = "You return the car by then. You can book an earlier time in My Car.";
+  await tellServiceCancelled(ctx, trx, user, subscription, visit, advice);
+}
 
 async function freeSeat(ctx, trx, { place, slotStart }) {
   await lockName(trx, `slot ${place} ${slotStart.toISOString()}`);

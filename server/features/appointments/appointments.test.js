@@ -18,7 +18,7 @@ async function reach(state) {
     current: () => customer.get(`/subscriptions/${subscriptionId}`),
   };
 }
-const address = "1 Main St";
+const address = "1 Main St, Chicago 60606";
 
 test("slots are in the market's time, from two hours ahead", async () => {
   const [first] = await (await reach("paid")).slots("delivery");
@@ -76,4 +76,52 @@ test("a return is booked on the return day, and goes with the notice", async () 
     (await customer.delete(`/subscriptions/${subscription.id}/return`)).appointments,
     [],
   );
+});
+
+test("an address needs a street, a city and a ZIP code", async () => {
+  const { slots, book } = await reach("paid");
+  const slot = (await slots("delivery")).at(-2);
+  for (const [typed, status] of [
+    ["x", 400],
+    ["1 Main St", 400],
+    ["60606", 400],
+    ["233 S Wacker Dr Chicago IL 60606-6306, USA", 200],
+  ]) {
+    assert.equal((await book("delivery", slot, { address: typed })).status, status, typed);
+  }
+});
+
+const cancellations = async (customer) =>
+  (await customer.all("/notifications")).filter(({ kind }) => kind === "service_cancelled");
+
+test("a service visit ends with an agent's cancel or a return before it, and the customer is told", async () => {
+  const { customer, subscription, slots, book, current } = await reach("active");
+  const late = (await slots("maintenance")).at(-1);
+  const { body } = await book("maintenance", late);
+  await server.staff.post(`/staff/maintenance/${body.id}/close`, { status: "cancelled" });
+  assert.match((await cancellations(customer))[0].body, /Mar 26 at \d:00 PM CDT/);
+
+  await book("maintenance", late);
+  await customer.post(`/subscriptions/${subscription.id}/return`, { returnDate: late.day });
+  assert.deepEqual((await current()).appointments, []);
+  assert.equal((await cancellations(customer)).length, 2);
+});
+
+test("one's own slot stays on offer when it is full or near, and is missed an hour after", async () => {
+  const [one, two] = [await reach("paid"), await reach("paid")];
+  const slot = (await one.slots("delivery"))[10];
+  for (const { book } of [one, two]) await book("delivery", slot, { address });
+  const moveTo = (minutes) =>
+    server.staff.post("/demo/clock", {
+      now: new Date(Date.parse(slot.slotStart) + minutes * 60_000),
+    });
+  await moveTo(-30);
+  assert.deepEqual((await one.slots("delivery"))[0], slot);
+  assert.equal(
+    (await one.book("delivery", slot, { address: "2 Main St, Chicago 60606" })).status,
+    200,
+  );
+  assert.equal((await one.current()).appointments[0].missed, false);
+  await moveTo(60);
+  assert.equal((await one.current()).appointments[0].missed, true);
 });

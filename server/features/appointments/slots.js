@@ -8,6 +8,7 @@ import { requireState, todayFor } from "../subscriptions/subscriptions.js";
 
 const DAYS_AHEAD = 14;
 const LEAD_MS = 2 * HOUR;
+export const SLOT_MS = HOUR;
 const DELIVERY_HOURS = { opensHour: 9, closesHour: 17 };
 
 export const HANDOVER_KINDS = ["pickup", "delivery"];
@@ -46,6 +47,21 @@ async function placesFor(db, { vehicle: { marketId } }, kind, lotId) {
   return lots.map((lot) => ({ ...lot, place: lot.id, lotId: lot.id }));
 }
 
+export const bookedAppointments = (db) =>
+  db.selectFrom("appointments").where("status", "=", sql.lit("booked"));
+
+const keyOf = ({ place, slotStart }) => `${place} ${slotStart.getTime()}`;
+
+/** The slots that a subscription holds. They stay open to it, however full or soon they are. */
+async function ownSlots(db, { id }, kind) {
+  const own = await bookedAppointments(db)
+    .select(["place", "slotStart"])
+    .where("subscriptionId", "=", id)
+    .where("kind", "=", kind)
+    .execute();
+  return new Set(own.map(keyOf));
+}
+
 /** Every hourly slot that this subscription could book, taken or not, soonest first. */
 export async function offeredSlots(ctx, db, subscription, { kind, lotId }) {
   requireState(subscription, STATES_FOR[kind], `book a ${kind} time`);
@@ -53,7 +69,9 @@ export async function offeredSlots(ctx, db, subscription, { kind, lotId }) {
     ...place,
     days: daysFor(ctx, subscription, kind, place),
   }));
-  const earliest = later(ctx.clock.now(), LEAD_MS);
+  const own = await ownSlots(db, subscription, kind);
+  const now = ctx.clock.now();
+  const earliest = later(now, LEAD_MS);
   const slots = [];
   for (const day of [...new Set(places.flatMap(({ days }) => days))].sort()) {
     const midnight = DateTime.fromISO(day, { zone: subscription.timeZone });
@@ -66,16 +84,17 @@ export async function offeredSlots(ctx, db, subscription, { kind, lotId }) {
       const local = midnight.set({ hour });
       const slotStart = local.toJSDate();
       // The hour that daylight saving skips is no slot.
-      if (local.hour !== hour || slotStart < earliest) continue;
+      if (local.hour !== hour || slotStart < now) continue;
       const time = `${hour % 12 || 12}:00 ${hour < 12 ? "AM" : "PM"}`;
-      slots.push(...open.map(({ place, lotId }) => ({ slotStart, day, time, place, lotId })));
+      for (const { place, lotId } of open) {
+        const isOwn = own.has(keyOf({ place, slotStart }));
+        if (isOwn || slotStart >= earliest)
+          slots.push({ slotStart, day, time, place, lotId, isOwn });
+      }
     }
   }
   return slots;
 }
-
-export const bookedAppointments = (db) =>
-  db.selectFrom("appointments").where("status", "=", sql.lit("booked"));
 
 export async function freeSlots(ctx, subscription, choice) {
   const slots = await offeredSlots(ctx, ctx.db, subscription, choice);
@@ -87,7 +106,6 @@ export async function freeSlots(ctx, subscription, choice) {
     .groupBy(["place", "slotStart"])
     .having(sql`count(*)`, ">=", ctx.config.slotCapacity)
     .execute();
-  const keyOf = ({ place, slotStart }) => `${place} ${slotStart.getTime()}`;
   const taken = new Set(full.map(keyOf));
-  return slots.filter((slot) => !taken.has(keyOf(slot)));
+  return slots.filter((slot) => slot.isOwn || !taken.has(keyOf(slot)));
 }

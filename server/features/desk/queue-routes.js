@@ -2,6 +2,7 @@ import { QUEUE_COUNT_CAP } from "../../../rules/count-caps.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { found, wrongState } from "../../errors.js";
 import * as s from "../../http/schema.js";
+import { tellServiceCancelled } from "../appointments/appointments.js";
 import { RoadsideRequest } from "../roadside/routes.js";
 import { Appointment } from "../subscriptions/schemas.js";
 import { withStaffAction } from "../subscriptions/subscriptions.js";
@@ -17,8 +18,8 @@ export async function queueRoutes(app, { ctx }) {
   async function close(staff, action, table, id, changesFor) {
     const find = async (source) => found(await findRow(source, table, id), "record");
     const { subscriptionId } = await find(db);
-    return withStaffAction(ctx, staff, subscriptionId, action, {}, async (trx) =>
-      updateRow(trx, table, id, changesFor(await find(trx))),
+    return withStaffAction(ctx, staff, subscriptionId, action, {}, async (trx, ...owner) =>
+      updateRow(trx, table, id, await changesFor(await find(trx), trx, ...owner)),
     );
   }
 
@@ -57,10 +58,27 @@ export async function queueRoutes(app, { ctx }) {
       reply: Appointment,
     }),
     ({ user, params, body }) =>
-      close(user, `maintenance_${body.status}`, "appointments", params.id, ({ kind, status }) => {
-        found(kind === "maintenance", "maintenance appointment");
-        if (status !== "booked") throw wrongState(`This appointment is already ${status}.`);
-        return body;
-      }),
+      close(
+        user,
+        `maintenance_${body.status}`,
+        "appointments",
+        params.id,
+        async (visit, trx, subscription, customer) => {
+          found(visit.kind === "maintenance", "maintenance appointment");
+          if (visit.status !== "booked")
+            throw wrongState(`This appointment is already ${visit.status}.`);
+          if (body.status === "cancelled") {
+            await tellServiceCancelled(
+              ctx,
+              trx,
+              customer,
+              subscription,
+              visit,
+              "You can book another in My Car.",
+            );
+          }
+          return body;
+        },
+      ),
   );
 }

@@ -4,7 +4,7 @@ import { earliestReturnDate, latestReturnDate, NOTICE_DAYS } from "../../../rule
 import { overdueOf } from "../../../rules/standing.js";
 import { midnightIn } from "../../clock.js";
 import { conflict, invalid, unprocessable } from "../../errors.js";
-import { closeAppointments } from "../appointments/appointments.js";
+import { cancelServiceFrom, closeAppointments } from "../appointments/appointments.js";
 import { billingSchedule } from "../billing/bills.js";
 import { noticeCancelDeadline } from "../overview/present.js";
 import {
@@ -48,8 +48,15 @@ export function quoteReturn(ctx, subscription, returnDate) {
 }
 
 export const giveNotice = (ctx, userId, id, returnDate) =>
-  withOwnSubscription(ctx, userId, id, (trx, subscription) => {
+  withOwnSubscription(ctx, userId, id, async (trx, subscription, user) => {
     requireEnoughNotice(ctx, subscription, returnDate);
+    await cancelServiceFrom(
+      ctx,
+      trx,
+      user,
+      subscription,
+      midnightIn(subscription.timeZone, returnDate),
+    );
     return moveTo(ctx, trx, subscription, "returning", {
       noticeGivenAt: ctx.clock.now(),
       ...returnSchedule(subscription, returnDate),

@@ -10,6 +10,7 @@ import { priceFor } from "../../../rules/price.js";
 import { overdueOf, upfrontStatusOf } from "../../../rules/standing.js";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
 import { dayIn, HOUR, later, midnightIn } from "../../clock.js";
+import { SLOT_MS } from "../appointments/slots.js";
 import { unbilledCents } from "../billing/balance.js";
 import { NO_PAYMENT_ON_ITS_WAY } from "../billing/bills.js";
 import { todayFor } from "../subscriptions/subscriptions.js";
@@ -46,6 +47,10 @@ export const subscriptionRecords = (db) =>
           'address', coalesce(a.address, lots.address), 'status', a.status) order by a.slot_start), '[]')
         from appointments a left join lots on lots.id = a.lot_id
         where a.subscription_id = subscriptions.id and a.status = 'booked')`.as("appointments"),
+      sql`(select json_build_object('note', note, 'located', lat is not null,
+          'accuracyMeters', accuracy_meters)
+        from roadside_requests where subscription_id = subscriptions.id and closed_at is null
+        limit 1)`.as("roadsideRequest"),
       sql`(select json_build_object('monthlyCents', v.monthly_cents,
           'driverMonthlyCents', v.driver_monthly_cents, 'driverLinked', u.driver_linked)
         from vehicles v, users u where v.id = subscriptions.vehicle_id and u.id = subscriptions.user_id
@@ -87,6 +92,7 @@ export function presentSubscription(ctx, record) {
     appointments: record.appointments.map((booked) => ({
       ...booked,
       slotStart: new Date(booked.slotStart),
+      missed: ctx.clock.now() - new Date(booked.slotStart) >= SLOT_MS,
     })),
   };
 }

@@ -34,3 +34,20 @@ test("a full request takes no more notes, and still takes a position", async () 
   const { note, lat } = await ask({ lat: 41.9, lng: -87.6 });
   assert.deepEqual([note.length, lat], [4003, 41.9]);
 });
+
+test("a request needs a way to find the driver, and shows on the subscription until it is closed", async () => {
+  const { customer, subscription } = await server.reach("active");
+  const subscriptionId = subscription.id;
+  const shown = async () =>
+    (await customer.get(`/subscriptions/${subscriptionId}`)).roadsideRequest;
+  await customer.refused("400 invalid", "POST", "/roadside", { subscriptionId, note: " " });
+  const { id } = await customer.post("/roadside", {
+    subscriptionId,
+    lat: 41.9,
+    lng: -87.6,
+    accuracyMeters: 3000,
+  });
+  assert.deepEqual(await shown(), { note: "", located: true, accuracyMeters: 3000 });
+  await server.staff.post(`/staff/roadside/${id}/close`);
+  assert.equal(await shown(), null);
+});

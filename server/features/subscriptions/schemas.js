@@ -14,6 +14,7 @@ export const Appointment = s.record({
   lotName: s.nullable(s.string),
   address: s.nullable(s.string),
   status: s.oneOf(["booked", "done", "cancelled"]),
+  missed: s.boolean,
 });
 
 const UpfrontPayment = s.record({
@@ -50,6 +51,9 @@ export const Subscription = s.record({
   cardOnly: s.boolean,
   readyAt: s.nullable(s.instant),
   appointments: s.arrayOf(Appointment),
+  roadsideRequest: s.nullable(
+    s.record({ note: s.string, located: s.boolean, accuracyMeters: s.nullable(s.integer) }),
+  ),
   odometer: s.integer,
   startDate: s.nullable(s.day),
   firstChargeDate: s.day,

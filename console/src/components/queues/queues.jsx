@@ -1,6 +1,7 @@
 import { Button, CopyButton, Group, Text } from "@mantine/core";
 import { formatDay } from "../../../../rules/days.js";
 import { formatExactMoney } from "../../../../rules/money.js";
+import { roughness } from "../../../../rules/roadside.js";
 import { vehicleName } from "../../../../rules/vehicle.js";
 import { FLAG_CAUSES } from "../../constants/statuses.js";
 import { formatMoment, formatPosition, formatSlot, fromNow, todayIn } from "../../utils/format.js";
@@ -75,7 +76,13 @@ export const QUEUES = {
         </TwoLines>
       ),
       Position: (request) =>
-        request.lat === null ? "Not shared" : <Position text={formatPosition(request)} />,
+        request.lat === null ? (
+          "Not shared"
+        ) : (
+          <TwoLines under={roughness(request.accuracyMeters)}>
+            <Position text={formatPosition(request)} />
+          </TwoLines>
+        ),
       Asked: ({ createdAt }) => since(createdAt),
       Action: (request) => closeButton(closeRoadside, request),
     },

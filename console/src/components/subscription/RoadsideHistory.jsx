@@ -1,3 +1,4 @@
+import { roughness } from "../../../../rules/roadside.js";
 import useRecord from "../../hooks/useRecord.js";
 import { formatMoment, formatPosition } from "../../utils/format.js";
 import Card from "../Card.jsx";
@@ -5,7 +6,12 @@ import History from "../History.jsx";
 
 const asEvent = (request) => ({
   title: request.closedAt ? `Closed ${formatMoment(request.closedAt)}` : "Open",
-  lines: [request.note, formatPosition(request), `Asked ${formatMoment(request.createdAt)}`],
+  lines: [
+    request.note,
+    formatPosition(request),
+    roughness(request.accuracyMeters),
+    `Asked ${formatMoment(request.createdAt)}`,
+  ],
 });
 
 export default function RoadsideHistory({ subscriptionId }) {

@@ -1,0 +1,1 @@
+alter table roadside_requests add accuracy_meters integer;
