@@ -19,6 +19,7 @@ import MarketsPage from "./pages/MarketsPage.jsx";
 import MissingPage from "./pages/MissingPage.jsx";
 import NewCarPage from "./pages/NewCarPage.jsx";
 import OffersPage from "./pages/OffersPage.jsx";
+import PaymentsPage from "./pages/PaymentsPage.jsx";
 import QueuesPage from "./pages/QueuesPage.jsx";
 import SubscriptionPage from "./pages/SubscriptionPage.jsx";
 import SubscriptionsPage from "./pages/SubscriptionsPage.jsx";
@@ -43,6 +44,7 @@ const PAGES = {
   import: ImportPage,
   lots: LotsPage,
   markets: MarketsPage,
+  payments: PaymentsPage,
   terms: TermsPage,
   activity: ActivityPage,
   demo: DemoPage,

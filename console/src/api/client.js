@@ -56,7 +56,7 @@ export function uploadPhoto(path, file) {
 }
 
 export async function download(path, name) {
-  const url = URL.createObjectURL(await get(path));
+  const url = URL.createObjectURL(await call("GET", path, undefined, { slow: true }));
   Object.assign(document.createElement("a"), { href: url, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(url), TIMEOUT_MS);
 }

@@ -1,18 +1,12 @@
 import { Group, NativeSelect, TextInput } from "@mantine/core";
 import { useDebouncedCallback } from "@mantine/hooks";
-import { useEffect, useRef } from "react";
+import useFilterField from "../hooks/useFilterField.js";
 import Icon from "./Icon.jsx";
 
 /** A search field and a select for each of `choices`: `{ name, label, any, options }`. */
 export default function FilterBar({ filters, searchHint, choices = [] }) {
   const search = useDebouncedCallback((typed) => filters.set("q", typed.trim()), 250);
-  const field = useRef();
-  const { q = "" } = filters.values;
-
-  // A link or Back can change the address under the field.
-  useEffect(() => {
-    if (document.activeElement !== field.current) field.current.value = q;
-  }, [q]);
+  const field = useFilterField(filters.values.q);
 
   return (
     <Group gap="xs">

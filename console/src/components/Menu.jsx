@@ -17,6 +17,7 @@ const GROUPS = {
     { label: "Chats", icon: "chatbubbles", to: "/chats", count: ({ chats }) => chats },
     { label: "Customers", icon: "people", to: "/customers" },
     { label: "Subscriptions", icon: "key", to: "/subscriptions" },
+    { label: "Payments", icon: "card", to: "/payments" },
   ],
   "Ride-hailing": [
     { label: "Drivers", icon: "link", to: "/drivers" },

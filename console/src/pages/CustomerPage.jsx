@@ -8,6 +8,7 @@ import LinkSummary from "../components/customer/LinkSummary.jsx";
 import Payments from "../components/customer/Payments.jsx";
 import Facts from "../components/Facts.jsx";
 import Page from "../components/Page.jsx";
+import OwedBills from "../components/payments/OwedBills.jsx";
 import Pill from "../components/Pill.jsx";
 import RecordPage from "../components/RecordPage.jsx";
 import SubscriptionsOf from "../components/subscription/SubscriptionsOf.jsx";
@@ -55,6 +56,7 @@ function Customer({ customer }) {
     >
       <Columns side={side}>
         <SubscriptionsOf userId={id} />
+        <OwedBills userId={id} />
         <Payments userId={id} balanceDueCents={customer.balanceDueCents} />
         <AuditTrail subjectType="user" subjectId={id} />
       </Columns>

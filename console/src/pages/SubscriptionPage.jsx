@@ -6,6 +6,7 @@ import Payments from "../components/customer/Payments.jsx";
 import History from "../components/History.jsx";
 import Notice from "../components/Notice.jsx";
 import Page from "../components/Page.jsx";
+import OwedBills from "../components/payments/OwedBills.jsx";
 import Pill from "../components/Pill.jsx";
 import RecordPage from "../components/RecordPage.jsx";
 import ContractCard from "../components/subscription/ContractCard.jsx";
@@ -55,6 +56,7 @@ function Subscription({ subscription }) {
       <Notice>{flags.map((flag) => FLAG_CAUSES[flag]).join("\n")}</Notice>
       <Columns side={side}>
         <Overview subscription={subscription} />
+        <OwedBills subscriptionId={id} />
         <Payments subscriptionId={id} balanceDueCents={subscription.balanceDueCents} />
         <ContractCard subscription={subscription} />
       </Columns>

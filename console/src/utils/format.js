@@ -1,4 +1,5 @@
 import { formatInstant } from "../../../app/utils/format.js";
+import { addDays, formatDay } from "../../../rules/days.js";
 import { serverNow } from "../api/client.js";
 
 export { countOf, formatInstant, initials } from "../../../app/utils/format.js";
@@ -33,6 +34,12 @@ export const todayIn = (timeZone) =>
 /** The server stops counting at `cap`. */
 export const cappedCount = (count, cap) =>
   count >= cap ? `${(cap - 1).toLocaleString("en-US")}+` : count.toLocaleString("en-US");
+
+/** What a payment or a bill is for. */
+export const describePurpose = ({ kind, fromDate, untilDate }) =>
+  kind === "upfront"
+    ? "Upfront fee"
+    : `${formatDay(fromDate)} to ${formatDay(addDays(untilDate, -1))}`;
 
 export const nameOf = (customer) => customer.name || "Deleted account";
 
