@@ -67,40 +67,55 @@ test("production, behind a proxy and with nothing of the demo", async (t) => {
     assert.equal((await guest.get("/settings")).demo, false);
   });
 
-  await t.test("sells a car through the operator's provider and partner", async () => {
-    const lot = { marketId: "chicago", name: "Loop", address: "1 Main St", lat: 41.9, lng: -87.6 };
-    const { id: lotId } = await staff.post("/staff/lots", { ...lot, opensHour: 9, closesHour: 17 });
-    const car = {
-      vin: "1HGCM82633A004352",
-      make: "Honda",
-      model: "Accord",
-      year: 2023,
-      mileage: 9,
-      bodyType: "sedan",
-    };
-    await staff.post("/staff/vehicles", {
-      ...car,
-      lotId,
-      upfrontCents: 300_00,
-      monthlyCents: 400_00,
-      driverMonthlyCents: 350_00,
-    });
-    customer = await shop.approved({ name: "Quillon" }, { lastName: "QUILLON" });
-    await customer.post("/driver-link", await provider.partnerAccount());
-    const { subscription } = await shop.reach("signed", { customer });
-    const path = `/subscriptions/${subscription.id}`;
-    const { clientSecret, paymentId } = await customer.post(`${path}/payment-intent`);
-    await createJourneys(provider.origin).confirm(clientSecret);
-    assert.deepEqual(
-      [subscription.monthlyCents, (await customer.get(`/payments/${paymentId}`)).status],
-      [350_00, "succeeded"],
-    );
-    assert.match(
-      (await customer.post(`${path}/contract-link`)).url,
-      /^https:\/\/cars\.example\.com\/api\//,
-    );
-    await staff.get("/staff/customers?q=quillon");
-  });
+  await t.test(
+    "sells a car through the operator's provider and partner, once it has its own terms",
+    async () => {
+      const lot = {
+        marketId: "chicago",
+        name: "Loop",
+        address: "1 Main St",
+        lat: 41.9,
+        lng: -87.6,
+      };
+      const { id: lotId } = await staff.post("/staff/lots", {
+        ...lot,
+        opensHour: 9,
+        closesHour: 17,
+      });
+      const car = {
+        vin: "1HGCM82633A004352",
+        make: "Honda",
+        model: "Accord",
+        year: 2023,
+        mileage: 9,
+        bodyType: "sedan",
+      };
+      await staff.post("/staff/vehicles", {
+        ...car,
+        lotId,
+        upfrontCents: 300_00,
+        monthlyCents: 400_00,
+        driverMonthlyCents: 350_00,
+      });
+      customer = await shop.approved({ name: "Quillon" }, { lastName: "QUILLON" });
+      await customer.post("/driver-link", await provider.partnerAccount());
+      await assert.rejects(shop.draft(customer), /409.*terms_unpublished/);
+      await staff.post("/staff/terms", { text: "The operator's own terms." });
+      const { subscription } = await shop.reach("signed", { customer });
+      const path = `/subscriptions/${subscription.id}`;
+      const { clientSecret, paymentId } = await customer.post(`${path}/payment-intent`);
+      await createJourneys(provider.origin).confirm(clientSecret);
+      assert.deepEqual(
+        [subscription.monthlyCents, (await customer.get(`/payments/${paymentId}`)).status],
+        [350_00, "succeeded"],
+      );
+      assert.match(
+        (await customer.post(`${path}/contract-link`)).url,
+        /^https:\/\/cars\.example\.com\/api\//,
+      );
+      await staff.get("/staff/customers?q=quillon");
+    },
+  );
 
   await t.test(
     "limits each address that the proxy reports, whatever RATE_LIMITS says",

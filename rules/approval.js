@@ -1,7 +1,8 @@
 // The whole approval policy. An operator with other criteria replaces `decide`.
+import { fieldError } from "./fields.js";
 import { isUsIssuer } from "./license-issuers.js";
 
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 
 const words = (text) =>
   text
@@ -29,8 +30,7 @@ const matches = (confirmed, barcode) =>
   );
 
 // Compared as text, so someone born on 29 February comes of age on 1 March.
-export const isAdult = (dob, today) =>
-  `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
+const isAdult = (dob, today) => `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
 
 // `reason` is for the user; `cause` is for the agent, and may say more.
 const pending = (cause, reason = "An agent is checking your license.") => ({
@@ -69,6 +69,22 @@ export function decide({ confirmed, barcode, today, heldByAnother, agentReviewed
     );
   }
   if (heldByAnother) return pending("Another account holds this license.");
-  if (agentReviewed) return pending("An agent has declined this user or set their limit before.");
+  if (agentReviewed) return pending("An agent has declined this license or set its limit before.");
   return { decision: "approved", limitCents };
+}
+
+/** Why not even an agent may approve a scan today, as `{ code, message }`, or undefined. */
+export function obstacleTo(scan, today) {
+  const because = (code, why) => ({ code, message: `${why} Ask the customer for a new scan.` });
+  if (scan.expiry < today) return because("license_expired", "This license has expired.");
+  if (!isAdult(scan.dob, today)) {
+    return because("wrong_state", `By this birth date the customer is under ${ADULT_AGE}.`);
+  }
+  if (fieldError("issuingState", scan.issuingState)) {
+    return because("wrong_state", "No such state issues licenses.");
+  }
+  if (fieldError("fullName", scan.fullName)) {
+    return because("wrong_state", "The name is not in Latin letters, as a contract needs it.");
+  }
+  return undefined;
 }

@@ -4,3 +4,6 @@ export const contractParagraphs = (text) =>
     const heading = /^# (.*)\n?/.exec(paragraph);
     return { heading: heading?.[1], body: paragraph.slice(heading?.[0].length) };
   });
+
+/** True for the bundled terms, and for a copy that still says what they say of themselves. */
+export const isSampleTerms = (text) => text.includes("These terms are a sample");

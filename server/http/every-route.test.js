@@ -104,7 +104,13 @@ function fitting(schema, ids) {
 const mostlyFitting = (schema, ids) =>
   fc.oneof({ arbitrary: fitting(schema, ids), weight: 4 }, { arbitrary: odd, weight: 1 });
 
-const asText = (value) => encodeURIComponent(String(value).toWellFormed().slice(0, 500));
+// A generated object may have no way to become a string.
+const asText = (value) =>
+  encodeURIComponent(
+    (typeof value === "object" ? JSON.stringify(value) : String(value))
+      .toWellFormed()
+      .slice(0, 500),
+  );
 
 function urlOf({ path }, param, query) {
   const search = Object.entries(query).map(([name, value]) => `${name}=${asText(value)}`);

@@ -47,6 +47,7 @@ function Review({ scan }) {
       <Notice tone="waiting">
         {scan.superseded ? "This customer has sent a newer scan. Find it on their page." : cause}
       </Notice>
+      <Notice>{!scan.superseded && scan.obstacle}</Notice>
       <Columns side={side}>
         <Card
           title="Photos"

@@ -1,9 +1,11 @@
 import { Button, Text } from "@mantine/core";
 import { useSessionStorage } from "@mantine/hooks";
+import { isSampleTerms } from "../../../rules/contract-text.js";
 import AuditTrail from "../components/AuditTrail.jsx";
 import Card from "../components/Card.jsx";
 import Columns from "../components/Columns.jsx";
 import LongText from "../components/LongText.jsx";
+import Notice from "../components/Notice.jsx";
 import Page from "../components/Page.jsx";
 import Pager from "../components/Pager.jsx";
 import QueryState from "../components/QueryState.jsx";
@@ -35,6 +37,11 @@ export default function TermsPage() {
       title="Terms"
       note="Every contract holds the terms that were in force when it was signed."
     >
+      <Notice tone="waiting">
+        {inForce &&
+          isSampleTerms(inForce.text) &&
+          "The terms in force call themselves a sample. In production, nobody can hold a car until you publish your own."}
+      </Notice>
       <Columns side={<AuditTrail subjectType="terms" />}>
         {draft ? (
           <TermsEditor

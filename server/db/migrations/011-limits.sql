@@ -38,3 +38,15 @@ where email_alias is not null and not exists (
   select from users other
   where other.email = users.email_alias
     or (other.email_alias = users.email_alias and other.seq > users.seq));
+
+-- The barcode's license, where the customer confirmed another.
+alter table license_scans add barcode_key text;
+create index on license_scans (barcode_key) where barcode_key is not null;
+
+-- All that is kept of a deleted account's licenses.
+create table former_licenses (
+  license_hash text not null,
+  user_id uuid not null references users,
+  approved boolean not null,
+  primary key (license_hash, user_id, approved)
+);

@@ -4,6 +4,7 @@ import { COMMITTED_STATES } from "../../../rules/subscription-states.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { conflict, Refusal } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
+import { rememberLicenses } from "../approval/same-license.js";
 import { balanceOf } from "../billing/balance.js";
 import { cancelAndRefund, closeOpenPayment } from "../checkout/holds.js";
 import { eraseLink } from "../driver-link/status.js";
@@ -27,6 +28,7 @@ const PERSONAL_TABLES = [
 const EMPTY_PROFILE = {
   name: "",
   email: null,
+  emailAlias: null,
   phone: "",
   passwordHash: null,
   marketId: null,
@@ -73,6 +75,7 @@ async function requireSettled(db, user) {
 
 async function erase(ctx, trx, userId) {
   await eraseLink(ctx, trx, userId);
+  await rememberLicenses(ctx, trx, userId);
   for (const table of PERSONAL_TABLES) {
     await trx.deleteFrom(table).where("userId", "=", userId).execute();
   }

@@ -25,7 +25,7 @@ async function tablesHolding(text) {
   return holding.sort();
 }
 
-test("deletion releases a hold and erases all but the contract and payments", async () => {
+test("deletion releases a hold and erases all but the contract, payments and the license's hash", async () => {
   const customer = await server.approved(
     { name: "Quillon", email: "quillon@example.com", phone: "312 555 0177" },
     { lastName: "QUILLON", licenseNumber: "QUILLON77" },
@@ -42,6 +42,7 @@ test("deletion releases a hold and erases all but the contract and payments", as
   assert.deepEqual(await tablesHolding("quillon"), ["signatures"]);
   assert.deepEqual(await tablesHolding("555 0177"), []);
   assert.deepEqual(await tablesHolding(customer.id), [
+    "former_licenses",
     "payments",
     "provider_intents",
     "subscriptions",

@@ -68,7 +68,6 @@ async function findByPassword(db, email, password) {
     .selectFrom("users")
     .selectAll()
     .where((row) => row.or([row("email", "=", email), row("emailAlias", "=", email)]))
-    .where("deletedAt", "is", null)
     .orderBy("emailAlias", (order) => order.nullsFirst())
     .execute();
   // As slow as a real check, so that timing does not tell who has an account.

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import pMap from "p-map";
 import { POSTGRES_URL } from "../../testing/database.js";
-import { PASSWORD } from "../../testing/journeys.js";
+import { blankPhoto, PASSWORD } from "../../testing/journeys.js";
 import { STAFF, startServer } from "../../testing/server.js";
 import { addToCount } from "./attempts.js";
 
@@ -145,4 +145,24 @@ test("an account sends 500 chat messages a day, and a repeat is still answered",
   assert.equal((await customer.all("/chat")).length, 1);
   await first.advance({ days: 1 });
   await customer.post("/chat", message("more"));
+});
+
+test("an account stores 100 MB of photos in 30 days, and a refused one uses none of it", async () => {
+  const customer = await first.signUp();
+  await addToCount(first.ctx, `photos ${customer.id}`, 30 * 24 * 60, 100 * 2 ** 20 - 1000);
+  const [small, large] = [await blankPhoto(), await blankPhoto(800, 800)];
+  const { status, body } = await customer.upload(large);
+  assert.match(`${status} ${body.error.message}`, /^413 .*100 MB.* Try again in 30 days/);
+  assert.equal((await customer.upload(small)).status, 200);
+  await first.advance({ days: 30 });
+  assert.equal((await customer.upload(large)).status, 200);
+});
+
+test("guests behind one address get more calls a minute than one user does", async () => {
+  const limitOf = async (caller) =>
+    (await caller.send("GET", "/markets")).headers.get("x-ratelimit-limit");
+  assert.deepEqual(
+    [await limitOf(first.guest), await limitOf(await first.signUp())],
+    ["12000", "1200"],
+  );
 });

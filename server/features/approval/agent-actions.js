@@ -1,8 +1,8 @@
-import { ADULT_AGE, isAdult } from "../../../rules/approval.js";
+import { obstacleTo } from "../../../rules/approval.js";
 import { formatMoney } from "../../../rules/money.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { requireUnchanged } from "../../db/stale.js";
-import { found, wrongState } from "../../errors.js";
+import { conflict, found, wrongState } from "../../errors.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { notify } from "../notifications/notify.js";
@@ -24,15 +24,12 @@ export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, 
   const { userId } = found(await findRow(ctx.db, "licenseScans", scanId), "license scan");
   const decided = await withUserLock(ctx, userId, async (trx, user) => {
     const before = found(await findRow(trx, "licenseScans", scanId), "license scan");
-    const { superseded, dob } = before;
-    if (superseded) throw wrongState("This customer has sent a newer scan. Decide on that one.");
+    if (before.superseded)
+      throw wrongState("This customer has sent a newer scan. Decide on that one.");
     requireUnchanged(before, seen);
     const approved = decision === "approved";
-    if (approved && !isAdult(dob, await licenseToday(ctx, trx, user))) {
-      throw wrongState(
-        `By this birth date the customer is under ${ADULT_AGE}. If it is wrong, ask for a new scan.`,
-      );
-    }
+    const obstacle = approved && obstacleTo(before, await licenseToday(ctx, trx, user));
+    if (obstacle) throw conflict(obstacle.code, obstacle.message);
     const scan = await updateRow(trx, "licenseScans", scanId, {
       decision,
       limitCents: approved
@@ -40,7 +37,7 @@ export async function decideAsAgent(ctx, staff, scanId, { decision, limitCents, 
         : null,
       reason: approved ? null : reason?.trim() || "We could not approve this license.",
     });
-    await applyToUser(trx, scan, {
+    await applyToUser(ctx, trx, scan, {
       agentReviewed: user.agentReviewed || !approved || limitCents != null,
     });
     await recordAudit(ctx, trx, staff, `license_${decision}`, ["user", userId], {

@@ -6,6 +6,7 @@ import {
   SAMPLE_FIELDS,
   sampleBarcodeText,
 } from "../../../demo/sample-license.js";
+import { updateRow } from "../../db/rows.js";
 import { startHousekeeping } from "../../housekeeping.js";
 import { blankPhoto, licenseScan } from "../../testing/journeys.js";
 import { startServer } from "../../testing/server.js";
@@ -75,6 +76,8 @@ const OUTCOMES = [
     { ...NO_BARCODE, barcode: sampleBarcodeText() },
     "pending",
   ],
+  ["a state that does not exist", {}, { issuingState: "ZZ" }, "invalid"],
+  ["a name that no license prints", {}, { fullName: "李明" }, "invalid"],
   ["a state ID card", { documentType: "ID" }, {}, "id_card"],
   ["an issuer outside the US", { issuingState: "ON" }, {}, "pending"],
 ];
@@ -113,6 +116,16 @@ test("an agent cannot approve someone under 18", async () => {
   const decision = `/staff/license-scans/${id}/decision`;
   await staff.refused("409 wrong_state", "POST", decision, { decision: "approved" });
   assert.equal((await customer.get("/me")).approvalStatus, "declined");
+});
+
+test("an agent cannot approve a state or name that an earlier release let through", async () => {
+  for (const stored of [{ issuingState: "ZZ" }, { fullName: "李明" }]) {
+    const { id } = await scan({}, NO_BARCODE);
+    await updateRow(server.ctx.db, "licenseScans", id, stored);
+    await staff.refused("409 wrong_state", "POST", `/staff/license-scans/${id}/decision`, {
+      decision: "approved",
+    });
+  }
 });
 
 for (const verdict of [
@@ -187,13 +200,19 @@ test("photos lose their metadata, and only their owner and staff see them", asyn
   });
 });
 
-test("expiry is checked again at Start, signing and handover", async () => {
+test("expiry is checked again at an agent's approval, Start, signing and handover", async () => {
   const expiring = () => server.approved({}, { expiry: "2027-03-09" });
   await server.moveClock("2027-03-10T05:50:00Z");
+  const waiting = await scan({ expiry: "2027-03-09" }, NO_BARCODE);
   const starter = await expiring();
   const signer = await server.reach("draft", { customer: await expiring() });
   const collector = await server.reach("scheduled", { customer: await expiring() });
   await server.advance({ minutes: 15 });
+  const waitingPath = `/staff/license-scans/${waiting.id}`;
+  await staff.refused("409 license_expired", "POST", `${waitingPath}/decision`, {
+    decision: "approved",
+  });
+  assert.match((await staff.get(waitingPath)).obstacle, /expired/);
   await assert.rejects(server.draft(starter), /409.*license_expired/);
   await assert.rejects(server.sign(signer.customer, signer.subscription), /409.*license_expired/);
   await staff.refused(

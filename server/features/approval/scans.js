@@ -1,4 +1,4 @@
-import { decide, squash } from "../../../rules/approval.js";
+import { decide } from "../../../rules/approval.js";
 import { insertRow } from "../../db/rows.js";
 import { lockName } from "../../db/transaction.js";
 import { invalid, unprocessable } from "../../errors.js";
@@ -6,6 +6,7 @@ import { countAttempt } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
 import { keepUpload } from "../uploads/uploads.js";
 import { readingOf } from "./readings.js";
+import { keysOf, licenseKeyOf, othersWith } from "./same-license.js";
 import { applyToUser, licenseToday } from "./standing.js";
 
 const EXPIRED = "This is an expired license. Scan a current one to continue.";
@@ -24,22 +25,13 @@ export async function readLicense(ctx, userId, imageRef) {
   return fields;
 }
 
-async function isHeldByAnother(trx, userId, licenseKey) {
-  await lockName(trx, `license ${licenseKey}`);
-  const other = await trx
-    .selectFrom("licenseScans")
-    .select("id")
-    .where("licenseKey", "=", licenseKey)
-    .where("userId", "<>", userId)
-    .executeTakeFirst();
-  return Boolean(other);
-}
-
 export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...confirmed }) {
   const read = await readingOf(ctx, userId, backImageRef);
   await countAttempt(ctx, `license ${userId}`, { max: 20, minutes: 60 });
   if (read.refuse === "id_card") throw readRefusal("id_card");
-  const licenseKey = `${confirmed.issuingState} ${squash(confirmed.licenseNumber)}`;
+  const barcode = read.refuse ? null : read;
+  const licenseKey = licenseKeyOf(confirmed);
+  const barcodeKey = barcode && licenseKeyOf(barcode) !== licenseKey ? licenseKeyOf(barcode) : null;
 
   return withAccount(ctx, userId, async (trx, user) => {
     for (const ref of [frontImageRef, backImageRef]) {
@@ -47,12 +39,14 @@ export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...
     }
     const today = await licenseToday(ctx, trx, user);
     if (confirmed.dob > today) throw invalid("dob", "The date of birth is in the future.");
+    await lockName(trx, `license ${licenseKey}`);
+    const others = await othersWith(ctx, trx, userId, keysOf({ licenseKey, barcodeKey }));
     const { expired, cause, ...outcome } = decide({
       confirmed,
-      barcode: read.refuse ? null : read,
+      barcode,
       today,
-      heldByAnother: await isHeldByAnother(trx, userId, licenseKey),
-      agentReviewed: user.agentReviewed,
+      heldByAnother: others.some(({ deletedAt }) => !deletedAt),
+      agentReviewed: [user, ...others].some(({ agentReviewed }) => agentReviewed),
       limitCents: ctx.config.approvalLimitCents,
     });
     if (expired) throw unprocessable("license_expired", EXPIRED);
@@ -69,10 +63,11 @@ export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...
       frontImageRef,
       backImageRef,
       licenseKey,
+      barcodeKey,
       reviewCause: cause,
       createdAt: ctx.clock.now(),
     });
-    await applyToUser(trx, scan);
+    await applyToUser(ctx, trx, scan);
     return scan;
   });
 }

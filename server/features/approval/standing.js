@@ -2,16 +2,20 @@
 import { dayIn } from "../../clock.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { conflict } from "../../errors.js";
+import { otherAccountsOf } from "./same-license.js";
 
 const DEFAULT_TIME_ZONE = "America/Chicago";
 
-export const applyToUser = (trx, scan, changes) =>
-  updateRow(trx, "users", scan.userId, {
+export async function applyToUser(ctx, trx, scan, changes) {
+  const others = await otherAccountsOf(ctx, trx, scan.userId);
+  await updateRow(trx, "users", scan.userId, {
     approvalStatus: scan.decision,
     approvedMonthlyLimitCents: scan.limitCents,
     ...(scan.decision === "approved" && { licenseName: scan.fullName, licenseExpiry: scan.expiry }),
+    ...(others.some(({ cardOnly }) => cardOnly) && { cardOnly: true }),
     ...changes,
   });
+}
 
 export async function licenseToday(ctx, db, user) {
   const market = user.marketId && (await findRow(db, "markets", user.marketId));

@@ -3,6 +3,7 @@ import { HOLD_STATES } from "../../../rules/subscription-states.js";
 import { conflict, tooLarge, unprocessable } from "../../errors.js";
 import { requireApproval } from "../approval/standing.js";
 import { contractToSign } from "../contracts/contracts.js";
+import { requireOwnTerms } from "../contracts/terms.js";
 import { moveTo, requireState, withOwnSubscription } from "../subscriptions/subscriptions.js";
 import { requireLiveHold } from "./holds.js";
 
@@ -29,6 +30,7 @@ export function sign(ctx, userId, id, { strokes, termsVersion, textHash }) {
     const sameText = (textHash ?? contract.textHash) === contract.textHash;
     if (String(contract.termsVersion) !== termsVersion || !sameText) throw termsChanged();
     await requireApproval(ctx, trx, user);
+    await requireOwnTerms(ctx, trx);
 
     const signedAt = ctx.clock.now();
     await trx

@@ -6,9 +6,11 @@ import { DAY, later, MINUTE } from "../../clock.js";
 import { findRow, lockRow } from "../../db/rows.js";
 import { conflict, found, tooOften } from "../../errors.js";
 import { withAccount } from "../accounts/lock.js";
+import { otherAccountsOf } from "../approval/same-license.js";
 import { requireApproval } from "../approval/standing.js";
 import { requireNoDebt } from "../billing/balance.js";
 import { vehicleDescription } from "../catalog/schemas.js";
+import { requireOwnTerms } from "../contracts/terms.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
 import { findPendingPayment } from "../payments/marks.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
@@ -58,11 +60,12 @@ function agreePrice(vehicle, user, seen) {
   return price;
 }
 
-async function requireHoldAllowance(trx, userId, now) {
+async function requireHoldAllowance(ctx, trx, userId, now) {
+  const others = await otherAccountsOf(ctx, trx, userId);
   const { holds } = await trx
     .selectFrom("subscriptions")
     .select(sql`count(*)`.as("holds"))
-    .where("userId", "=", userId)
+    .where("userId", "in", [userId, ...others.map(({ id }) => id)])
     .where("createdAt", ">", later(now, -DAY))
     .executeTakeFirstOrThrow();
   if (holds >= HOLDS_PER_DAY) {
@@ -94,7 +97,8 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
   const { vehicle, market } = await claimVehicle(trx, vehicleId, open);
   const price = agreePrice(vehicle, user, seen);
   const now = ctx.clock.now();
-  await requireHoldAllowance(trx, user.id, now);
+  await requireHoldAllowance(ctx, trx, user.id, now);
+  await requireOwnTerms(ctx, trx);
 
   if (open) {
     const paying = await findPendingPayment(trx, open.id);

@@ -1,10 +1,22 @@
 import fs from "node:fs";
+import { isSampleTerms } from "../../../rules/contract-text.js";
 import { insertRow } from "../../db/rows.js";
 import { requireUnchanged } from "../../db/stale.js";
 import { lockName } from "../../db/transaction.js";
+import { conflict } from "../../errors.js";
 
 export const currentTerms = (db) =>
   db.selectFrom("terms").selectAll().orderBy("version", "desc").limit(1).executeTakeFirstOrThrow();
+
+/** Checked at Start and at signing, so that no real customer is bound by the sample. */
+export async function requireOwnTerms({ config }, db) {
+  if (config.production && isSampleTerms((await currentTerms(db)).text)) {
+    throw conflict(
+      "terms_unpublished",
+      "We are not taking subscriptions yet, as our terms are not published.",
+    );
+  }
+}
 
 /** Answers the new version, or nothing when this repeats a call that has published it. */
 export async function addTerms(ctx, trx, { text, seen }) {

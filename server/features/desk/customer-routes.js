@@ -1,3 +1,4 @@
+import { obstacleTo } from "../../../rules/approval.js";
 import { pageOf } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
 import { searchUsers } from "../../db/search.js";
@@ -5,6 +6,7 @@ import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { User } from "../accounts/schemas.js";
 import { LicenseScan } from "../approval/schemas.js";
+import { licenseToday } from "../approval/standing.js";
 import { balanceOf } from "../billing/balance.js";
 import { CUSTOMER, scanReview, searchQuery, withCustomer } from "./records.js";
 
@@ -76,14 +78,23 @@ export async function customerRoutes(app, { ctx }) {
     "/staff/license-scans/:id",
     s.route("A scan with the cause of its review. Its photos are at /uploads/:ref", {
       params: s.idParams,
-      reply: withCustomer(LicenseScan, { ...scanReview, defaultLimitCents: s.integer }),
+      reply: withCustomer(LicenseScan, {
+        ...scanReview,
+        defaultLimitCents: s.integer,
+        obstacle: s.nullable(s.string),
+      }),
     }),
     async ({ params }) => {
       const scans = db.selectFrom("licenseScans").selectAll().select(CUSTOMER);
       const scan = found(await scans.where("id", "=", params.id).executeTakeFirst(), "scan");
       const limited = lastScan(scan.userId).where("limitCents", "is not", null);
       const earlier = await limited.executeTakeFirst();
-      return { ...scan, defaultLimitCents: earlier?.limitCents ?? ctx.config.approvalLimitCents };
+      const today = await licenseToday(ctx, db, await findRow(db, "users", scan.userId));
+      return {
+        ...scan,
+        obstacle: obstacleTo(scan, today)?.message ?? null,
+        defaultLimitCents: earlier?.limitCents ?? ctx.config.approvalLimitCents,
+      };
     },
   );
 }

@@ -1,11 +1,17 @@
 import { findRow } from "../../db/rows.js";
 import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
-import { countAttempt } from "../accounts/attempts.js";
+import { countAttempt, useQuota } from "../accounts/attempts.js";
 import { withAccount } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
 import { receiveImage } from "./images.js";
 import { findOwnUpload } from "./uploads.js";
+
+const PHOTO_QUOTA = {
+  max: 100 * 2 ** 20,
+  minutes: 30 * 24 * 60,
+  message: "You can send 100 MB of photos in 30 days.",
+};
 
 export async function uploadRoutes(app, { ctx }) {
   async function openAsStaff(staff, ref) {
@@ -29,13 +35,15 @@ export async function uploadRoutes(app, { ctx }) {
       const userId = request.user.id;
       await countAttempt(ctx, `upload ${userId}`, { max: 100, minutes: 60 });
       const bytes = await receiveImage(ctx, request);
-      return withAccount(ctx, userId, (trx) =>
-        trx
+      return withAccount(ctx, userId, async (trx) => {
+        if (request.user.role !== "staff")
+          await useQuota(ctx, trx, `photos ${userId}`, PHOTO_QUOTA, bytes.length);
+        return trx
           .insertInto("uploads")
           .values({ userId, bytes, createdAt: ctx.clock.now() })
           .returning("id as ref")
-          .executeTakeFirstOrThrow(),
-      );
+          .executeTakeFirstOrThrow();
+      });
     },
   );
 

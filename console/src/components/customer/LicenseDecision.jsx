@@ -65,7 +65,9 @@ export default function LicenseDecision({ scan }) {
           Decline
         </Button>
       )}
-      <Button onClick={approve}>{isApproved ? "Change limit" : "Approve"}</Button>
+      {!scan.obstacle && (
+        <Button onClick={approve}>{isApproved ? "Change limit" : "Approve"}</Button>
+      )}
     </Group>
   );
 }
