@@ -6,6 +6,7 @@ const TAKEN = {
   held: "Someone else is signing for this car. It comes back if they don't finish.",
   subscribed: "Someone else has taken this car.",
   in_service: "This car is being serviced.",
+  retired: "This car is no longer in our fleet.",
 };
 
 /**

@@ -25,9 +25,11 @@ export function useBooking({ subscription, kind, earlier, onBooked }) {
   const delivered = kind === "delivery";
   const [chosenLotId, chooseLot] = useState(earlier?.lotId ?? vehicle.lotId);
   const [wanted, setWanted] = useState(null);
-  const lotId = delivered ? null : chosenLotId;
 
   const lots = useLots({ marketId: vehicle.marketId });
+  // The lot that the car was signed for at may have been retired since.
+  const lot = lots.data?.find(({ id }) => id === chosenLotId) ?? lots.data?.[0];
+  const lotId = delivered ? null : (lot?.id ?? chosenLotId);
   const slots = useServerQuery({
     key: ["slots", subscriptionId, kind, lotId, returnDate],
     queryFn: () => fetchSlots({ subscriptionId, kind, lotId }),

@@ -1,5 +1,5 @@
 import { Button } from "@mantine/core";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { post } from "../api/client.js";
 import Card from "../components/Card.jsx";
 import Composer from "../components/chat/Composer.jsx";
@@ -17,17 +17,16 @@ import QueryState from "../components/QueryState.jsx";
 import RecordPage from "../components/RecordPage.jsx";
 import useAction from "../hooks/useAction.js";
 import usePagedList from "../hooks/usePagedList.js";
-import useRecord from "../hooks/useRecord.js";
 import { nameOf } from "../utils/format.js";
-
-const PAGE_SIZE = 50;
 
 function Conversation({ customer }) {
   const path = `/staff/chats/${customer.id}`;
-  const { query, ...paging } = usePagedList(path, {}, PAGE_SIZE);
+  const { query, ...paging } = usePagedList(path, {}, 50);
   const messages = query.data?.items ?? [];
-  // The same query as the first page, so it costs nothing while that page shows.
-  const newest = useRecord(`${path}?limit=${PAGE_SIZE}`).data;
+  // Older pages do not show what arrives, so it does not count as seen there.
+  const [lastShownId, setLastShownId] = useState(null);
+  const newestId = paging.page === 1 && !query.isPlaceholderData && messages[0]?.id;
+  if (newestId && newestId !== lastShownId) setLastShownId(newestId);
   const unreadId = messages.find(({ fromAgent, status }) => !fromAgent && status === "sent")?.id;
   const { mutate: markRead } = useAction(() => post(`${path}/read`));
   const close = useAction(() => post(`${path}/close`, { lastMessageId: messages[0].id }));
@@ -68,9 +67,7 @@ function Conversation({ customer }) {
         <Card>
           <Pager {...paging} labels={["Newer", "Older"]} />
           <QueryState query={query}>{({ items }) => <Thread messages={items} />}</QueryState>
-          {!customer.deletedAt && (
-            <Composer userId={customer.id} lastMessageId={newest?.items[0]?.id ?? null} />
-          )}
+          {!customer.deletedAt && <Composer userId={customer.id} lastMessageId={lastShownId} />}
         </Card>
       </Columns>
     </Page>
