@@ -148,6 +148,14 @@ export function createBooks({ db, clock }) {
     return intent;
   }
 
+  // The lock waits for changes that have a number but are not committed, so that none is skipped.
+  const changesAfter = (changeSeq) =>
+    db.transaction().execute(async (trx) => {
+      await sql`lock table provider_intents in share mode`.execute(trx);
+      const changed = trx.selectFrom(TABLE).selectAll().where("changeSeq", ">", changeSeq);
+      return changed.orderBy("changeSeq").limit(CHANGES_A_PAGE).execute();
+    });
+
   return {
     get,
     bySecret,
@@ -160,13 +168,6 @@ export function createBooks({ db, clock }) {
     refund,
     decideDispute,
     detachMethod,
-    changesAfter: (changeSeq) =>
-      db
-        .selectFrom(TABLE)
-        .selectAll()
-        .where("changeSeq", ">", changeSeq)
-        .orderBy("changeSeq")
-        .limit(CHANGES_A_PAGE)
-        .execute(),
+    changesAfter,
   };
 }

@@ -12,14 +12,15 @@ export const STATUSES = {
   retired: pill("finished", "Retired"),
   ended: pill("finished", "Ended"),
   live: pill("live", "Live"),
-  processing: pill("waiting", "Processing"),
+  open: pill("finished", "Not paid yet"),
   unanswered: pill("waiting", "Unanswered"),
   answered: pill("finished", "Answered"),
   today: pill("accepted", "Today"),
   overdue: pill("failed", "Overdue"),
   unpaid: pill("failed", "Unpaid"),
-  reversed: pill("failed", "Reversed"),
   slow_debit: pill("failed", "Slow debit"),
+  unsettled: pill("failed", "Unsettled"),
+  unrecorded: pill("failed", "Unrecorded"),
   new: pill("live", "New"),
   changed: pill("accepted", "Changed"),
   unchanged: pill("finished", "Unchanged"),
@@ -38,7 +39,12 @@ export const LINK_PILLS = { none: pill("finished", "Not linked"), ...APP_LINK_PI
 export const FLAG_CAUSES = {
   unpaid: "A monthly charge failed three times.",
   reversed: "A payment was reversed after it succeeded, and is owed again.",
-  slow_debit: "The upfront bank debit has been processing for over seven days.",
+  slow_debit: "A bank debit has been processing for over seven days.",
+  unsettled: "A payment or refund should have settled over a day ago. Look it up at the provider.",
+  refund_failed:
+    "A refund failed, and the customer is still owed it. Refund it again, or pay it another way and clear the flag.",
+  unrecorded:
+    "The provider had a payment or refund that our records lacked, as after a restore. It is now listed. Check that the subscription is up to date.",
   overdue: "The car was not back by its return date.",
 };
 

@@ -1,5 +1,6 @@
 // What the provider tells us unasked. A report only says which intent to look at. Its state is
 // fetched afresh, so late, repeated and reordered reports are harmless.
+import { sql } from "kysely";
 import { DAY, HOUR, later } from "../../clock.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { ID_PATTERN } from "../../http/schema.js";
@@ -33,8 +34,9 @@ async function noteChanges(ctx, changes) {
   const behind = known.filter(
     ({ key, providerStatus }) => latest.get(key).status !== providerStatus,
   );
-  for (const { id } of behind)
-    await updateRow(ctx.db, "payments", id, { checkAt: ctx.clock.now() });
+  // The new revision keeps an older answer that is still on its way from putting the check off.
+  const due = { checkAt: ctx.clock.now(), revision: sql`revision + 1` };
+  for (const { id } of behind) await updateRow(ctx.db, "payments", id, due);
   for (const { key } of known) latest.delete(key);
   const unknown = [...latest.values()].filter(({ amountCents }) => amountCents > 0);
   if (unknown.length > 0) await noteUnknown(ctx, unknown);

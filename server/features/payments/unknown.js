@@ -74,9 +74,9 @@ async function adopt(ctx, key, intent) {
   });
 }
 
-function keepUnknown(ctx, { id, key, providerRef, createdAt }, intent) {
-  const mayBePlaced = providerRef && (!intent || readKey(key));
-  const tryAgain = mayBePlaced && ctx.clock.now() - createdAt < KEEP_TRYING_MS;
+function keepUnknown(ctx, { id, key, providerRef, createdAt, closedAt }, intent) {
+  const mayBePlaced = readKey(key) && ctx.clock.now() - createdAt < KEEP_TRYING_MS;
+  const tryAgain = providerRef && (mayBePlaced || (!intent && !closedAt));
   const customer = ID_PATTERN.test(intent?.customerKey) && intent.customerKey;
   return ctx.db
     .updateTable("unknownPayments")

@@ -20,11 +20,12 @@ async function settleDebt(ctx, trx, change) {
   if (bill.status === "owed") return billPaid(ctx, trx, change);
 }
 
-/** Both can only follow a restore: a key that was used for another amount, or a try that we lack. */
+/** Flags what was done without our books knowing, as before a restore, and charges the right amount. */
 async function handleUnrecorded(ctx, trx, { payment, before, bill, subscription, user }) {
   const otherAmount = payment.amountCents !== before.amountCents;
   const adopted = before.status === "failed" && before.providerStatus === "new";
-  if ((otherAmount || adopted) && payment.status !== "failed") {
+  const refundedUnasked = !before.refundDue && payment.providerStatus.startsWith("refund");
+  if ((otherAmount || adopted || refundedUnasked) && payment.status !== "failed") {
     await raiseFlag(trx, subscription, "unrecorded");
   }
   if (otherAmount && bill && !before.refundDue && !before.inSheet && before.status === "pending") {
