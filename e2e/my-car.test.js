@@ -120,4 +120,12 @@ test("Roadside Help shares the position, and works with location denied", async 
   await tile(page, "Roadside Help").click();
   assert.deepEqual(await request("Share my location"), [41.9, -87.7, "Flat tire, I-90 exit 45"]);
   await seen(page, "We have your location");
+
+  await page.context().setGeolocation({ latitude: 42.3, longitude: -87.9, accuracy: 1609 });
+  await page.keyboard.press("Escape");
+  await tile(page, "Roadside Help").click();
+  assert.deepEqual((await request("Share my location")).slice(0, 2), [42.3, -87.9]);
+  await page.reload();
+  await seen(page, /only within about 1.0 mi/);
+  await review(page, "my-car-roadside");
 });

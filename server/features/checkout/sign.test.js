@@ -112,3 +112,17 @@ test("someone who paid unheard before new terms is not told to sign again", asyn
   await customer.refused("409 wrong_state", "POST", `${path}/payment-intent`);
   assert.equal((await customer.get(path)).state, "paid");
 });
+
+test("terms that the signed copy could not print are refused, naming the character", async () => {
+  for (const [text, named] of [
+    ["Fine.\n租车", /“租” \(U\+79DF\), on line 2/],
+    ["שלום", /“ש”/],
+    ["\uf0b7 A bullet from Word", /U\+F0B7/],
+  ]) {
+    assert.match(
+      (await server.staff.send("POST", "/staff/terms", { text })).body.error.message,
+      named,
+    );
+  }
+  await publish("•\tNguyễn’s “Łódź” § 1 — 5 €");
+});

@@ -1,18 +1,15 @@
 // Runs in a worker thread.
 import { buffer } from "node:stream/consumers";
-import { fileURLToPath } from "node:url";
 import PDFDocument from "pdfkit";
 import { contractParagraphs } from "../../../rules/contract-text.js";
 import { signatureBounds, strokePath } from "../../../rules/signature.js";
 import { inZone } from "../../clock.js";
-
-// The built-in fonts drop letters such as ễ and Ł.
-const font = (name) => fileURLToPath(import.meta.resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
-const REGULAR = font("DejaVuSans");
-const BOLD = font("DejaVuSans-Bold");
+import { BOLD, REGULAR } from "./fonts.js";
 
 const MARGIN = 60;
 const PAD = { width: 260, height: 80 };
+// Ink is shrunk to fit, but never drawn larger than it was signed.
+const POINTS_A_PIXEL = 0.75;
 const SIGNATURE_BLOCK_HEIGHT = 220;
 const HEADING_BLOCK_HEIGHT = 55;
 
@@ -25,7 +22,7 @@ function keepTogether(doc, height) {
 const PIECES = /.{1,500}$|.{1,498}\S (?=\S)|.{1,500}/gsu;
 
 function write(doc, text, options) {
-  const pieces = text.match(PIECES);
+  const pieces = text.replaceAll("\t", " ").match(PIECES);
   pieces.forEach((piece, at) => doc.text(piece, { ...options, continued: at < pieces.length - 1 }));
   return doc;
 }
@@ -40,7 +37,7 @@ function drawText(doc, text) {
 
 function drawStrokes(doc, strokes) {
   const bounds = signatureBounds(strokes);
-  const scale = Math.min(PAD.width / bounds.width, PAD.height / bounds.height);
+  const scale = Math.min(POINTS_A_PIXEL, PAD.width / bounds.width, PAD.height / bounds.height);
   const place = ({ x, y }) => ({
     x: (MARGIN + (x - bounds.x) * scale).toFixed(2),
     y: (doc.y + (y - bounds.y) * scale).toFixed(2),

@@ -3,7 +3,8 @@ import { isSampleTerms } from "../../../rules/contract-text.js";
 import { insertRow } from "../../db/rows.js";
 import { requireUnchanged } from "../../db/stale.js";
 import { lockName } from "../../db/transaction.js";
-import { conflict } from "../../errors.js";
+import { conflict, invalid } from "../../errors.js";
+import { firstUndrawable } from "./fonts.js";
 
 export const currentTerms = (db) =>
   db.selectFrom("terms").selectAll().orderBy("version", "desc").limit(1).executeTakeFirstOrThrow();
@@ -18,11 +19,23 @@ export async function requireOwnTerms({ config }, db) {
   }
 }
 
+async function requireDrawable(text) {
+  const character = await firstUndrawable(text);
+  if (!character) return;
+  const code = character.codePointAt(0).toString(16).toUpperCase().padStart(4, "0");
+  const line = text.slice(0, text.indexOf(character)).split("\n").length;
+  throw invalid(
+    "text",
+    `The signed copy cannot print “${character}” (U+${code}), on line ${line}.`,
+  );
+}
+
 /** Answers the new version, or nothing when this repeats a call that has published it. */
 export async function addTerms(ctx, trx, { text, seen }) {
   await lockName(trx, "terms");
   const current = await currentTerms(trx);
   const tidy = text.replace(/\r\n?/g, "\n").trim();
+  await requireDrawable(tidy);
   if (seen && tidy === current.text) return undefined;
   requireUnchanged({ termsVersion: String(current.version) }, seen);
   const version = current.version + 1;
