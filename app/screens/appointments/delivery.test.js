@@ -70,3 +70,13 @@ test("a missed appointment asks for another time", async () => {
   await press("Rebook pickup");
   await screen.findByRole("button", { name: "Book pickup" });
 });
+
+test("a car whose lot has been retired is booked at another", async () => {
+  const subscription = await reach("paid");
+  subscription.vehicle = { ...subscription.vehicle, lotId: "retired" };
+  await renderApp(`/delivery/${subscription.id}`);
+  await expectText("9:00 AM");
+  await press("Book pickup");
+  await screen.findByLabelText("Scheduled: current");
+  expect(fake.world.lots.map(({ id }) => id)).toContain(subscription.appointments[0].lotId);
+});
