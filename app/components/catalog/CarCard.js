@@ -34,7 +34,9 @@ function CarCard({
         style={styles.link}
       >
         <CarPhoto photo={vehicle.photos[0]}>
-          <View style={styles.flags}>{vehicle.driverOffer && <DriverBadge small />}</View>
+          <View style={styles.flags}>
+            {vehicle.driverOffer && <DriverBadge small locked={Boolean(vehicle.own)} />}
+          </View>
         </CarPhoto>
         <View style={styles.body}>
           {vehicle.status !== "available" && (

@@ -22,7 +22,7 @@ export default function CarTitle({
   name,
   city,
   pickup,
-  vehicle: { trim, lotName, driverOffer, monthlyCents, shownMonthlyCents },
+  vehicle: { own, trim, lotName, driverOffer, monthlyCents, shownMonthlyCents },
 }) {
   const room = useWordRoom(140);
   return (
@@ -44,7 +44,7 @@ export default function CarTitle({
       </View>
       {driverOffer && (
         <View style={styles.row}>
-          <DriverBadge style={styles.badge} />
+          <DriverBadge locked={Boolean(own)} style={styles.badge} />
           <AppText variant="support" color={colors.text}>
             You save {formatMoney(monthlyCents - shownMonthlyCents)} a month
           </AppText>

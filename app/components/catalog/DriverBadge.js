@@ -3,7 +3,12 @@ import { colors, radii, space } from "../../constants/theme";
 import AppText from "../AppText";
 import Icon from "../Icon";
 
-export default function DriverBadge({ label = "Driver offer", small = false, style }) {
+export default function DriverBadge({
+  locked = false,
+  label = locked ? "Price locked" : "Driver offer",
+  small = false,
+  style,
+}) {
   return (
     <View style={[styles.flag, style]}>
       <Icon name="pricetag" size={12} />

@@ -27,7 +27,7 @@ function paymentFigure(subscription) {
   }
   if (!nextChargeDate) {
     return overdue
-      ? { label: "Extra days", value: formatMoney(overdue.cents), note: "billed on return" }
+      ? { label: "Extra days", value: formatMoney(overdue.cents), note: "so far" }
       : { label: "Monthly bills", value: "Finished", note: "no new ones are coming" };
   }
   const isLast = !overdue && returnDate && returnDate <= nextChargeDate;
@@ -44,17 +44,23 @@ function odometerNote({ startDate, returnedOn, endReason }) {
   return startDate ? "at handover" : "as listed";
 }
 
+function pillOf(subscription) {
+  const { state, upfrontStatus, overdue, endReason } = subscription;
+  if (overdue) return { tone: "failed", label: "Overdue" };
+  if (endReason) return { tone: "finished", label: "Ended" };
+  if (state === "paid" && upfrontStatus === "owed") return { tone: "failed", label: "Fee owed" };
+  return {
+    status: state === "paid" && upfrontStatus !== "paid" ? "signed" : statusOf(subscription),
+  };
+}
+
 /** The car, over its next payment and its mileage. */
 export default function CarSummary({ subscription }) {
   const { vehicle, odometer } = subscription;
   return (
     <Card>
       <CarPhoto photo={vehicle.photos[0]} width={600} style={styles.photo}>
-        <StatusPill
-          status={statusOf(subscription)}
-          label={subscription.endReason ? "Ended" : undefined}
-          style={styles.status}
-        />
+        <StatusPill {...pillOf(subscription)} style={styles.status} />
       </CarPhoto>
       <AppText variant="heading" level={2}>
         {vehicleName(vehicle)}

@@ -8,9 +8,10 @@ import AlertPermission from "../../components/notifications/AlertPermission";
 import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
+import DebtBanner from "../../components/subscriptions/DebtBanner";
 import { useMe } from "../../hooks/accounts/me";
 import { useAlertPermission } from "../../hooks/notifications/notifications";
-import { useLiveSubscription } from "../../hooks/subscriptions/subscriptions";
+import { useLiveSubscription, useStanding } from "../../hooks/subscriptions/subscriptions";
 import { goTo } from "../../routing/navigate";
 import { ROUTES } from "../../routing/routes";
 import BookingStep from "./BookingStep";
@@ -19,6 +20,7 @@ const { title } = ROUTES.Delivery;
 
 export default function DeliveryScreen({ route: { params } }) {
   const query = useLiveSubscription();
+  const money = useStanding().data?.money;
   const [changing, setChanging] = useState(Boolean(params.change));
   const permission = useAlertPermission();
   const wantsAlerts = useMe().data?.notifyOnDevice;
@@ -57,6 +59,7 @@ export default function DeliveryScreen({ route: { params } }) {
       footer={<Button label="Go to My Car" onPress={() => goTo("MyCar")} />}
       onRefresh={query.refetch}
     >
+      {money && <DebtBanner money={money} />}
       <QueryState query={query}>{renderStatus}</QueryState>
       {state === "scheduled" && wantsAlerts && permission.status === "ask" && (
         <AlertPermission permission={permission} />

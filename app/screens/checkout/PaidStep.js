@@ -34,7 +34,7 @@ export default function PaidStep({ subscription }) {
   return (
     <CheckoutFrame
       title={subscription.upfrontStatus === "paid" ? "Signed and paid" : "Signed"}
-      step="delivery"
+      step={subscription.upfrontStatus === "owed" ? "pay" : "delivery"}
       footer={<Button {...nextStep(subscription)} />}
     >
       <Verdict {...verdictOf(subscription)} />

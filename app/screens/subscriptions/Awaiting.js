@@ -15,7 +15,11 @@ export default function Awaiting({ subscription }) {
         look="accent"
         icon="calendar-outline"
         title="Choose pickup or delivery"
-        message="It's the last step before you drive."
+        message={
+          subscription.upfrontStatus === "owed"
+            ? "We hand the car over once the fee is paid."
+            : "It's the last step before you drive."
+        }
         onPress={() => arrange()}
       />
     ) : (
