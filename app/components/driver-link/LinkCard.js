@@ -8,7 +8,7 @@ import StatusPill from "../StatusPill";
 import { LINK_PILLS } from "./linkStatuses";
 
 /** The link's status and account, over its buttons. `link` is missing while it loads. */
-export default function LinkCard({ status, link, partnerName, oneRow, children }) {
+export default function LinkCard({ status, link, partnerName, timeZone, oneRow, children }) {
   const active = status === "active";
   return (
     <Card style={oneRow && styles.oneRow}>
@@ -28,7 +28,7 @@ export default function LinkCard({ status, link, partnerName, oneRow, children }
           {link?.verifiedAt && (
             <AppText variant="caption">
               {link.accountName}
-              {"\n"}Last verified {formatInstant(link.verifiedAt)}
+              {"\n"}Last verified {formatInstant(link.verifiedAt, timeZone)}
             </AppText>
           )}
         </View>

@@ -7,7 +7,7 @@ import QueryState from "../QueryState";
 import ShowMore from "../ShowMore";
 import { LINK_PILLS } from "./linkStatuses";
 
-function Event({ event, partnerName, last }) {
+function Event({ event, partnerName, timeZone, last }) {
   const { tone, label } = LINK_PILLS[event.status];
   return (
     <View role="listitem" style={styles.event}>
@@ -19,7 +19,7 @@ function Event({ event, partnerName, last }) {
         <AppText variant="strong">{label}</AppText>
         <AppText>{linkEventText(event, partnerName)}</AppText>
         <AppText variant="caption">
-          {formatInstant(event.createdAt)} · {event.accountName}
+          {formatInstant(event.createdAt, timeZone)} · {event.accountName}
         </AppText>
       </View>
     </View>
@@ -27,7 +27,7 @@ function Event({ event, partnerName, last }) {
 }
 
 /** Every change to the link, newest first. */
-export default function LinkHistory({ query, partnerName }) {
+export default function LinkHistory({ query, partnerName, timeZone }) {
   return (
     <QueryState query={query}>
       {({ items }) => (
@@ -38,6 +38,7 @@ export default function LinkHistory({ query, partnerName }) {
                 key={event.id}
                 event={event}
                 partnerName={partnerName}
+                timeZone={timeZone}
                 last={event === items.at(-1)}
               />
             ))}

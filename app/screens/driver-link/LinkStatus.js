@@ -7,6 +7,7 @@ import LinkHistory from "../../components/driver-link/LinkHistory";
 import UnlinkEffects from "../../components/driver-link/UnlinkEffects";
 import Notice from "../../components/Notice";
 import Sheet from "../../components/Sheet";
+import { useCurrentMarket } from "../../hooks/catalog/markets";
 import useWide from "../../hooks/device/useWide";
 import {
   useCheckLink,
@@ -23,6 +24,7 @@ const History = (props) => <LinkHistory query={useLinkHistory()} {...props} />;
 
 /** The part of Offers about a link that the user has or had: its state, history and controls. */
 export default function LinkStatus({ status, partnerName }) {
+  const timeZone = useCurrentMarket().market?.timeZone;
   const query = useDriverLink();
   const link = query.data;
   const check = useCheckLink();
@@ -38,10 +40,11 @@ export default function LinkStatus({ status, partnerName }) {
       {link?.lapsesAt && (
         <Notice
           title={`We can't reach ${partnerName} just now`}
-          message={`Your driver prices still apply. They pause on ${formatInstant(link.lapsesAt)} if we can't verify you by then.`}
+          message={`Your driver prices still apply. They pause on ${formatInstant(link.lapsesAt, timeZone)} if we can't verify you by then.`}
         />
       )}
       <LinkCard
+        timeZone={timeZone}
         oneRow={wide && isLive(status)}
         status={status}
         link={link}
@@ -54,7 +57,7 @@ export default function LinkStatus({ status, partnerName }) {
         {isLive(status) && <Action label="Unlink" busy={unlink.busy} onPress={unlink.run} />}
       </LinkCard>
       <Sheet visible={historyOpen} title="Link history" onClose={() => setHistoryOpen(false)}>
-        <History partnerName={partnerName} />
+        <History timeZone={timeZone} partnerName={partnerName} />
       </Sheet>
     </>
   );
