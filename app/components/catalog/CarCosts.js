@@ -1,10 +1,14 @@
 import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { colors } from "../../constants/theme";
+import { upfrontLine } from "../../utils/standingWords";
 import PriceSummary from "../PriceSummary";
 
+const FEE_NOTE =
+  "A one-time upfront fee, paid after you sign. It isn't your first month, and it doesn't come back when you return the car.";
+
 export default function CarCosts({
-  vehicle: { upfrontCents, monthlyCents, shownMonthlyCents, driverOffer, firstChargeEstimate },
+  vehicle: { own, upfrontCents, monthlyCents, shownMonthlyCents, driverOffer, firstChargeEstimate },
 }) {
   const estimate = firstChargeEstimate ? `, around ${formatDay(firstChargeEstimate)}` : "";
   const rows = [
@@ -17,13 +21,11 @@ export default function CarCosts({
     {
       label: "Every month",
       value: formatMoney(shownMonthlyCents),
-      note: `First charged one month after you get the car${estimate}.`,
+      note: !own?.startDate && `First charged one month after you get the car${estimate}.`,
     },
   ];
-  const total = {
-    label: "Due today",
-    value: formatMoney(upfrontCents),
-    note: "A one-time upfront fee, paid after you sign. It isn't your first month, and it doesn't come back when you return the car.",
-  };
+  const total = own
+    ? upfrontLine(own)
+    : { label: "Due today", value: formatMoney(upfrontCents), note: upfrontCents > 0 && FEE_NOTE };
   return <PriceSummary title="What you pay" rows={rows} total={total} />;
 }

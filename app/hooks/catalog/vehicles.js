@@ -1,4 +1,4 @@
-import { asOwnCar } from "../../../rules/standing";
+import { asOwnCar } from "../../../rules/own-car";
 import { api } from "../../api";
 import { isNotFound } from "../../api/ApiError";
 import { queryClient, refreshQueries } from "../../stores/queryCache";

@@ -17,12 +17,13 @@ create function fuel_kind(fuel text) returns text language sql immutable
   end;
 alter table vehicles add fuel_kind text generated always as (fuel_kind(fuel)) stored;
 
--- What shoppers search: no VIN and no plate. "CR-V" is also kept as "crv".
+-- What shoppers search: no VIN and no plate. "CR-V" is also kept as "crv". The cut keeps the
+-- words within what an index entry can hold.
 create function name_words(year integer, make text, model text, level text) returns tsvector
   language sql immutable
-  return array_to_tsvector(search_words(
+  return array_to_tsvector(search_words(left(normalize(
     year::text || ' ' || make || ' ' || model || ' ' || coalesce(level, '')
-    || ' ' || translate(make || ' ' || model, '-.', '')));
+    || ' ' || translate(make || ' ' || model, '-.', ''), nfkd), 400)));
 alter table vehicles add name_words tsvector
   generated always as (name_words(year, make, model, "trim")) stored;
 

@@ -30,16 +30,30 @@ const VALUE_TYPES = {
   count: "integer",
 };
 
+// No index orders a search's matches. They are read once, to be both counted and sorted.
+const searched = (db, cars, by) => ({
+  query: db.with(
+    (cte) => cte("matches").materialized(),
+    () => cars.select(by),
+  ),
+  cars: db.selectFrom("matches"),
+  revision: sql`(select ${REVISION} from vehicles where vehicles.seq = matches.seq)`,
+});
+
 function pageQuery(db, { driverLinked, driverOffer, direction }, slots) {
   const { count, afterPrice, afterSeq, ...filters } = slots;
-  const cars = availableVehicles(db, { ...filters, driverOffer }, driverLinked);
+  const available = availableVehicles(db, { ...filters, driverOffer }, driverLinked);
   const by = [shownPriceColumn(driverLinked), "seq"];
+  const { query, cars, revision } =
+    filters.q || filters.fuel || filters.minSeats
+      ? searched(db, available, by)
+      : { query: db, cars: available, revision: REVISION };
   const page = rowsAfter(
-    cars.select(sql`array[${sql.join(by.map(sql.ref))}, ${REVISION}]`.as("car")),
+    cars.select(sql`array[${sql.join(by.map(sql.ref))}, ${revision}]`.as("car")),
     { after: afterSeq && [afterPrice, afterSeq], count, by, direction },
   );
   const lots = db.selectFrom("lots").where("marketId", "=", filters.marketId);
-  return db.selectNoFrom([
+  return query.selectNoFrom([
     sql`to_json(array${page})`.as("cars"),
     cars.select(sql`count(*)`.as("count")).as("total"),
     lots.select(sql`sum(${REVISION})`.as("sum")).as("lots"),

@@ -84,6 +84,23 @@ test("a search matches the starts of a car's name words, and nothing private", a
   }
 });
 
+test("a search pages by the viewer's price, and shows a change to a car at once", async () => {
+  const driver = await server.linked();
+  const toyotas = (await driver.all("/vehicles?marketId=houston&sort=price_desc")).filter(
+    ({ make }) => make === "Toyota",
+  );
+  const search = "/vehicles?marketId=houston&q=toyota&sort=price_desc&limit=4";
+  const first = await driver.get(search);
+  const second = await driver.get(`${search}&cursor=${first.nextCursor}`);
+  assert.deepEqual([...first.items, ...second.items], toyotas);
+
+  const longest = (from, length) =>
+    String.fromCodePoint(...Array.from({ length }, (_, place) => from + place * 29));
+  const names = { model: longest(0xac01, 120), trim: longest(0xc001, 80) };
+  await staff.patch(`/staff/vehicles/${toyotas[0].id}`, names);
+  assert.deepEqual((await driver.get(search)).items[0], { ...toyotas[0], ...names });
+});
+
 test("fuel and seats narrow the cars, their count and each lot's", async () => {
   const before = await guest.all("/vehicles?marketId=denver");
   const civic = before.find(({ model }) => model === "Civic");
