@@ -1,13 +1,45 @@
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
+import { sql } from "kysely";
 import { openDemoClock } from "../demo/clock.js";
-import { connect } from "../server/db/connect.js";
-import { freePort, launch, startCommand, waitUntilServing } from "../server/testing/command.js";
+import { DEMO_SCHEMA } from "../demo/schema.js";
+import { later, MINUTE } from "../server/clock.js";
+import { writeBackup } from "../server/db/backup.js";
+import { connect, withoutTimeouts } from "../server/db/connect.js";
+import { migrate, SERVER_SCHEMA } from "../server/db/migrate.js";
+import { restoreBackup } from "../server/db/restore.js";
+import {
+  freePort,
+  launch,
+  scratchFolder,
+  startCommand,
+  waitUntilServing,
+} from "../server/testing/command.js";
 import { startPostgres } from "../server/testing/postgres.js";
 import { TEST_ENV } from "../server/testing/server.js";
 
 const STAND_IN = fileURLToPath(new URL("stand-in.js", import.meta.url));
 const FAULT_RATE = 0.03;
 const QUIET = { warn() {} };
+
+export const postJson = (url, body) =>
+  fetch(url, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify(body),
+  }).then((response) => response.json());
+
+/** The provider's books and clock, which no restore of ours touches. */
+async function openProviderDatabase(ours, ourUrl) {
+  await sql`create database provider`.execute(ours);
+  const databaseUrl = new URL("provider", ourUrl).href;
+  const { db } = await connect({ databaseUrl }, QUIET);
+  await migrate(db, DEMO_SCHEMA);
+  const state = await ours.selectFrom("demoState").selectAll().executeTakeFirstOrThrow();
+  await db.insertInto("demoState").values(state).execute();
+  return { db, databaseUrl, clock: await openDemoClock(db, databaseUrl) };
+}
 
 /** PostgreSQL, three servers and the two stand-ins, each a process on loopback that can be hurt. */
 export async function startCluster({ seed, breakIdempotency }) {
@@ -33,41 +65,66 @@ export async function startCluster({ seed, breakIdempotency }) {
     PARTNER_TIMEOUT_MS: "600",
   };
   const tally = {};
-  const count = (what) => (tally[what] = (tally[what] ?? 0) + 1);
+  const count = (what, times = 1) => void (tally[what] = (tally[what] ?? 0) + times);
 
   const startServer = (origin) => startCommand({ ...env, PORT: new URL(origin).port });
-  const servers = await Promise.all(origins.map(startServer));
-
-  const startStandIns = (faultRate) =>
-    Promise.all(
-      Object.entries({ payments, partner }).map(async ([kind, origin]) => {
-        const standIn = launch([STAND_IN, kind], {
-          ...env,
-          PORT: new URL(origin).port,
-          SEED: seed,
-          FAULT_RATE: faultRate,
-          SERVERS: origins.join(),
-          FORGET_KEYS: breakIdempotency ? "yes" : "",
-        });
-        await waitUntilServing(standIn, `${origin}/health`);
-        return standIn;
-      }),
-    );
-  const standIns = await startStandIns(FAULT_RATE);
+  let servers = await Promise.all(origins.map(startServer));
 
   const { db } = await connect({ databaseUrl: postgres.url }, QUIET);
+  const clock = await openDemoClock(db, postgres.url);
+  const provider = await openProviderDatabase(db, postgres.url);
+
+  async function startStandIn(kind, origin, DATABASE_URL) {
+    const standIn = launch([STAND_IN, kind], {
+      ...env,
+      DATABASE_URL,
+      PORT: new URL(origin).port,
+      SEED: seed,
+      SERVERS: origins.join(),
+      FORGET_KEYS: breakIdempotency ? "yes" : "",
+    });
+    await waitUntilServing(standIn, `${origin}/health`);
+  }
+  await Promise.all([
+    startStandIn("payments", payments, provider.databaseUrl),
+    startStandIn("partner", partner, postgres.url),
+  ]);
+  const setMoods = (mood) =>
+    Promise.all([payments, partner].map((origin) => postJson(`${origin}/mood`, mood)));
+  await setMoods({ faultRate: FAULT_RATE });
+
+  async function kill(server) {
+    if (!server.isRunning())
+      throw new Error(`A server ended by itself:\n${(await server.ended).output}`);
+    await server.stop("SIGKILL");
+  }
+
+  // Straight in the databases, so that the three servers' sweeps race for the work that falls due.
+  async function moveClock(milliseconds) {
+    const target = later(clock.now(), milliseconds);
+    for (const each of [provider.clock, clock]) {
+      while (each.now() < target) await each.moveTo(target).catch(() => sleep(100));
+    }
+  }
+
+  const backup = path.join(scratchFolder(), "backup");
+  const atLength = (work) => withoutTimeouts({ databaseUrl: postgres.url }, QUIET, work);
+
   return {
     db,
-    clock: await openDemoClock(db, postgres.url),
+    clock,
+    providerDb: provider.db,
     origins,
     standInOrigins: { payments, partner },
     config: { paymentsUrl: env.PAYMENTS_URL, paymentsApiKey: env.PAYMENTS_API_KEY },
     tally,
+    count,
+    moveClock,
+    setOutage: (outage) => postJson(`${payments}/mood`, { outage }),
+    backUp: () => atLength((source) => writeBackup(source, backup)),
 
     async killServer(index) {
-      if (!servers[index].isRunning())
-        throw new Error(`A server ended by itself:\n${(await servers[index].ended).output}`);
-      await servers[index].stop("SIGKILL");
+      await kill(servers[index]);
       count("servers killed with SIGKILL");
       servers[index] = await startServer(origins[index]);
     },
@@ -77,12 +134,24 @@ export async function startCluster({ seed, breakIdempotency }) {
       count("PostgreSQL crashes");
     },
 
+    /** Loses all that happened since `backUp`. Only the time, and the provider, have gone on. */
+    async restore() {
+      await Promise.all(servers.map(kill));
+      await atLength(async (target) => {
+        await sql`drop schema public cascade; create schema public`.execute(target);
+        await restoreBackup(target, backup, () => [SERVER_SCHEMA, DEMO_SCHEMA]);
+      });
+      await moveClock(MINUTE);
+      servers = await Promise.all(origins.map(startServer));
+      count("restores");
+    },
+
+    /** Leaves only the first server, so that its sweep's end is the end of all work. */
     async stopFaults() {
-      for (const standIn of standIns) {
-        const { output } = await standIn.stop("SIGKILL");
-        for (const [, fault] of output.matchAll(/^fault: (.*)$/gm)) count(fault);
+      await Promise.all(servers.slice(1).map(kill));
+      for (const faults of await setMoods({ faultRate: 0, servers: [origins[0]] })) {
+        for (const [fault, times] of Object.entries(faults)) count(fault, times);
       }
-      await startStandIns(0);
     },
   };
 }

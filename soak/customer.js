@@ -1,9 +1,8 @@
-import { reversePayment } from "../server/testing/faults.js";
 import { METHODS } from "../server/testing/journeys.js";
+import { createMishaps } from "./mishaps.js";
 
 const STEPS_A_DAY = 14;
-const { good, declined, failsMonthly, goodBank, failingBank } = METHODS;
-const METHOD_MIX = [good, good, good, good, good, declined, failsMonthly, goodBank, failingBank];
+const METHOD_MIX = [...Array(5).fill(METHODS.good), ...Object.values(METHODS)];
 
 /**
  * One customer's year. Each step reads where the subscription stands and takes the next action, as
@@ -12,6 +11,7 @@ const METHOD_MIX = [good, good, good, good, good, declined, failsMonthly, goodBa
 export function createCustomer({ account, dice, days, cluster, anyServer, confirm }) {
   const leavesOn = Math.floor(days * 0.6) + dice.below(days * 0.6);
   let wakesOn = dice.below(days / 6);
+  const mishaps = createMishaps({ account, dice, cluster });
 
   // Each answers for how many days to sleep, or nothing to go on at once.
   const STEPS = {
@@ -36,19 +36,25 @@ export function createCustomer({ account, dice, days, cluster, anyServer, confir
         dice.chance(0.15) && rival(),
       ]);
     },
-    async paid({ server, me, path, subscription }) {
-      if (dice.chance(0.05)) await server.staff.post(`/staff${path}/cancel`);
+    async paid(step) {
+      const { server, me, path, subscription } = step;
+      if (dice.chance(0.08)) await mishaps.dispute(step);
+      if (dice.chance(0.1)) await server.staff.post(`/staff${path}/cancel`);
       else await server.schedule(me, subscription);
     },
-    async scheduled({ server, path }) {
+    async scheduled(step) {
+      const { server, path, subscription } = step;
+      if (subscription.balanceDueCents > 0) return settleUp(step).then(() => 1);
       await server.staff.post(`/staff${path}/handover`);
     },
-    async active({ me, path, subscription, day }) {
+    async active(step) {
+      const { me, path, subscription, day } = step;
       if (day >= leavesOn) {
         await me.post(`${path}/return`, { returnDate: subscription.earliestReturnDate });
         return 1 + dice.below(12);
       }
-      await meddle(me, subscription);
+      await (subscription.balanceDueCents > 0 ? settleUp(step) : mishaps.any(step));
+      await mishaps.decideDisputes();
       return 1 + dice.below(45);
     },
     async returning({ server, me, path }) {
@@ -57,34 +63,37 @@ export function createCustomer({ account, dice, days, cluster, anyServer, confir
     },
     async returned({ me }) {
       if (dice.chance(0.5)) await me.post("/billing/pay");
+      await mishaps.decideDisputes();
       return Infinity;
     },
   };
 
-  async function meddle(me, { balanceDueCents }) {
-    if (balanceDueCents > 0) {
-      const { clientSecret } = await me.post("/payment-method-setups");
-      await Promise.all([confirm(clientSecret, dice.pick(METHOD_MIX)), me.post("/billing/pay")]);
-    } else if (dice.chance(0.02)) {
-      const [latest] = (await me.get("/payments?limit=1")).items;
-      await reversePayment({ ctx: cluster }, latest);
-    } else if (account.partner && dice.chance(0.3)) {
-      const url = `${cluster.standInOrigins.partner}/partner-accounts/${account.partner.email}`;
-      const headers = { "content-type": "application/json" };
-      await fetch(url, { method: "POST", headers, body: JSON.stringify({ status: "revoked" }) });
-    }
+  // Each way of paying races Pay now, and often the end of a dispute too.
+  async function settleUp(step) {
+    const { me } = step;
+    if (dice.chance(0.1)) return mishaps.waive(step);
+    const sheet = dice.pick(["/payment-method-setups", "/billing/payment-intent"]);
+    const { clientSecret } = await me.post(sheet);
+    await Promise.all([
+      confirm(clientSecret, dice.pick(METHOD_MIX)),
+      dice.chance(0.5) && me.post("/billing/pay"),
+      dice.chance(0.3) && mishaps.decideDisputes(),
+    ]);
   }
 
   async function step(day) {
     const server = anyServer();
     const me = server.callerFor(account.token);
     const [subscription] = (await me.get("/subscriptions?limit=1")).items;
+    if (subscription?.state === "cancelled") await mishaps.decideDisputes();
     const act = STEPS[subscription?.state] ?? STEPS.none;
     return act({ server, me, subscription, day, path: `/subscriptions/${subscription?.id}` });
   }
 
   return {
     isAwake: (day) => wakesOn <= day,
+    /** A restore can undo a return, which is then made again. */
+    wakeIfGone: () => wakesOn === Infinity && (wakesOn = 0),
     async live(day) {
       for (let steps = 0; steps < STEPS_A_DAY; steps += 1) {
         const sleep = await step(day).catch(() => undefined);

@@ -2,19 +2,23 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import pMap from "p-map";
-import { DAY, HOUR, later, MINUTE } from "../server/clock.js";
+import { DAY, HOUR, MINUTE } from "../server/clock.js";
+import { readFeedSoon } from "../server/features/payments/reports.js";
 import { createJourneys } from "../server/testing/journeys.js";
 import { addCars } from "../server/testing/large-fleet.js";
 import { seededDice } from "../server/testing/random.js";
 import { journeysAt } from "../server/testing/server.js";
-import { audit } from "./audit.js";
+import { audit, UNSETTLED } from "./audit.js";
 import { startCluster } from "./cluster.js";
 import { createCustomer } from "./customer.js";
 
 const SIZES = {
-  full: { customers: 1100, days: 365, kills: 120, crashes: 5, atLeast: 1000 },
-  short: { customers: 60, days: 90, kills: 9, crashes: 1, atLeast: 45 },
+  full: { customers: 1100, days: 365, kills: 120, crashes: 5, restores: 3, outages: 4 },
+  short: { customers: 60, days: 90, kills: 9, crashes: 1, restores: 1, outages: 1 },
 };
+const SHARE_HANDED_OVER = 0.75;
+const DAYS_LOST = 10;
+const OUTAGE_DAYS = 3;
 const TIME_LIMIT_MS = HOUR;
 const MARKETS = ["boston", "chicago", "denver", "seattle"];
 
@@ -22,10 +26,22 @@ const { values: options } = parseArgs({
   options: {
     seed: { type: "string", default: "1" },
     short: { type: "boolean" },
+    customers: { type: "string" },
+    days: { type: "string" },
     "break-idempotency": { type: "boolean" },
   },
 });
-const size = SIZES[options.short ? "short" : "full"];
+const preset = SIZES[options.short ? "short" : "full"];
+const days = Number(options.days ?? preset.days);
+// A run of other length has its faults as far apart.
+const scaled = Object.entries(preset).map(([name, count]) => [
+  name,
+  Math.ceil((count * days) / preset.days),
+]);
+const size = {
+  ...Object.fromEntries(scaled),
+  customers: Number(options.customers ?? preset.customers),
+};
 const seed = Number(options.seed);
 const dice = seededDice(seed);
 const startedAt = Date.now();
@@ -35,7 +51,7 @@ setTimeout(() => {
 }, TIME_LIMIT_MS);
 
 const cluster = await startCluster({ seed, breakIdempotency: options["break-idempotency"] });
-const { db, clock } = cluster;
+const { db, clock, moveClock } = cluster;
 const servers = await Promise.all(cluster.origins.map(journeysAt));
 const anyServer = () => dice.pick(servers);
 const { confirm } = createJourneys(cluster.standInOrigins.payments);
@@ -47,12 +63,6 @@ async function enrol(index) {
   const account = index % 9 === 0 ? await server.linked(approved).catch(() => approved) : approved;
   const own = seededDice(seed * 10_000 + index);
   return createCustomer({ account, dice: own, days: size.days, cluster, anyServer, confirm });
-}
-
-// Straight in the database, so that the three servers' sweeps race for the work that falls due.
-async function moveClock(milliseconds) {
-  const target = later(clock.now(), milliseconds);
-  while (clock.now() < target) await clock.moveTo(target).catch(() => sleep(100));
 }
 
 /** True on `times` evenly spread days of the run. */
@@ -76,6 +86,23 @@ async function liveThrough(day, customers) {
   ]);
 }
 
+async function loseData(day, customers) {
+  if (onSpreadDay(day, size.restores)) await cluster.backUp();
+  if (day < DAYS_LOST || !onSpreadDay(day - DAYS_LOST, size.restores)) return;
+  await cluster.restore();
+  for (const { wakeIfGone } of customers) wakeIfGone();
+}
+
+// Shifted, so that the short run's outage does not fall among the days that its restore loses.
+async function silenceProvider(day) {
+  const since = day + DAYS_LOST;
+  if (onSpreadDay(since, size.outages)) {
+    await cluster.setOutage(true);
+    cluster.count(`provider outages of ${OUTAGE_DAYS} days`);
+  }
+  if (onSpreadDay(since - OUTAGE_DAYS, size.outages)) await cluster.setOutage(false);
+}
+
 const customers = await pMap(Array(size.customers).keys(), enrol, { concurrency: 8 });
 let crashing;
 for (let day = 0; day < size.days; day += 1) {
@@ -88,19 +115,33 @@ for (let day = 0; day < size.days; day += 1) {
     sleep(150),
   ]);
   if (crashes) crashing = false;
+  await loseData(day, customers);
+  await silenceProvider(day);
   if (day % 30 === 29) console.log(`Day ${day + 1} of ${size.days}`);
 }
 
-console.log("Letting the last bills and refunds settle…");
-await cluster.stopFaults();
-for (let day = 0; day < 75; day += 1) {
-  await moveClock(DAY);
-  await servers[0].advance({});
+async function passDays(times, daysAtOnce) {
+  for (let time = 0; time < times; time += 1) {
+    await moveClock(daysAtOnce * DAY);
+    await servers[0].advance({});
+  }
 }
-// Work that the other servers had claimed may still be running.
-await sleep(2000);
-await servers[0].advance({ minutes: 5 });
-const { results, figures } = await audit(db);
+
+console.log("A last outage, then the last bills and refunds settle…");
+await cluster.stopFaults();
+await cluster.setOutage(true);
+await passDays(OUTAGE_DAYS, 1);
+const inOutage = await audit(cluster, [UNSETTLED]);
+await cluster.setOutage(false);
+await passDays(15, 3);
+// The provider settles the last debits on its own time, and its webhooks may still be on their way.
+const settling = cluster.providerDb.selectFrom("providerIntents").select("id");
+while (await settling.where("settlesAt", "<=", clock.now()).executeTakeFirst()) await sleep(100);
+await readFeedSoon(cluster);
+await servers[0].advance({});
+const { results, figures } = await audit(cluster);
+results.push({ ...inOutage.results[0], rule: `${UNSETTLED}, also in the last outage` });
+figures["late payments in the last outage"] = inOutage.figures["late payments"];
 
 const seconds = Math.round((Date.now() - startedAt) / 1000);
 console.table({ ...figures, ...cluster.tally, seed, seconds });
@@ -110,6 +151,7 @@ for (const { rule, breaches } of results) {
   );
   if (breaches.length > 0) console.log(breaches.slice(0, 3));
 }
-const enough = figures["handed over"] >= size.atLeast;
-if (!enough) console.log(`BROKEN  fewer than ${size.atLeast} subscriptions were handed over`);
+const atLeast = Math.ceil(size.customers * SHARE_HANDED_OVER);
+const enough = figures["handed over"] >= atLeast;
+if (!enough) console.log(`BROKEN  fewer than ${atLeast} subscriptions were handed over`);
 process.exit(enough && results.every(({ breaches }) => breaches.length === 0) ? 0 : 1);

@@ -195,6 +195,19 @@ test("a refund that fails later is flagged, and never called made", async () => 
   assert.equal(await providerStatus(server, (await payments())[0]), "succeeded");
 });
 
+test("a refund that was reported as made can still fail, and staff can try it again", async (t) => {
+  const { path, stages, flags, payments } = await reach("paid", METHODS.refundFails);
+  const { refund } = provider;
+  const hasty = async (...given) => ({ ...(await refund(...given)), status: "refunded" });
+  t.mock.method(provider, "refund", hasty, { times: 1 });
+  await staff.post(`/staff${path}/cancel`);
+  assert.deepEqual(await stages(), ["refunded"]);
+  await server.advance({ days: 3 });
+  assert.deepEqual([await stages(), await flags()], [["refund_failed"], ["refund_failed"]]);
+  await staff.post(`/staff/payments/${(await payments())[0].id}/refund`, { reason: "A new card" });
+  assert.deepEqual([await stages(), await flags()], [["refund_pending"], []]);
+});
+
 test("a declined Pay now before the due day starts no retries, and is no debt until then", async () => {
   const returned = await reach("returned", METHODS.failsMonthly);
   const { customer, toChargeDay, stages, flags } = returned;

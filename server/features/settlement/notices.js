@@ -31,6 +31,8 @@ export async function tellOfRefund(ctx, trx, { payment, subscription, user }) {
 
 export async function paymentLate(ctx, trx, { stage, subscriptionId, amountCents }, user) {
   await raiseFlag(trx, { id: subscriptionId }, stage === "processing" ? "slow_debit" : "unsettled");
+  // Its sheet was never handed out, so the customer has paid nothing.
+  if (stage === "open") return;
   const what = stage === "refund_pending" ? "refund" : "payment";
   await notify(ctx, trx, user, {
     kind: "payment_delayed",
