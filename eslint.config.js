@@ -9,6 +9,7 @@ const FEATURE_LAYERS = [
   ["notifications", "uploads"],
   ["catalog", "approval", "payments"],
   ["subscriptions"],
+  ["promotions"],
   ["driver-link", "contracts", "billing", "appointments", "roadside", "chat"],
   ["overview"],
   ["checkout", "fleet", "handover"],

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays } from "../rules/days.js";
+import { formatMoney } from "../rules/money.js";
 import { startWebsite } from "./support/browser.js";
 import { card, confirm, consoleOpener, goTo, link } from "./support/console.js";
 import { review, reviewAndConfirm } from "./support/console-review.js";
@@ -61,43 +62,71 @@ test("revoking frees a disputed partner account and keeps the contract's price",
   assert.equal((await borrower.all("/subscriptions"))[0].monthlyCents, vehicle.driverMonthlyCents);
 });
 
-test("an offer on a filtered set is previewed, set and withdrawn", async (t) => {
-  const suvs = () => server.staff.all("/staff/vehicles?marketId=denver&bodyType=suv");
-  const before = await suvs();
-  const page = await openConsole(t, "/offers");
-  await field(page, "Market").selectOption("Denver");
-  await field(page, "Body type").selectOption("SUV");
-  await page.getByText("Percent", { exact: true }).click();
+test("a promotion is previewed, started, edited beside another agent, and ended", async (t) => {
+  const driver = await server.linked();
+  const hybrids = () => driver.all("/vehicles?marketId=denver&fuel=hybrid");
+  const before = await hybrids();
+  const page = await openConsole(t, "/promotions");
+  await seen(page, "Hybrid savings");
+  await review(page, "promotions");
+  await page.getByRole("link", { name: "New promotion" }).click();
+  await field(page, "Name that drivers see").fill("Spring hybrids");
+  await field(page, "City").selectOption("Denver");
+  await field(page, "Fuel").selectOption("Hybrid");
+  await field(page, "Discount").selectOption("A percentage");
   await field(page, "Percentage off").fill("150");
-  await seen(page, "Enter a percentage above 0 and below 100.");
+  await seen(page, "Enter a percentage from 0.01 to 99.99.");
   await field(page, "Percentage off").fill("25");
-  await seen(page, `${before.length} cars would change`);
-  await review(page, "offers");
-  assert.deepEqual(await suvs(), before);
+  await field(page, "Last day (optional)").fill("2020-03-31");
+  await seen(page, `Drivers pay less on ${before.length} cars`);
+  await button(page, "Save promotion").click();
+  await seen(page, "That day has already passed.");
+  await field(page, "Last day (optional)").fill("2090-03-31");
+  await review(page, "new-promotion");
+  assert.deepEqual(await hybrids(), before);
 
-  await button(page, `Apply to ${before.length} cars`).click();
-  await reviewAndConfirm(page, "Set offer");
-  for (const car of await suvs()) assert.equal(car.driverMonthlyCents, car.monthlyCents * 0.75);
+  await button(page, "Save promotion").click();
+  await seen(page, "Through Mar 31, 2090");
+  for (const car of await hybrids()) assert.equal(car.driverMonthlyCents, car.monthlyCents * 0.75);
+  const [vehicle] = await hybrids();
+  await server.reach("paid", { customer: driver, vehicle });
+  await seen(card(page, "Results"), formatMoney(vehicle.monthlyCents * 0.25));
+  await review(page, "promotion");
 
-  await page.getByText("Withdraw", { exact: true }).click();
-  await button(page, `Withdraw from ${before.length} cars`).click();
-  await reviewAndConfirm(page, "Withdraw offer");
-  assert.ok((await suvs()).every(({ driverOffer }) => !driverOffer));
+  await server.staff.patch(new URL(page.url()).pathname.replace("console", "staff"), {
+    percentOff: 30,
+  });
+  await field(page, "Percentage off").fill("20");
+  await button(page, "Save changes").click();
+  await seen(page, "Now: 30% off");
+  await button(page, "I have seen it").click();
+  await button(page, "Save changes").click();
+  await card(page, "20% off").waitFor();
+
+  await button(page, "End now").click();
+  await reviewAndConfirm(page, "End promotion");
+  await seen(page, "Ended by staff");
+  assert.deepEqual(
+    await hybrids(),
+    before.filter(({ id }) => id !== vehicle.id),
+  );
 });
 
-test("one car's offer is set on its page, and one too large is explained", async (t) => {
+test("one car's offer is set on its page, and a price below it says what to do", async (t) => {
   const [car] = await server.staff.all("/staff/vehicles?marketId=boston&driverOffer=false");
   const page = await openConsole(t, `/cars/${car.id}`);
-  await field(page, "Amount off a month").fill("5000");
+  await field(page, "Driver price (optional)").fill("5000");
+  await button(page, "Save changes").click();
   await seen(page, "must be above zero");
-  await field(page, "Amount off a month").fill("40");
-  await button(page, "Apply to 1 car").waitFor();
+  await field(page, "Driver price (optional)").fill("200");
+  await button(page, "Save changes").click();
+  await seen(card(page, "Staff activity"), "Driver price $200");
+  assert.equal((await server.staff.get(`/staff/vehicles/${car.id}`)).driverMonthlyCents, 200_00);
+
+  await field(page, "Monthly").fill("190");
+  await button(page, "Save changes").click();
+  await seen(page, "Lower or clear that too");
   await review(page, "car");
-  await button(page, "Apply to 1 car").click();
-  await confirm(page, "Set offer");
-  await seen(card(page, "Staff activity"), "Offer set");
-  const changed = await server.staff.get(`/staff/vehicles/${car.id}`);
-  assert.equal(changed.driverMonthlyCents, car.monthlyCents - 40_00);
 });
 
 test("the demo adds a partner account, and moves the clock to a chosen time", async (t) => {

@@ -15,6 +15,8 @@ export const NOTIFICATION_SCREENS = {
   market_live: "Market",
   odometer_corrected: "MyCar",
   payment_delayed: "Payments",
+  offer_ending: "Saved",
+  offer_started: "Saved",
   payment_failed: "Payments",
   payment_refunded: "Payments",
   payment_succeeded: "MyCar",

@@ -3,6 +3,7 @@ import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import { ROUTES } from "./features.js";
 import { createHoldEnder } from "./features/checkout/overdue-holds.js";
+import { createPriceTurner } from "./features/promotions/schedule.js";
 import { createHttpApp } from "./http/http-app.js";
 import { addGate } from "./http/gate.js";
 import { limitCalls } from "./http/rate-limit.js";
@@ -17,7 +18,10 @@ const OPENAPI = {
 };
 
 async function api(app, { ctx, routes }) {
-  addGate(app, ctx, createHoldEnder(ctx));
+  addGate(app, ctx, {
+    endOverdueHolds: createHoldEnder(ctx),
+    turnPrices: createPriceTurner(ctx),
+  });
   await limitCalls(
     app,
     ctx.config,

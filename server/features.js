@@ -27,6 +27,8 @@ import { subscriptionRoutes } from "./features/overview/routes.js";
 import { paymentJobs } from "./features/payments/due.js";
 import { paymentRoutes } from "./features/payments/routes.js";
 import { paymentStaffRoutes } from "./features/payments/staff-routes.js";
+import { promotionJobs } from "./features/promotions/due.js";
+import { promotionStaffRoutes } from "./features/promotions/staff-routes.js";
 import { roadsideRoutes } from "./features/roadside/routes.js";
 import { uploadRoutes } from "./features/uploads/routes.js";
 
@@ -43,6 +45,7 @@ export const ROUTES = [
   paymentRoutes,
   paymentStaffRoutes,
   subscriptionRoutes,
+  promotionStaffRoutes,
   driverLinkRoutes,
   driverLinkStaffRoutes,
   contractRoutes,
@@ -65,6 +68,7 @@ export const JOBS = [
   ...paymentJobs,
   ...billingJobs,
   ...handoverJobs,
+  ...promotionJobs,
   ...driverLinkJobs,
   ...notificationJobs,
 ];

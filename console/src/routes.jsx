@@ -18,7 +18,9 @@ import LotsPage from "./pages/LotsPage.jsx";
 import MarketsPage from "./pages/MarketsPage.jsx";
 import MissingPage from "./pages/MissingPage.jsx";
 import NewCarPage from "./pages/NewCarPage.jsx";
-import OffersPage from "./pages/OffersPage.jsx";
+import NewPromotionPage from "./pages/NewPromotionPage.jsx";
+import PromotionPage from "./pages/PromotionPage.jsx";
+import PromotionsPage from "./pages/PromotionsPage.jsx";
 import PaymentsPage from "./pages/PaymentsPage.jsx";
 import QueuesPage from "./pages/QueuesPage.jsx";
 import SubscriptionPage from "./pages/SubscriptionPage.jsx";
@@ -37,7 +39,9 @@ const PAGES = {
   "subscriptions/:id": SubscriptionPage,
   drivers: DriversPage,
   "drivers/:id": DriverPage,
-  offers: OffersPage,
+  promotions: PromotionsPage,
+  "promotions/new": NewPromotionPage,
+  "promotions/:id": PromotionPage,
   cars: CarsPage,
   "cars/new": NewCarPage,
   "cars/:id": CarPage,

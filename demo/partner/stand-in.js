@@ -10,7 +10,12 @@ const HIDDEN = { schema: { hide: true } };
 const FORM = { schema: { hide: true, body: { type: "object", additionalProperties: s.string } } };
 
 const refuse = (reply, status, error) => reply.status(status).send({ error });
-const profileOf = ({ id, name, status }) => ({ sub: id, name, driver_status: status });
+const profileOf = ({ id, name, email, status }) => ({
+  sub: id,
+  name,
+  email,
+  driver_status: status,
+});
 
 /**
  * A ride-hailing partner for the demo and tests: an OAuth 2.0 server at `config.partnerUrl` with a

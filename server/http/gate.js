@@ -12,6 +12,7 @@ const LOOK_UP = {
     select (select version from catalog_version) as version,
       (select min(hold_expires_at) from subscriptions
         where state in ('draft', 'signed') and debit_since is null) as "nextHoldEnd",
+      (select min(changes_at) from promotions) as "nextPriceChange",
       s.token_hash as "tokenHash", u.id, u.role, u.driver_linked as "driverLinked"
     from (values (1)) as always
     left join sessions s on s.token_hash = any($1) and s.expires_at > $2
@@ -25,10 +26,10 @@ async function lookUp({ pool, clock }, tokenHashes) {
 }
 
 /**
- * What happens before every API call: finds who is calling, checks that they may, and ends holds
- * whose time is up, so that no answer depends on when the sweep last ran.
+ * What happens before every API call: finds who is calling, checks that they may, ends holds and
+ * turns promotions whose time has come, so that no answer depends on when the sweep last ran.
  */
-export function addGate(app, ctx, endOverdueHolds) {
+export function addGate(app, ctx, { endOverdueHolds, turnPrices }) {
   const loader = new DataLoader((hashes) => lookUp(ctx, hashes), {
     cache: false,
     batchScheduleFn: setImmediate,
@@ -56,6 +57,11 @@ export function addGate(app, ctx, endOverdueHolds) {
     }
     request.user = state.user ?? null;
     request.catalogVersion = state.version;
+    const seesOffers = state.user?.driverLinked || state.user?.role === "staff";
+    if (seesOffers && state.nextPriceChange && state.nextPriceChange <= ctx.clock.now()) {
+      await turnPrices();
+      request.catalogVersion = (await loader.load("")).version;
+    }
     request.holdsOverdue = Boolean(state.nextHoldEnd) && state.nextHoldEnd <= ctx.clock.now();
   });
 

@@ -21,7 +21,7 @@ const GROUPS = {
   ],
   "Ride-hailing": [
     { label: "Drivers", icon: "link", to: "/drivers" },
-    { label: "Offers", icon: "pricetag", to: "/offers" },
+    { label: "Promotions", icon: "pricetag", to: "/promotions" },
   ],
   Fleet: [
     { label: "Cars", icon: "car-sport", to: "/cars" },

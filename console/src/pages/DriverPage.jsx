@@ -94,6 +94,7 @@ function DriverLink({ link }) {
             facts={{
               "Name on the partner account": link.accountName,
               "Name on the license": link.licenseName ?? "No approved license",
+              "Account email": link.accountEmail,
               "Account id": link.accountId,
               Linked: momentIfAny(link.linkedAt),
               "Last verified": momentIfAny(link.verifiedAt),

@@ -10,8 +10,8 @@ const COLUMNS = {
   Customer: ({ userName, userEmail }, to) => (
     <CustomerCell customer={{ name: userName, email: userEmail }} to={to} />
   ),
-  "Partner account": ({ accountName, accountId }) => (
-    <TwoLines under={accountId}>{accountName}</TwoLines>
+  "Partner account": ({ accountName, accountEmail, accountId }) => (
+    <TwoLines under={accountEmail ?? accountId}>{accountName}</TwoLines>
   ),
   Status: ({ status }) => <Pill status={status} from={LINK_PILLS} />,
   "Last verified": ({ verifiedAt, lapsesAt }) => (
@@ -31,7 +31,7 @@ export default function DriversPage() {
       <SearchableList
         label="Driver links"
         path="/staff/driver-links"
-        searchHint="Search by customer or partner account"
+        searchHint="Search by customer, or partner account name or email"
         choices={CHOICES}
         columns={COLUMNS}
         rowLink={({ userId }) => `/drivers/${userId}`}

@@ -7,7 +7,7 @@ import * as s from "../../http/schema.js";
 import { createPageFinder, createPageWriter } from "./browse.js";
 import { createCatalogCache } from "./cache.js";
 import { Lot, Market, Vehicle, vehicleFilters } from "./schemas.js";
-import { findVehicle, listLots, presentVehicle, similarVehicles } from "./vehicles.js";
+import { findVehicle, listLots, listMarkets, presentVehicle, similarVehicles } from "./vehicles.js";
 
 const inMarket = { marketId: s.marketId };
 const sort = s.oneOf(["price_asc", "price_desc"]);
@@ -24,17 +24,19 @@ export async function catalogRoutes(app, { ctx }) {
   const remember = createCatalogCache();
   const findPage = createPageFinder(ctx);
   const writePage = createPageWriter(db);
-  const allMarkets = (request) =>
-    remember(request, "markets", () =>
-      db.selectFrom("markets").selectAll().orderBy("name").execute(),
-    );
+  const allMarkets = (request) => remember(request, "markets", () => listMarkets(db));
+  const canLink = ctx.config.partnerLinkMethods.length > 0;
 
   app.get(
     "/markets",
     s.route("Markets", { open: true, querystring: s.listQuery(), reply: s.listOf(Market) }),
     async (request) => {
       const markets = await allMarkets(request);
-      const dated = markets.map((m) => ({ ...m, today: dayIn(m.timeZone, clock.now()) }));
+      const dated = markets.map((market) => ({
+        ...market,
+        today: dayIn(market.timeZone, clock.now()),
+        maxDriverSavingCents: canLink ? market.maxDriverSavingCents : null,
+      }));
       return pageOfArray(dated, request.query);
     },
   );

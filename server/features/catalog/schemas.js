@@ -10,6 +10,7 @@ export const Market = s.record({
   centerLng: s.number,
   timeZone: s.string,
   today: s.day,
+  maxDriverSavingCents: s.nullable(s.integer),
 });
 
 export const Lot = s.record({
@@ -51,9 +52,20 @@ const listing = {
   status: s.oneOf(VEHICLE_STATUSES),
 };
 
-export const Vehicle = s.record({ ...listing, fuelKind: s.nullable(s.oneOf(FUELS)) });
+export const Vehicle = s.record({
+  ...listing,
+  fuelKind: s.nullable(s.oneOf(FUELS)),
+  offerName: s.nullable(s.string),
+  offerEndsOn: s.nullable(s.day),
+});
 
-export const StaffVehicle = s.record({ ...listing, ...carFields() });
+export const StaffVehicle = s.record({
+  ...listing,
+  ...carFields(),
+  promotionId: s.nullable(s.id),
+  promotionName: s.nullable(s.string),
+  promotionMonthlyCents: s.nullable(s.integer),
+});
 
 const priceBound = { type: "integer", minimum: 0, maximum: 2 ** 31 - 1 };
 

@@ -44,13 +44,16 @@ const joinWaitlist = (ctx, userId, { marketId = null, area }) =>
 
 const saveVehicle = (ctx, userId, vehicleId) =>
   withAccount(ctx, userId, async (trx) => {
-    await findVehicle(trx, vehicleId);
+    const { monthlyCents, linkedMonthlyCents } = await findVehicle(trx, vehicleId);
     const saved = await rowsOf(trx, "savedVehicles", userId).execute();
     if (saved.some((row) => row.vehicleId === vehicleId)) return;
     if (saved.length >= MAX_SAVED) {
       throw conflict("list_full", `You can save ${MAX_SAVED} cars. Remove one to save another.`);
     }
-    await insertRow(trx, "savedVehicles", { userId, vehicleId, createdAt: ctx.clock.now() });
+    const now = ctx.clock.now();
+    // The offer that the car has now is no news, but its end will be.
+    const known = { knownSavingCents: monthlyCents - linkedMonthlyCents, newsAt: now };
+    await insertRow(trx, "savedVehicles", { userId, vehicleId, ...known, createdAt: now });
   });
 
 /** What a shopper keeps: waitlist entries and saved cars. */

@@ -10,21 +10,42 @@ export const shownPriceColumn = (driverLinked) =>
 
 /** A vehicle as this viewer may see it: only a linked driver learns of an offer. */
 export function presentVehicle(vehicle, driverLinked) {
-  const { monthlyCents, basis } = priceFor(vehicle, driverLinked);
+  const { monthlyCents, basis, offerName, offerEndsOn } = priceFor(vehicle, driverLinked);
   const driverOffer = basis === "driver";
   return {
     ...vehicle,
     shownMonthlyCents: monthlyCents,
     driverOffer,
     driverMonthlyCents: driverOffer ? monthlyCents : null,
+    offerName,
+    offerEndsOn,
   };
 }
 
-/** Staff see the real offer beside the standard price. */
+/** Staff see the standard price, the car's own offer and its promotion side by side. */
 export const presentToStaff = (vehicle) => ({
-  ...presentVehicle(vehicle, true),
+  ...vehicle,
   shownMonthlyCents: vehicle.monthlyCents,
+  driverOffer: vehicle.driverMonthlyCents !== null,
 });
+
+/** The condition and the expression of the index offers_by_saving. */
+export const HAS_OFFER = sql`linked_monthly_cents < monthly_cents`;
+export const SAVING = sql`monthly_cents - linked_monthly_cents`;
+
+/** Every market, with the most that a linked driver saves there on a car that can be started. */
+export const listMarkets = (db) =>
+  db
+    .selectFrom("markets")
+    .selectAll()
+    .select(
+      sql`(select max(${SAVING}) from vehicles where market_id = markets.id
+        and markets.status = 'live' and vehicles.status = 'available' and ${HAS_OFFER})`.as(
+        "maxDriverSavingCents",
+      ),
+    )
+    .orderBy("name")
+    .execute();
 
 export const withDetails = (vehicles) =>
   vehicles
@@ -44,7 +65,7 @@ const isNamed = (typed) => sql`vehicles.name_words @@ (select search_for(${typed
 export function availableVehicles(db, filters, driverLinked) {
   const { marketId, q, bodyType, fuel, minSeats, lotId, minCents, maxCents, driverOffer } = filters;
   const price = shownPriceColumn(driverLinked);
-  const hasOffer = driverLinked ? sql`driver_monthly_cents is not null` : sql`false`;
+  const hasOffer = driverLinked ? HAS_OFFER : sql`false`;
   return db
     .selectFrom("vehicles")
     .where("vehicles.marketId", "=", marketId)

@@ -13,6 +13,7 @@ import { vehicleDescription } from "../catalog/schemas.js";
 import { requireOwnTerms } from "../contracts/terms.js";
 import { checkBeforeStart } from "../driver-link/checks.js";
 import { findPendingPayment } from "../payments/marks.js";
+import { withPromotionNow } from "../promotions/pricing.js";
 import { createDraft, findOpenSubscription } from "../subscriptions/subscriptions.js";
 import { cancelAndRefund, closeOpenPayment, endOverdueHold, isHold, isOverdue } from "./holds.js";
 
@@ -95,8 +96,8 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
   );
 
   const { vehicle, market } = await claimVehicle(trx, vehicleId, open);
-  const price = agreePrice(vehicle, user, seen);
-  const now = ctx.clock.now();
+  const { pricedAt: now, ...offered } = await withPromotionNow(ctx, trx, vehicle);
+  const price = agreePrice(offered, user, seen);
   await requireHoldAllowance(ctx, trx, user.id, now);
   await requireOwnTerms(ctx, trx);
 
@@ -116,6 +117,8 @@ async function tryStart(ctx, trx, user, { vehicleId, replace, ...seen }, provide
     monthlyCents: price.monthlyCents,
     standardMonthlyCents: price.standardMonthlyCents,
     priceBasis: price.basis,
+    promotionId: price.promotionId,
+    offerName: price.offerName,
     driverAccountId: price.basis === "driver" ? user.driverAccountId : null,
     driverAccountName: price.basis === "driver" ? user.driverAccountName : null,
     mileageAllowance: ctx.config.mileageAllowance,

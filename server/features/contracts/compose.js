@@ -18,6 +18,7 @@ function summarize(subscription) {
     ["Due today", `${money(subscription.upfrontCents)} upfront fee`],
     ["Monthly amount", money(monthlyCents)],
     ...(subscription.priceBasis === "driver" ? [["Driver price", driverPrice]] : []),
+    ...(subscription.offerName ? [["Promotion", subscription.offerName]] : []),
     ["First monthly payment", `One month after handover, estimated ${estimate}`],
     ["Included", "Limited warranty, routine maintenance and 24/7 roadside assistance"],
     ["Mileage allowance", `${formatMiles(subscription.mileageAllowance)} a month`],

@@ -28,6 +28,7 @@ const SUBJECT_NAME = sql`case subject_type
   when 'vehicle' then (select concat_ws(' ', year, make, model, '·', right(vin, 6))
     from vehicles where id = subject_id::uuid)
   when 'lot' then (select name from lots where id = subject_id::uuid)
+  when 'promotion' then (select name from promotions where id = subject_id::uuid)
   when 'market' then (select name from markets where id = subject_id)
   end`.as("subjectName");
 

@@ -3,6 +3,7 @@ import { isLive } from "../../../rules/driver-link.js";
 import { priceFor } from "../../../rules/price.js";
 import { findRow, updateRow } from "../../db/rows.js";
 import { withUserLock } from "../accounts/lock.js";
+import { withPromotionNow } from "../promotions/pricing.js";
 import {
   findLink,
   findLiveLinkOfAccount,
@@ -29,8 +30,8 @@ const revoke = (ctx, checked, cause) =>
     endLink(ctx, trx, user, link, { status: "revoked", cause }),
   );
 
-async function recordVerified(ctx, checked, askedAt) {
-  const verified = verifiedColumns(ctx, askedAt);
+async function recordVerified(ctx, checked, askedAt, accountEmail) {
+  const verified = { ...verifiedColumns(ctx, askedAt), accountEmail };
   // Nearly every check ends here. No price changes, so it needs no lock on the user.
   const stillActive = await ctx.db
     .updateTable("driverLinks")
@@ -70,7 +71,7 @@ export async function checkLink(ctx, link) {
     await recordUnanswered(ctx, link);
     return false;
   }
-  if (profile?.active) await recordVerified(ctx, link, askedAt);
+  if (profile?.active) await recordVerified(ctx, link, askedAt, profile.email);
   else await revoke(ctx, link, profile ? "ineligible" : "partner_revoked");
   return true;
 }
@@ -84,7 +85,8 @@ export async function checkDueLink(ctx, id) {
 export async function checkBeforeStart(ctx, userId, vehicleId) {
   const link = await findLink(ctx.db, userId);
   const vehicle = link?.status === "active" && (await findRow(ctx.db, "vehicles", vehicleId));
-  if (!vehicle || priceFor(vehicle, true).basis !== "driver") return;
+  if (!vehicle) return;
+  if (priceFor(await withPromotionNow(ctx, ctx.db, vehicle), true).basis !== "driver") return;
   // A slow check is left to finish: cutting off a refresh would lose the rotated token.
   const check = checkLink(ctx, link).catch((err) => ctx.log.error({ err }, "a check failed"));
   await Promise.race([check, setTimeout(START_WAIT_MS, null, { ref: false })]);

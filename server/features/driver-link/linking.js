@@ -86,6 +86,7 @@ export async function linkAccount(ctx, userId, credentials, ip) {
       ...grant,
       ...verifiedColumns(ctx, askedAt),
       accountName: profile.name,
+      accountEmail: profile.email ?? credentials.email?.trim() ?? null,
       cause: byConsent ? "consent" : "password",
     });
   } catch (error) {

@@ -5,13 +5,12 @@ import { findRow } from "../../db/rows.js";
 import {
   availableVehicles,
   countVehicles,
+  HAS_OFFER,
   presentVehicle,
+  SAVING,
   withDetails,
 } from "../catalog/vehicles.js";
 import { findOpenSubscription } from "../subscriptions/subscriptions.js";
-
-// The expression of the index offers_by_saving.
-const SAVING = sql`monthly_cents - driver_monthly_cents`;
 
 const withOffer = ({ marketId, maxCents }) => ({ marketId, maxCents, driverOffer: true });
 
@@ -23,15 +22,15 @@ const presentOffer = (vehicle, user) => ({
 export const countOffers = (db, filters, driverLinked) =>
   countVehicles(db, withOffer(filters), driverLinked);
 
-/** A page of a market's offers, best saving first. Whoever is not linked gets none. */
+/** A page of a market's offers: those within the limit, then the rest, each best saving first. */
 export async function listOffers(db, { id, driverLinked }, query) {
+  const user = await findRow(db, "users", id);
+  const fits = sql`coalesce(linked_monthly_cents <= ${user.approvedMonthlyLimitCents}, true)::integer`;
   const offers = withDetails(availableVehicles(db, withOffer(query), driverLinked))
-    .select(SAVING.as("saving"))
+    .select([fits.as("fits"), SAVING.as("saving")])
     .as("offers");
-  const [user, page] = await Promise.all([
-    findRow(db, "users", id),
-    pageOf(db.selectFrom(offers).selectAll(), query, { by: ["saving", "seq"] }),
-  ]);
+  const by = ["fits", "saving", "seq"];
+  const page = await pageOf(db.selectFrom(offers).selectAll(), query, { by });
   return mapPage(page, (vehicle) => presentOffer(vehicle, user));
 }
 
@@ -40,7 +39,7 @@ const savedOffers = (db, userId) =>
     .innerJoin("savedVehicles", "savedVehicles.vehicleId", "vehicles.id")
     .where("userId", "=", userId)
     .where("status", "=", "available")
-    .where("driverMonthlyCents", "is not", null)
+    .where(HAS_OFFER)
     .orderBy(SAVING, "desc")
     .execute();
 

@@ -60,7 +60,7 @@ test("sort, price filter, offer filter and lot counts follow the driver's price"
   }
 });
 
-test("offers come best saving first, page by page, with their terms", async () => {
+test("offers within the limit come first, then by saving, page by page", async () => {
   const offers = [];
   let page = { nextCursor: "" };
   while (page.nextCursor !== null) {
@@ -71,13 +71,16 @@ test("offers come best saving first, page by page, with their terms", async () =
   assert.deepEqual(idsOf(offers).sort(), idsOf(badged).sort());
   assert.equal(page.total, offers.length);
 
-  const savings = offers.map((offer) => offer.monthlyCents - offer.driverMonthlyCents);
+  const savingsOf = (cars) =>
+    ascending(cars.map((car) => car.monthlyCents - car.driverMonthlyCents));
+  const within = offers.filter((offer) => offer.driverMonthlyCents <= 500_00);
+  const over = offers.filter((offer) => !within.includes(offer));
+  assert.ok(savingsOf(over).at(-1) > savingsOf(within).at(-1));
   assert.deepEqual(
     offers.map((offer) => offer.savingCents),
-    ascending(savings).reverse(),
+    [...savingsOf(within).reverse(), ...savingsOf(over).reverse()],
   );
   const affordable = await driver.get("/driver-offers?marketId=chicago&maxCents=50000");
-  const within = offers.filter((offer) => offer.driverMonthlyCents <= 500_00);
   assert.deepEqual([affordable.items, affordable.total], [within, within.length]);
 });
 
@@ -108,6 +111,17 @@ test("whoever is not linked gets no offer, also right after a driver asked the s
     assert.ok((await driver.get(path)).total > 0);
     assert.deepEqual(await shopper.get(path), { items: [], nextCursor: null, total: 0 });
   }
+});
+
+test("anyone may see a market's largest saving, on a car that can be started", async () => {
+  const largest = async () =>
+    (await server.guest.all("/markets")).find(({ id }) => id === "nashville").maxDriverSavingCents;
+  const offers = await driver.all("/driver-offers?marketId=nashville");
+  for (const { id, savingCents } of offers.toSorted((a, b) => b.savingCents - a.savingCents)) {
+    assert.equal(await largest(), savingCents);
+    await server.staff.patch(`/staff/vehicles/${id}`, { status: "in_service" });
+  }
+  assert.equal(await largest(), null);
 });
 
 test("the preview of unlinking names the saved cars that go up, and the hold that stays", async () => {

@@ -3,6 +3,8 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import { after, test } from "node:test";
 import { addDays } from "../../../rules/days.js";
+import { dayIn, later, midnightIn, MINUTE } from "../../clock.js";
+import { plainCar } from "../../testing/promotions.js";
 import { startServer } from "../../testing/server.js";
 
 const manual = fs.readFileSync(new URL("../../../docs/driver-link.md", import.meta.url), "utf8");
@@ -21,6 +23,14 @@ const setStatus = ({ customer }, status, notify) =>
 const setOffer = ({ vehicle }, driverMonthlyCents) =>
   server.staff.patch(`/staff/vehicles/${vehicle.id}`, { driverMonthlyCents });
 
+const promote = ({ vehicle }, terms) =>
+  server.staff.post("/staff/promotions", {
+    name: "Spring",
+    make: vehicle.make,
+    amountOffCents: 70_00,
+    ...terms,
+  });
+
 // What happens to one driver.
 const OWN_EVENTS = {
   Link: ({ customer }) => server.linked(customer),
@@ -34,6 +44,18 @@ const OWN_EVENTS = {
   },
   "Offer changed to $380": (cell) => setOffer(cell, 380_00),
   "Offer withdrawn": (cell) => setOffer(cell, null),
+  "Promotion edited to $90 off": ({ promotion }) =>
+    server.staff.patch(`/staff/promotions/${promotion.id}`, { amountOffCents: 90_00 }),
+  "Promotion overlapped by 30% off": (cell) =>
+    promote(cell, { amountOffCents: null, percentOff: 30 }),
+  "Promotion's car goes to $460": ({ vehicle }) =>
+    server.staff.patch(`/staff/vehicles/${vehicle.id}`, { monthlyCents: 460_00 }),
+};
+
+// What happens at midnight. Each answers the promotion's days, given the day that then ends.
+const MIDNIGHT_EVENTS = {
+  "Promotion starts": (day) => ({ startsOn: addDays(day, 1) }),
+  "Promotion ends": (day) => ({ endsOn: day }),
 };
 
 // What happens to everyone. Each begins days ahead, since a hold lasts only 30 minutes.
@@ -58,15 +80,20 @@ async function carryOn(cell, state) {
 }
 
 async function prepareRow(event, market) {
-  const cars = await server.guest.all(`/vehicles?marketId=${market.id}`);
-  const price = { monthlyCents: 450_00, driverMonthlyCents: 400_00 };
-  return Promise.all(
-    MOMENTS.map(async (moment, index) => ({
-      moment,
-      vehicle: await server.staff.patch(`/staff/vehicles/${cars[index].id}`, price),
-      customer: await (event === "Link" ? server.approved() : server.linked()),
-    })),
-  );
+  // A few minutes ahead, so that ten minutes before its end have not yet passed.
+  const day = dayIn(market.timeZone, later(server.ctx.clock.now(), 20 * MINUTE));
+  const cells = [];
+  for (const moment of MOMENTS) {
+    const vehicle = await plainCar(server, market.id, { driverMonthlyCents: 400_00 });
+    const customer = await (event === "Link" ? server.approved() : server.linked());
+    const promotion =
+      event.startsWith("Promotion") && (await promote({ vehicle }, MIDNIGHT_EVENTS[event]?.(day)));
+    cells.push({ moment, vehicle, customer, promotion });
+  }
+  if (event in MIDNIGHT_EVENTS) {
+    await server.moveClock(later(midnightIn(market.timeZone, addDays(day, 1)), -10 * MINUTE));
+  }
+  return cells;
 }
 
 async function playRow(event, market) {
@@ -77,7 +104,8 @@ async function playRow(event, market) {
     await server.advance({ days, minutes: -10 });
   }
   for (const cell of cells) await carryOn(cell, cell.moment);
-  await (days ? server.advance({ minutes: 10 }) : Promise.all(cells.map(OWN_EVENTS[event])));
+  const happen = OWN_EVENTS[event];
+  await (happen ? Promise.all(cells.map(happen)) : server.advance({ minutes: 10 }));
   for (const cell of cells) {
     cell.shown = (await cell.customer.get(`/vehicles/${cell.vehicle.id}`)).shownMonthlyCents;
     await carryOn(cell, "active");
@@ -94,11 +122,13 @@ async function pricesOf({ customer, subscription, shown }) {
 }
 
 test("the price shown, drafted and charged, for every event at every moment", async (t) => {
-  const events = [...Object.keys(OUTAGE_DAYS), ...Object.keys(OWN_EVENTS)];
+  const events = [OUTAGE_DAYS, MIDNIGHT_EVENTS, OWN_EVENTS].flatMap(Object.keys);
   assert.deepEqual(rows.map(([event]) => event).sort(), events.toSorted());
   const markets = (await server.guest.all("/markets")).filter(({ status }) => status === "live");
   const played = {};
-  for (const event of events) played[event] = await playRow(event, markets.pop());
+  for (const [at, event] of events.entries()) {
+    played[event] = await playRow(event, markets[at % markets.length]);
+  }
   await server.advance({ days: 32 });
 
   for (const [event, ...expected] of rows) {

@@ -96,8 +96,16 @@ export async function driverLinkRoutes(app, { ctx }) {
   );
 
   app.get(
+    "/driver-offers/revision",
+    s.route("A number that changes whenever an offer may have, for an open app to watch", {
+      reply: s.record({ revision: s.integer }),
+    }),
+    async ({ catalogVersion }) => ({ revision: catalogVersion }),
+  );
+
+  app.get(
     "/driver-offers",
-    s.route("A market's driver offers, best saving first. Empty unless linked", {
+    s.route("A market's offers, those within my limit first. Empty unless linked", {
       querystring: s.listQuery({ marketId: s.marketId }, { maxCents: vehicleFilters.maxCents }),
       reply: s.listOf(Offer, { total: s.integer }),
     }),

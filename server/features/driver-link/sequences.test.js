@@ -2,20 +2,50 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
+import { addDays } from "../../../rules/days.js";
 import { HOLD_STATES } from "../../../rules/subscription-states.js";
+import { dayIn } from "../../clock.js";
 import { linkStatus } from "../../testing/partner.js";
+import { plainCar } from "../../testing/promotions.js";
 import { startServer } from "../../testing/server.js";
 
-const server = await startServer();
+// Midday, so that no run drifts over a midnight.
+const server = await startServer({ DEMO_NOW: "2027-04-01T17:00:00Z" });
 after(() => server.close());
 
 // No other figure of the demo ends in these cents, so a leak shows in any field of any answer.
-const STANDARD = 450_00;
+const STANDARDS = [450_00, 470_00];
 const OFFERS = [401_37, 382_37];
+const DISCOUNTS = [35_63, 60_63, 95_63];
+const DRIVER_PRICES = [
+  ...OFFERS,
+  ...STANDARDS.flatMap((cents) => DISCOUNTS.map((off) => cents - off)),
+];
 const DAYS_TO_LAPSE = 7;
 
 const isLive = ({ status }) => status === "active" || status === "lapsed";
-const priceIn = ({ status, offer }) => (status === "active" && offer) || STANDARD;
+const today = () => dayIn("America/Chicago", server.ctx.clock.now());
+const unended = ({ promotions }) => promotions.filter(({ endsOn }) => endsOn >= today());
+const running = (model) => unended(model).filter(({ startsOn }) => startsOn <= today());
+
+function priceIn(model) {
+  const { status, standard, offer } = model;
+  const promoted = running(model).map(({ amountOffCents }) => standard - amountOffCents);
+  return status === "active" ? Math.min(offer ?? standard, ...promoted) : standard;
+}
+
+async function promote(model, firstIn, lastIn) {
+  const { promotions, make } = model;
+  const [startsOn, endsOn] = [firstIn, lastIn].map((days) => addDays(today(), days));
+  const amountOffCents = DISCOUNTS[promotions.length % DISCOUNTS.length];
+  const terms = { name: "Secret sale", make, amountOffCents, startsOn, endsOn };
+  promotions.push(await server.staff.post("/staff/promotions", terms));
+}
+
+const onPromotion = (step) => async (model) => {
+  const [promotion] = unended(model);
+  if (promotion) await step(promotion, `/staff/promotions/${promotion.id}`);
+};
 
 function modelCheck(model) {
   if (!isLive(model)) return;
@@ -75,6 +105,23 @@ const STEPS = {
   recovery: (model) => setOutage(model, false),
   changeOffer: (model) => setOffer(model, model.offer === OFFERS[0] ? OFFERS[1] : OFFERS[0]),
   withdrawOffer: (model) => setOffer(model, null),
+  async changeStandard(model) {
+    model.standard = STANDARDS.find((cents) => cents !== model.standard);
+    await server.staff.patch(`/staff/vehicles/${model.vehicleId}`, {
+      monthlyCents: model.standard,
+    });
+  },
+  promoteToday: (model) => promote(model, 0, 0),
+  promoteForDays: (model) => promote(model, 0, 7),
+  promoteFromTomorrow: (model) => promote(model, 1, 8),
+  editPromotion: onPromotion(async (promotion, path) => {
+    promotion.amountOffCents = DISCOUNTS.findLast((cents) => cents !== promotion.amountOffCents);
+    await server.staff.patch(path, { amountOffCents: promotion.amountOffCents });
+  }),
+  endPromotion: onPromotion(async (promotion, path) => {
+    await server.staff.post(`${path}/end`);
+    promotion.endsOn = "";
+  }),
   passDay: (model) => passDays(model, 1),
   passWeek: (model) => passDays(model, DAYS_TO_LAPSE),
   start: inState([undefined, ...HOLD_STATES], async (model) => {
@@ -83,11 +130,11 @@ const STEPS = {
     const monthlyCents = priceIn(model);
     const seen = { vehicleId, monthlyCents, replace: true };
     const { body } = await customer.send("POST", "/subscriptions", seen);
-    if (monthlyCents !== STANDARD) modelCheck(model);
+    if (monthlyCents !== model.standard) modelCheck(model);
     if (priceIn(model) !== monthlyCents) return assert.equal(body.error?.code, "price_changed");
 
     assert.equal(body.monthlyCents, monthlyCents);
-    assert.equal(body.priceBasis, monthlyCents === STANDARD ? "standard" : "driver");
+    assert.equal(body.priceBasis, monthlyCents === model.standard ? "standard" : "driver");
     model.drafted.set(body.id, [body.upfrontCents, monthlyCents]);
     Object.assign(model, { state: "draft", subscription: body, holdsToday: model.holdsToday + 1 });
   }),
@@ -116,6 +163,7 @@ async function assertAgrees(model) {
     "/vehicles?marketId=chicago&limit=100",
     "/lots?marketId=chicago&minCents=38000",
     "/saved-vehicles",
+    "/notifications",
     "/driver-offers?marketId=chicago",
     "/driver-link/unlink-preview",
   ];
@@ -134,35 +182,43 @@ async function assertAgrees(model) {
 
   if (me.driverLinked) return;
   const withoutOwnPrice = (key, value) =>
-    drafted.has(value?.id) ? { ...value, monthlyCents: undefined } : value;
-  const leak = new RegExp(`:(${OFFERS.join("|")})\\b|"driverOffer":true|"driverMonthlyCents":\\d`);
+    drafted.has(value?.id) ? { ...value, monthlyCents: undefined, offerName: undefined } : value;
+  const leak = new RegExp(
+    `:(${DRIVER_PRICES.join("|")})\\b|Secret sale|"driverOffer":true|"(driverMonthlyCents|offerEndsOn)":[^n]`,
+  );
   assert.doesNotMatch(JSON.stringify(answers, withoutOwnPrice), leak);
 }
 
 async function freshModel() {
   const [customer, partner] = await Promise.all([server.approved(), server.partnerAccount()]);
-  const { id: vehicleId } = await server.cheapestCar(customer);
-  const price = { monthlyCents: STANDARD, driverMonthlyCents: OFFERS[0] };
-  await server.staff.patch(`/staff/vehicles/${vehicleId}`, price);
+  const { id: vehicleId, make } = await plainCar(server, "chicago", {
+    driverMonthlyCents: OFFERS[0],
+  });
   await customer.put(`/saved-vehicles/${vehicleId}`);
   const start = { status: "none", offer: OFFERS[0], holdsToday: 0, drafted: new Map() };
-  return { ...start, customer, partner, vehicleId };
+  return { ...start, standard: STANDARDS[0], promotions: [], customer, partner, vehicleId, make };
 }
 
 test("no sequence moves a drafted price, or shows a driver price without a link", async () => {
   // Without the extra weight, few sequences would get as far as paying at a driver price.
-  const often = ["link", "link", "link", "outage", "changeOffer", ...Array(7).fill("goOn")];
+  const often = ["link", "link", "link", "outage", "passDay", "passWeek", ...Array(8).fill("goOn")];
   const step = fc.noBias(fc.constantFrom(...Object.keys(STEPS), ...often));
   const reached = new Set();
 
   const holds = fc.asyncProperty(
-    fc.array(step, { minLength: 25, maxLength: 35 }),
+    fc.array(step, { minLength: 30, maxLength: 40 }),
     async (steps) => {
       const model = await freshModel();
       try {
         for (const name of steps) {
+          const before = priceIn(model);
           await STEPS[name](model);
           await assertAgrees(model);
+          if (model.status === "active" && priceIn(model) !== before) {
+            reached.add(`${name} ${priceIn(model) > before ? "raises" : "lowers"}`);
+            if (running(model).length > 0) reached.add(`${name} under ${running(model).length}`);
+          }
+          if (model.state === "paid" && model.subscription.offerName) reached.add("paid promotion");
           reached.add(model.status).add(`${model.state} ${model.subscription?.priceBasis}`);
         }
       } finally {
@@ -171,9 +227,37 @@ test("no sequence moves a drafted price, or shows a driver price without a link"
     },
   );
   const { SEED = 4, RUNS = 12 } = process.env;
-  await fc.assert(holds, { seed: Number(SEED), numRuns: Number(RUNS) });
+  const overlapping = [
+    ...[
+      "withdrawOffer",
+      "link",
+      "promoteToday",
+      "changeStandard",
+      "promoteForDays",
+      "editPromotion",
+    ],
+    ...[
+      "passDay",
+      "promoteFromTomorrow",
+      "passDay",
+      "start",
+      "sign",
+      "pay",
+      "endPromotion",
+      "endPromotion",
+    ],
+  ];
+  await fc.assert(holds, {
+    seed: Number(SEED),
+    numRuns: Number(RUNS) + 1,
+    examples: [[overlapping]],
+  });
 
-  for (const wanted of ["lapsed", "revoked", "unlinked", "paid driver", "paid standard"]) {
+  for (const wanted of [
+    ...["lapsed", "revoked", "unlinked", "paid driver", "paid standard", "paid promotion"],
+    ...["passDay lowers", "passDay raises", "endPromotion raises", "editPromotion lowers"],
+    ...["changeStandard under 1", "promoteForDays under 2"],
+  ]) {
     assert.ok(reached.has(wanted), `no sequence reached ${wanted}`);
   }
 });

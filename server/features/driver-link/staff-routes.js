@@ -15,6 +15,7 @@ const StaffLink = s.record({
   userEmail: s.nullable(s.string),
   licenseName: s.nullable(s.string),
   accountId: s.nullable(s.string),
+  accountEmail: s.nullable(s.string),
 });
 
 const StaffLinkDetail = s.record({
@@ -44,6 +45,7 @@ async function describeLink(db, userId) {
     userEmail: user.email,
     licenseName: user.licenseName,
     accountId: link?.accountId ?? null,
+    accountEmail: link?.accountEmail ?? null,
     backedSubscriptionId: backed?.id ?? null,
     canRevoke: isLive(link?.status) || Boolean(backed),
     history: (await pageOf(historyOf(db, userId), { limit: s.MAX_PAGE_SIZE })).items,

@@ -88,3 +88,14 @@ test("a customer who never linked has status none, and a stranger is not found",
   await staff.refused("404 not_found", "POST", `${stranger}/check`);
   await staff.refused("404 not_found", "POST", `${stranger}/revoke`);
 });
+
+test("an agent finds a partner account by its email, also once its holder has unlinked", async () => {
+  const holder = await server.linked();
+  const { email } = holder.partner;
+  await holder.delete("/driver-link");
+  const links = await server.staff.all(`/staff/driver-links?q=${email.toUpperCase()}`);
+  assert.deepEqual(
+    links.map(({ userId, accountEmail }) => [userId, accountEmail]),
+    [[holder.id, email]],
+  );
+});

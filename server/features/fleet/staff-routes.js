@@ -1,49 +1,11 @@
 import * as s from "../../http/schema.js";
-import { StaffVehicle, vehicleDescription } from "../catalog/schemas.js";
+import { StaffVehicle } from "../catalog/schemas.js";
 import { findVehicle, presentToStaff } from "../catalog/vehicles.js";
 import { importRoutes } from "./import/routes.js";
-import { changeOffers } from "./offers.js";
 import { photoRoutes } from "./photo-routes.js";
 import { placeRoutes } from "./place-routes.js";
-import {
-  carEssentials,
-  carExtras,
-  changeOf,
-  dryRunQuery,
-  fleetFilters,
-  isDryRun,
-} from "./schemas.js";
+import { carEssentials, carExtras, changeOf, fleetFilters } from "./schemas.js";
 import { addVehicle, changeVehicle, listFleet } from "./vehicles.js";
-
-const OfferChange = s.input(
-  { filter: s.input({}, { ...fleetFilters, vehicleId: s.id }) },
-  {
-    amountOffCents: s.positiveCents,
-    percentOff: {
-      ...s.number,
-      minimum: 0.01,
-      maximum: 99.99,
-      description: "Enter a percentage above 0 and below 100.",
-    },
-    withdraw: s.boolean,
-    expectedCount: s.integer,
-  },
-);
-
-const OfferOutcome = s.record({
-  matched: s.integer,
-  changed: s.integer,
-  skipped: s.integer,
-  sample: s.arrayOf(
-    s.record({
-      id: s.id,
-      ...vehicleDescription,
-      monthlyCents: s.integer,
-      driverMonthlyCents: s.nullable(s.integer),
-      newDriverMonthlyCents: s.nullable(s.integer),
-    }),
-  ),
-});
 
 export async function fleetStaffRoutes(app, { ctx }) {
   for (const routes of [placeRoutes, photoRoutes, importRoutes])
@@ -72,7 +34,10 @@ export async function fleetStaffRoutes(app, { ctx }) {
 
   app.get(
     "/staff/vehicles/:id",
-    s.route("One car, with its real driver price", { params: s.idParams, reply: StaffVehicle }),
+    s.route("One car, with its own offer and its promotion", {
+      params: s.idParams,
+      reply: StaffVehicle,
+    }),
     async ({ params }) => presentToStaff(await findVehicle(ctx.db, params.id)),
   );
 
@@ -84,15 +49,5 @@ export async function fleetStaffRoutes(app, { ctx }) {
       reply: StaffVehicle,
     }),
     ({ user, params, body }) => changeVehicle(ctx, user, params.id, body),
-  );
-
-  app.post(
-    "/staff/offers",
-    s.route("Set or withdraw the driver offer of every car that a filter matches", {
-      querystring: dryRunQuery,
-      body: OfferChange,
-      reply: OfferOutcome,
-    }),
-    ({ user, body, query }) => changeOffers(ctx, user, body, isDryRun(query)),
   );
 }

@@ -1,4 +1,5 @@
 import { driverPriceMessage, STAFF_STATUSES } from "../../../rules/fleet.js";
+import { formatMoney } from "../../../rules/money.js";
 import { isValidDriverPrice } from "../../../rules/price.js";
 import { mapPage, pageOf } from "../../db/paging.js";
 import { insertRow, lockRow, updateRow } from "../../db/rows.js";
@@ -12,18 +13,21 @@ import { findVehicle, presentToStaff, withDetails } from "../catalog/vehicles.js
 const NEW_CAR = { status: "available", driverMonthlyCents: null };
 const VIN_TAKEN = "Another car has this VIN.";
 
+const belowOwnOffer = (cents) =>
+  `This car's driver price is ${formatMoney(cents)}. Lower or clear that too, or keep the monthly price above it.`;
+
 /** Retired cars come only when asked for, by status or by a search. */
-export const fleetVehicles = (db, { q, driverOffer, vehicleId, marketId, status, bodyType }) =>
+const fleetVehicles = (db, { q, driverOffer, marketId, status, bodyType }) =>
   db
     .selectFrom("vehicles")
-    .$call(matching({ id: vehicleId, marketId, status, bodyType }))
+    .$call(matching({ marketId, status, bodyType }))
     .$call(searchVehicles(q))
-    .$if(!q && !status && !vehicleId, (cars) => cars.where("status", "<>", "retired"))
+    .$if(!q && !status, (cars) => cars.where("status", "<>", "retired"))
     .$if(driverOffer !== undefined, (cars) =>
       cars.where("driverMonthlyCents", driverOffer ? "is not" : "is", null),
     );
 
-export const listFleet = async (db, { vehicleId, ...query }) =>
+export const listFleet = async (db, query) =>
   mapPage(await pageOf(withDetails(fleetVehicles(db, query)), query), presentToStaff);
 
 /** The entries of `wanted` that differ from the record's. */
@@ -44,7 +48,9 @@ async function checkedValues(trx, vehicle, given) {
     }
   }
   if (driverMonthlyCents !== null && !isValidDriverPrice(driverMonthlyCents, monthlyCents)) {
-    throw invalid("driverMonthlyCents", driverPriceMessage(monthlyCents));
+    throw driverMonthlyCents === vehicle.driverMonthlyCents
+      ? invalid("monthlyCents", belowOwnOffer(driverMonthlyCents))
+      : invalid("driverMonthlyCents", driverPriceMessage(monthlyCents));
   }
   // Holding the lot keeps it from being retired meanwhile.
   const arrives = given.lotId || (vehicle.status === "retired" && status !== "retired");

@@ -52,7 +52,8 @@ export const subscriptionRecords = (db) =>
         from roadside_requests where subscription_id = subscriptions.id and closed_at is null
         limit 1)`.as("roadsideRequest"),
       sql`(select json_build_object('monthlyCents', v.monthly_cents,
-          'driverMonthlyCents', v.driver_monthly_cents, 'driverLinked', u.driver_linked)
+          'driverMonthlyCents', v.driver_monthly_cents,
+          'promotionMonthlyCents', v.promotion_monthly_cents, 'driverLinked', u.driver_linked)
         from vehicles v, users u where v.id = subscriptions.vehicle_id and u.id = subscriptions.user_id
           and subscriptions.state in ('draft', 'signed'))`.as("pricedToday"),
     ]);

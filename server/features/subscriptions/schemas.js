@@ -38,6 +38,7 @@ export const Subscription = s.record({
   monthlyCents: s.integer,
   standardMonthlyCents: s.integer,
   priceBasis: s.oneOf(["standard", "driver"]),
+  offerName: s.nullable(s.string),
   restartMonthlyCents: s.nullable(s.integer),
   mileageAllowance: s.integer,
   holdExpiresAt: s.instant,

@@ -1,38 +1,25 @@
-import { Text } from "@mantine/core";
-import { driverPriceMessage } from "../../../../rules/fleet.js";
 import { formatMoney } from "../../../../rules/money.js";
 import Card from "../Card.jsx";
 import DriverPrice from "../DriverPrice.jsx";
 import Facts from "../Facts.jsx";
-import Notice from "../Notice.jsx";
-import OfferEditor from "./OfferEditor.jsx";
+import TextLink from "../TextLink.jsx";
 
-function Effect({
-  car,
-  preview: {
-    skipped,
-    sample: [changed],
-  },
-}) {
-  if (skipped) return <Notice>{driverPriceMessage(car.monthlyCents)}</Notice>;
-  if (!changed) return <Text c="dimmed">That is what drivers pay now.</Text>;
+/** What a linked driver pays for a car today, and why. */
+export default function CarOffer({ car }) {
+  const { driverMonthlyCents, promotionId, promotionName, promotionMonthlyCents } = car;
   const facts = {
-    Standard: formatMoney(changed.monthlyCents),
-    "Drivers would pay": formatMoney(changed.newDriverMonthlyCents ?? changed.monthlyCents),
+    Standard: formatMoney(car.monthlyCents),
+    "Its own driver price": driverMonthlyCents ? formatMoney(driverMonthlyCents) : "None",
+    Promotion: promotionId && (
+      <TextLink to={`/promotions/${promotionId}`}>{promotionName}</TextLink>
+    ),
   };
   return (
-    <div className="inset">
+    <Card
+      title="Drivers pay"
+      action={<DriverPrice cents={promotionMonthlyCents ?? driverMonthlyCents} />}
+    >
       <Facts facts={facts} />
-    </div>
-  );
-}
-
-export default function CarOffer({ car }) {
-  return (
-    <Card title="Driver offer" action={<DriverPrice cents={car.driverMonthlyCents} />}>
-      <OfferEditor filter={{ vehicleId: car.id }}>
-        {(preview) => <Effect car={car} preview={preview} />}
-      </OfferEditor>
     </Card>
   );
 }

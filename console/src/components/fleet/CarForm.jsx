@@ -22,7 +22,7 @@ import LotField from "./LotField.jsx";
 import PhotosField from "./PhotosField.jsx";
 
 const DETAILS = carFieldNames(({ unit }) => unit !== "money");
-const PRICES = ["upfrontCents", "monthlyCents"];
+const PRICES = carFieldNames(({ unit }) => unit === "money");
 const NAMES = [...DETAILS, ...PRICES];
 const NUMBERS = NAMES.filter((name) => CAR_FIELDS[name].rule.type !== "string");
 const TEXTS = [...NAMES.filter((name) => !NUMBERS.includes(name)), "marketId", "lotId"];

@@ -11,5 +11,9 @@ export const carColumns = (markets) => ({
   Monthly: ({ monthlyCents, upfrontCents }) => (
     <TwoLines under={`${formatMoney(upfrontCents)} upfront`}>{formatMoney(monthlyCents)}</TwoLines>
   ),
-  "Driver price": ({ driverMonthlyCents }) => <DriverPrice cents={driverMonthlyCents} />,
+  "Driver price": ({ driverMonthlyCents, promotionMonthlyCents, promotionName }) => (
+    <TwoLines under={promotionName}>
+      <DriverPrice cents={promotionMonthlyCents ?? driverMonthlyCents} />
+    </TwoLines>
+  ),
 });

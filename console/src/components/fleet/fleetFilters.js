@@ -23,8 +23,8 @@ export const fleetChoices = (markets) => [
     label: "Driver offer",
     any: "Offer or not",
     options: [
-      { value: "true", label: "With an offer" },
-      { value: "false", label: "With no offer" },
+      { value: "true", label: "With its own offer" },
+      { value: "false", label: "With none of its own" },
     ],
   },
 ];

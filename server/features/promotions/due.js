@@ -1,0 +1,3 @@
+import { turnPromotions } from "./schedule.js";
+
+export const promotionJobs = [{ table: "promotions", column: "dueAt", run: turnPromotions }];
