@@ -20,7 +20,7 @@ import { formatMoment, nameOf } from "../utils/format.js";
 
 const momentIfAny = (instant) => instant && formatMoment(instant);
 
-function askToRevoke({ userId, userName, status, backedSubscriptionId }) {
+function askToRevoke({ userId, userName, status, accountId, backedSubscriptionId }) {
   const effects = [
     isLive(status) && `${userName} stops seeing driver offers at once, and is told.`,
     "The partner account is freed, so that its owner can link it.",
@@ -31,7 +31,8 @@ function askToRevoke({ userId, userName, status, backedSubscriptionId }) {
     explanation: effects.filter(Boolean).join(" "),
     label: isLive(status) ? "Revoke link" : "Free account",
     variant: "danger",
-    submit: () => post(`/staff/driver-links/${userId}/revoke`),
+    seen: { accountId },
+    submit: (values, seen) => post(`/staff/driver-links/${userId}/revoke`, { seen }),
     done: "The partner account is free.",
   });
 }

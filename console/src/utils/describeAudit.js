@@ -42,6 +42,7 @@ const DETAILS = {
   opensHour: (hour) => `opens at ${formatHour(hour)}`,
   closesHour: (hour) => `closes at ${formatHour(hour)}`,
   closedDays: (days) => `closed ${days.map((day) => WEEKDAYS[day]).join(", ") || "on no day"}`,
+  accountId: (id) => `linked to partner account ${id}`,
   outage: (outage) => (outage ? "on" : "off"),
 };
 

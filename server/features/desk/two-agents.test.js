@@ -84,3 +84,14 @@ test("a flag raised since the agent looked is not cleared", async () => {
   assert.deepEqual(current, { flags: ["overdue"] });
   assert.equal((await staff.post(`${path}/clear-flag`, { seen: current })).flagged, false);
 });
+
+test("a link made since the agent looked is not revoked", async () => {
+  const driver = await server.linked();
+  const path = `/staff/driver-links/${driver.id}`;
+  const { accountId } = await staff.get(path);
+  await driver.delete("/driver-link");
+  await server.linked(driver);
+  const seen = await refusedAsStale("POST", `${path}/revoke`, { seen: { accountId } });
+  assert.equal((await driver.get("/me")).driverLinked, true);
+  assert.equal((await staff.post(`${path}/revoke`, { seen })).status, "revoked");
+});

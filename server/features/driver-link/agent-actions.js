@@ -1,5 +1,6 @@
 import { isLive } from "../../../rules/driver-link.js";
 import { findRow } from "../../db/rows.js";
+import { requireUnchanged } from "../../db/stale.js";
 import { found, wrongState } from "../../errors.js";
 import { withUserLock } from "../accounts/lock.js";
 import { recordAudit } from "../audit/audit.js";
@@ -16,11 +17,12 @@ export async function findBackedSubscription(db, userId) {
 }
 
 /** Ends the link and frees its partner account. A subscription that it backed keeps its price. */
-export async function revokeLink(ctx, staff, userId) {
+export async function revokeLink(ctx, staff, userId, { seen }) {
   await withUserLock(ctx, userId, async (trx, user) => {
     const link = await findLink(trx, userId);
     const backed = await findBackedSubscription(trx, userId);
     if (!isLive(link?.status) && !backed) throw wrongState("This customer has no link to revoke.");
+    requireUnchanged(link, seen);
     await endLink(ctx, trx, user, link, { status: "revoked", cause: "staff" });
     if (backed) await amend(trx, backed, { driverAccountId: null });
     await recordAudit(ctx, trx, staff, "driver_link_revoked", ["user", userId]);

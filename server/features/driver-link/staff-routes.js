@@ -25,8 +25,8 @@ const StaffLinkDetail = s.record({
   history: s.arrayOf(LinkEvent),
 });
 
-const detailRoute = (summary) =>
-  s.route(summary, { params: s.input({ userId: s.id }), reply: StaffLinkDetail });
+const detailRoute = (summary, schema) =>
+  s.route(summary, { params: s.input({ userId: s.id }), reply: StaffLinkDetail, ...schema });
 
 const searchLinks = (db, { status, q }) =>
   links(db)
@@ -56,8 +56,8 @@ export async function driverLinkStaffRoutes(app, { ctx }) {
   const { db } = ctx;
   const thenDescribe =
     (act) =>
-    async ({ user, params: { userId } }) => {
-      await act(ctx, user, userId);
+    async ({ user, params: { userId }, body }) => {
+      await act(ctx, user, userId, body);
       return describeLink(db, userId);
     };
 
@@ -87,7 +87,9 @@ export async function driverLinkStaffRoutes(app, { ctx }) {
 
   app.post(
     "/staff/driver-links/:userId/revoke",
-    detailRoute("Revoke a link and free its partner account. Prices already agreed stay"),
+    detailRoute("Revoke a link and free its partner account. Prices already agreed stay", {
+      body: s.input({}, { seen: s.seen(["accountId"]) }),
+    }),
     thenDescribe(revokeLink),
   );
 }
