@@ -90,6 +90,9 @@ test("maintenance is booked and cancelled", async (t) => {
   await page.getByLabel("Day", { exact: true }).selectOption("2027-03-14");
   await review(page, "maintenance");
   await button(page, "Book service").click();
+  await seen(page, "You're booked");
+  await review(page, "maintenance-booked");
+  await button(page, "Done").click();
   await seen(page, /Sun, Mar 14, .* CDT/);
   await button(page, "Cancel maintenance").click();
   await button(page, "Cancel it").click();

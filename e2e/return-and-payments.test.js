@@ -41,6 +41,7 @@ test("notice shows the last bill first, takes a drop-off, and can be cancelled",
 
   await tile(page, "Book a drop-off time").click();
   await button(page, "Book drop-off").click();
+  await button(page, "Done").click();
   await button(page, "Change drop-off").waitFor();
   await seen(page, /until Sat, Apr 10, 12:00\sAM CDT/);
   const { state, returnDate, appointments } = await reread();

@@ -12,13 +12,12 @@ import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
 import { CAR_FIELDS, carFieldNames } from "../../../../rules/fleet.js";
 import { patch, post } from "../../api/client.js";
-import useMarkets from "../../hooks/useMarkets.js";
 import ActionForm from "../ActionForm.jsx";
 import Card from "../Card.jsx";
 import LeaveGuard from "../LeaveGuard.jsx";
 import NumberField from "../NumberField.jsx";
 import { BODY_OPTIONS, editsSince, mergeLists, rulesFor } from "./fleetForms.js";
-import LotField from "./LotField.jsx";
+import { PlaceFields } from "./LotField.jsx";
 import PhotosField from "./PhotosField.jsx";
 
 const DETAILS = carFieldNames(({ unit }) => unit !== "money");
@@ -66,7 +65,6 @@ function CarField({ form, name }) {
 }
 
 function Fields({ form }) {
-  const markets = useMarkets();
   const fields = (names) => names.map((name) => <CarField key={name} form={form} name={name} />);
   const columns = { base: 1, xs: 2, md: 3 };
   return (
@@ -75,13 +73,7 @@ function Fields({ form }) {
       <Title order={2}>Car</Title>
       <SimpleGrid cols={columns}>
         {fields(DETAILS)}
-        <NativeSelect
-          label="Market"
-          data={[{ value: "", label: "Choose" }, ...markets.options]}
-          value={form.values.marketId}
-          onChange={(event) => form.setValues({ marketId: event.target.value, lotId: "" })}
-        />
-        <LotField form={form} marketId={form.values.marketId} />
+        <PlaceFields form={form} />
       </SimpleGrid>
       <Divider variant="dashed" />
       <Title order={2}>Price</Title>

@@ -3,7 +3,7 @@ import { useForm } from "@mantine/form";
 import { useState } from "react";
 import { CAR_FIELDS, carFieldNames, columnOf } from "../../../../rules/fleet.js";
 import Card from "../Card.jsx";
-import LotField from "./LotField.jsx";
+import { PlaceFields } from "./LotField.jsx";
 
 const GRID = { base: 1, xs: 2, md: 3 };
 const CHOOSE = { value: "", label: "Choose" };
@@ -22,7 +22,7 @@ function Place({ onChange }) {
     initialValues: { marketId: "", lotId: "" },
     onValuesChange: ({ lotId }, before) => lotId !== before.lotId && onChange(lotId || undefined),
   });
-  return <LotField form={form} />;
+  return <PlaceFields form={form} />;
 }
 
 /**
