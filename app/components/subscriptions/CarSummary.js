@@ -8,6 +8,7 @@ import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../catalog/CarPhoto";
 import StatusPill from "../StatusPill";
+import ValueRow from "../ValueRow";
 
 function Figure({ label, value, note }) {
   return (
@@ -69,6 +70,7 @@ export default function CarSummary({ subscription }) {
         <Figure {...paymentFigure(subscription)} />
         <Figure label="Mileage" value={formatMiles(odometer)} note={odometerNote(subscription)} />
       </View>
+      {vehicle.plate ? <ValueRow label="Plate" value={vehicle.plate} /> : null}
     </Card>
   );
 }

@@ -26,6 +26,12 @@ test.each([
   expect(screen.queryByText(/is unpaid|driver price/)).toBeNull();
 });
 
+test.each(["paid", "active"])("when %s it shows the plate", async (state) => {
+  (await reach(state)).vehicle.plate = "7KQB-418";
+  await renderApp("/my-car");
+  await expectText("7KQB-418");
+});
+
 test("a driver price stays locked after the link has ended", async () => {
   await reach("active", { driverLinked: true });
   fake.world.users[0].driverLinked = false;

@@ -68,6 +68,21 @@ test("staff find a plate in any spelling, and shoppers never see it", async () =
   assert.doesNotMatch(JSON.stringify(shown), /plate|7KQO/);
 });
 
+test("a customer is told the plate once they have paid, and follows a new one", async () => {
+  const plateAt = async (state) => {
+    const vehicle = await addCar({ plate: "OLD 111" });
+    const { customer, subscription } = await server.reach(state, { vehicle });
+    await staff.patch(`/staff/vehicles/${vehicle.id}`, { plate: "NEW 222" });
+    const told = [
+      await customer.get(`/subscriptions/${subscription.id}`),
+      await customer.get("/standing"),
+    ];
+    return JSON.stringify(told).match(/OLD 111|NEW 222/g);
+  };
+  assert.equal(await plateAt("signed"), null);
+  assert.deepEqual(await plateAt("paid"), ["NEW 222", "NEW 222"]);
+});
+
 test("a fuel is kept as typed, and read as one of five kinds", async () => {
   const spellings = {
     gasoline: ["Gas", "GASOLINE FUEL", "Premium Unleaded", "Flex Fuel", "petrol"],

@@ -8,7 +8,7 @@ import {
 import { totalOf } from "../../../rules/money.js";
 import { priceFor } from "../../../rules/price.js";
 import { overdueOf, upfrontStatusOf } from "../../../rules/standing.js";
-import { HOLD_STATES } from "../../../rules/subscription-states.js";
+import { COMMITTED_STATES, HOLD_STATES } from "../../../rules/subscription-states.js";
 import { dayIn, HOUR, later, midnightIn } from "../../clock.js";
 import { SLOT_MS } from "../appointments/slots.js";
 import { unbilledCents } from "../billing/balance.js";
@@ -34,6 +34,7 @@ export const subscriptionRecords = (db) =>
         order by created_at desc limit 1)`.as("upfrontBillStatus"),
       sql`exists (select from vehicles where id = subscriptions.vehicle_id
         and status = 'available')`.as("vehicleAvailable"),
+      sql`(select plate from vehicles where id = subscriptions.vehicle_id)`.as("plate"),
       sql`(select max(created_at) from subscription_events
         where subscription_id = subscriptions.id and state = 'cancelled')`.as("cancelledAt"),
       sql`(select card_only from users where id = subscriptions.user_id)`.as("cardOnly"),
@@ -78,6 +79,7 @@ export function presentSubscription(ctx, record) {
   const today = todayFor(ctx, record);
   return {
     ...record,
+    vehicle: { ...record.vehicle, plate: COMMITTED_STATES.includes(state) ? record.plate : null },
     today,
     flagged: record.flags.length > 0,
     firstChargeDate: chargeDate(startDate ?? today, 1),

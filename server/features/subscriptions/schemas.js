@@ -30,7 +30,7 @@ export const Subscription = s.record({
   userId: s.id,
   vehicleId: s.id,
   state: s.oneOf(STATES),
-  vehicle: s.record(vehicleDescription),
+  vehicle: s.record({ ...vehicleDescription, plate: s.nullable(s.string) }),
   vehicleAvailable: s.boolean,
   timeZone: s.string,
   today: s.day,
