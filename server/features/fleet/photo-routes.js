@@ -3,7 +3,8 @@ import { transaction } from "../../db/transaction.js";
 import { found } from "../../errors.js";
 import * as s from "../../http/schema.js";
 import { recordAudit } from "../audit/audit.js";
-import { loadSharp, receiveImage, smallPhotos } from "../uploads/images.js";
+import { receiveImage, smallPhotos } from "../uploads/images.js";
+import { loadSharp } from "../uploads/shrink.js";
 
 const WIDTHS = [160, 480, 960, 1600];
 

@@ -5,13 +5,13 @@ import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import PQueue from "p-queue";
 import { busy, invalid, Refusal, tooLarge } from "../../errors.js";
+import { openImage, shrink, shrinkApart } from "./shrink.js";
 
 const MAX_IMAGE_BYTES = 20 * 2 ** 20;
 const MAX_IMAGE_PIXELS = 64e6;
 const MAX_IMAGE_SIDE = 20_000;
 const MAX_UNPACKED_BYTES = 200e6;
 const SMALL_PHOTO_BYTES = 40e6;
-const STORED_SIDE = 2400;
 
 function createLane({ concurrency, maxWaiting }) {
   const queue = new PQueue({ concurrency });
@@ -21,19 +21,10 @@ function createLane({ concurrency, maxWaiting }) {
   };
 }
 
-// These bound the memory that photos take. Large ones hold only one of Node's four pool threads,
-// which password hashing needs too, and never stand in front of a phone's photo.
+// These bound the memory that photos take. Small ones leave one of Node's four pool threads for
+// password hashing, and never wait for a large one.
 export const smallPhotos = createLane({ concurrency: 3, maxWaiting: 200 });
 const largePhotos = createLane({ concurrency: 1, maxWaiting: 32 });
-
-let loading;
-
-/** sharp is loaded on first use, which spares an idle server its memory. */
-export const loadSharp = () =>
-  (loading ??= import("sharp").then(({ default: sharp }) => {
-    sharp.cache(false);
-    return sharp;
-  }));
 
 const FORMATS = ["jpeg", "png", "webp"];
 const notAPhoto = () => invalid("file", "That file is not a JPEG, PNG or WebP photo.");
@@ -70,23 +61,19 @@ function requireFit(metadata) {
 }
 
 async function convert(request, file) {
-  const sharp = await loadSharp();
-  const image = sharp(file, { limitInputPixels: false, failOn: "truncated" });
-  const metadata = await image.metadata().catch(() => ({}));
+  const metadata = await (await openImage(file)).metadata().catch(() => ({}));
   requireFit(metadata);
-  const lane = unpackedBytes(metadata) > SMALL_PHOTO_BYTES ? largePhotos : smallPhotos;
-  return lane(() => {
+  const [inTurn, work] =
+    unpackedBytes(metadata) > SMALL_PHOTO_BYTES
+      ? [largePhotos, shrinkApart]
+      : [smallPhotos, shrink];
+  const bytes = await inTurn(() => {
+    // Its sender has stopped waiting.
     if (request.socket.destroyed) throw busy();
-    return image
-      .autoOrient()
-      .resize(STORED_SIDE, STORED_SIDE, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .jpeg({ quality: 90 })
-      .toBuffer()
-      .catch(() =>
-        Promise.reject(invalid("file", "That photo is damaged. Take or pick it again.")),
-      );
+    return work(file);
   });
+  if (bytes.length === 0) throw invalid("file", "That photo is damaged. Take or pick it again.");
+  return bytes;
 }
 
 /** The one image of a multipart request, as an upright JPEG with no metadata. */

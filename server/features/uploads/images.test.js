@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import childProcess from "node:child_process";
 import fs from "node:fs";
 import { after, test } from "node:test";
 import { crc32 } from "node:zlib";
@@ -36,13 +37,12 @@ test("a photo that would take too much memory by itself is refused unread", asyn
 
 test("large photos wait on disk and go one at a time, past 32 are told to come back, and hold up no small one", async (t) => {
   const [large, small] = [await blankPhoto(4000, 4000), await blankPhoto()];
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  t.after(() => release());
-  const converting = t.mock.method(sharp.prototype, "toBuffer", async function () {
-    if ((await this.metadata()).width === 4000) await released;
-    return small;
-  });
+  const { spawn } = childProcess;
+  const first = spawn("sh", ["-c", "read line; echo photo"]);
+  const release = () => first.stdin.end();
+  t.after(release);
+  const converting = t.mock.method(childProcess, "spawn", () => spawn("echo", ["photo"]));
+  converting.mock.mockImplementationOnce(() => first);
 
   const uploads = Array.from({ length: 34 }, () => customer.upload(large));
   assert.equal((await Promise.race(uploads)).body.error.code, "busy");
@@ -54,6 +54,11 @@ test("large photos wait on disk and go one at a time, past 32 are told to come b
   const taken = (await Promise.all(uploads)).filter(({ status }) => status === 200);
   assert.equal(taken.length, 33);
   assert.deepEqual(fs.readdirSync(WAITING_ROOM), []);
+});
+
+test("a large photo that is damaged is named as such", async () => {
+  const { status, body } = await customer.upload(await pngClaiming(4000, 4000));
+  assert.match(`${status} ${body.error.message}`, /^400 .*damaged/);
 });
 
 test("a photo that is cut off on its way leaves no file", async () => {
