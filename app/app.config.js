@@ -1,4 +1,3 @@
-import { APP_NAME } from "./constants/app.js";
 import { colors } from "./constants/theme.js";
 
 const APP_ID = "com.example.carsubscription";
@@ -9,7 +8,7 @@ const LOCATION = "Your location suggests the nearest city and tells roadside hel
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 export default {
-  name: APP_NAME,
+  name: process.env.OPERATOR_NAME?.trim() || "Car Subscription",
   slug: "car-subscription",
   version: "0.2.0",
   scheme: "carsubscription",

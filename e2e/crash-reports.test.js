@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { after, test } from "node:test";
 import { PASSWORD } from "../server/testing/journeys.js";
+import { startServer } from "../server/testing/server.js";
 import { startWebsite, submitSignIn } from "./support/browser.js";
 import { captureLicense } from "./support/camera.js";
 import { sign } from "./support/checkout.js";
@@ -79,13 +80,12 @@ test("a report names the user by id, with no license, signature, token or passwo
 });
 
 test("with no DSN, Sentry is not even downloaded", async (t) => {
+  const plain = await startServer();
+  t.after(plain.close);
   const page = await open(t, "/api/health", { serviceWorkers: "block" });
-  const settings = { ...(await server.guest.get("/settings")), sentryDsn: null };
-  await page.route("**/api/settings", (route) => route.fulfill({ json: settings }));
   const urls = [];
   page.on("request", (request) => urls.push(request.url()));
-  await Promise.all([page.waitForResponse("**/api/settings"), page.goto("/profile")]);
-  await page.waitForResponse(/LaterScreen/);
+  await Promise.all([page.waitForResponse(/LaterScreen/), page.goto(`${plain.origin}/profile`)]);
   await seen(page, "Sign in to continue");
   assert.doesNotMatch(urls.join(), /crashReports/);
 });

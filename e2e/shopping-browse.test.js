@@ -216,7 +216,7 @@ test("a mangled link still leads somewhere", async (t) => {
   for (const [url, text] of [
     ["/cars?market=atlantis", "Where will you drive?"],
     ["/cars/not-a-car", "We couldn't find this car"],
-    ["/no/such/page", "Lowest price first"],
+    ["/no/such/page", "There is no page at this address"],
   ]) {
     await page.goto(url);
     await page.getByText(text).filter({ visible: true }).first().waitFor();

@@ -9,7 +9,7 @@ import { scratchFolder, startCommand } from "../server/testing/command.js";
 import { journeysAt, TEST_ENV } from "../server/testing/server.js";
 import { npm, ROOT } from "./run.js";
 
-const BUILD_TOOLS = ["expo", "react", "react-native", "vite", "@mantine", "eslint"];
+const BUILD_TOOLS = ["expo", "react", "react-native", "vite", "rolldown", "@mantine", "eslint"];
 
 async function assertServesBuiltPage(origin, page) {
   const html = await (await fetch(origin + page)).text();
@@ -39,6 +39,10 @@ async function installAndBuy(source) {
     await assertServesBuiltPage(server.origin, page);
 
   const shop = await journeysAt(server.origin);
+  const [car] = await shop.guest.all("/vehicles?marketId=chicago");
+  const city = await fetch(`${server.origin}/cars?market=chicago`);
+  assert.ok((await city.text()).includes(`href="/cars/${car.id}"`), "the city's page has no cars");
+
   const customer = await shop.signUp();
   const back = await (await fetch(`${server.origin}/demo/licenses/valid-back.jpg`)).arrayBuffer();
   const { ref } = (await customer.upload(back)).body;

@@ -25,6 +25,13 @@ function parseAnswer({ ok, status }, text) {
 /** On the web, the Blob behind a `blob:` or `data:` address. */
 export const readBlob = async (uri) => (await fetch(uri)).blob();
 
+/** On the web, whether the server says that it no longer has one of the website's files. */
+export const isGone = (url) =>
+  fetch(url, { method: "HEAD", cache: "no-store" }).then(
+    ({ status }) => status === 404,
+    () => false,
+  );
+
 /**
  * The server's calls as functions. It imports nothing of React Native: the token, the way to read
  * an image, and whoever wants to hear of the connection or of a dead session are all handed in.

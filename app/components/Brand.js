@@ -1,6 +1,7 @@
+import { use } from "react";
 import { StyleSheet, View } from "react-native";
-import { APP_NAME } from "../constants/app";
 import { colors, space } from "../constants/theme";
+import { SettingsContext } from "../context/SettingsContext";
 import AppText from "./AppText";
 import IconBox from "./IconBox";
 
@@ -9,12 +10,18 @@ export default function Brand({ color }) {
     <View style={styles.brand}>
       <IconBox name="car-sport" size={40} fill={colors.accent} color={colors.onAccent} />
       <AppText variant="price" color={color}>
-        {APP_NAME}
+        {use(SettingsContext)?.operatorName}
       </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.md },
+  brand: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.md,
+  },
 });

@@ -16,16 +16,12 @@ export default function SwitchRow({ value, onChange, disabled, style, ...content
       style={[rowStyle, style]}
     >
       <RowContent {...content} />
-      <View aria-hidden ref={makeInert} style={styles.picture}>
+      {/* On the web the switch is an input of its own, and would be a second stop for the keyboard. */}
+      <View aria-hidden inert style={styles.picture}>
         <Switch value={value} color={colors.accent} />
       </View>
     </Touchable>
   );
-}
-
-// On the web the switch is an input of its own, which would be a second stop for the keyboard.
-function makeInert(element) {
-  if (element) element.inert = true;
 }
 
 const styles = StyleSheet.create({

@@ -48,7 +48,9 @@ export const fontNames = {
   heavy: "Montserrat_800ExtraBold",
 };
 
-const FALLBACK = typeof document === "undefined" ? "" : ", system-ui, sans-serif";
+// The server draws pages for a browser with no document at hand.
+const FOR_BROWSER = typeof document !== "undefined" || process.env.EXPO_OS === "web";
+const FALLBACK = FOR_BROWSER ? ", system-ui, sans-serif" : "";
 
 export const fonts = Object.fromEntries(
   Object.entries(fontNames).map(([weight, name]) => [weight, name + FALLBACK]),

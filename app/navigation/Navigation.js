@@ -1,10 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { APP_NAME } from "../constants/app";
 import { colors } from "../constants/theme";
 import useReducedMotion from "../hooks/device/useReducedMotion";
+import { useSettings } from "../hooks/settings";
 import { navigationRef } from "../routing/navigate";
 import { PAGE_NAMES } from "../routing/routes";
+import { pageTitle } from "../routing/titles";
 import { useDeviceMarket } from "../stores/market";
 import { useSession } from "../stores/session";
 import linking from "./linking";
@@ -13,23 +14,22 @@ import Tabs from "./Tabs";
 import usePreload from "./usePreload";
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
-const DOCUMENT_TITLE = {
-  formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
-};
 
 const Stack = createStackNavigator();
 
 const isNewcomer = () => !useSession.getState().userId && !useDeviceMarket.getState().marketId;
 
-export default function Navigation({ onReady }) {
+export default function Navigation({ initialState, onReady }) {
   const still = useReducedMotion();
+  const operatorName = useSettings()?.operatorName;
   usePreload();
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       theme={THEME}
-      documentTitle={DOCUMENT_TITLE}
+      initialState={initialState}
+      documentTitle={{ formatter: (options) => pageTitle(options?.title, operatorName) }}
       onReady={onReady}
     >
       <Stack.Navigator

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DRIVING_STATES } from "../../rules/subscription-states";
+import EachWidth from "../components/EachWidth";
 import useWide from "../hooks/device/useWide";
 import { useStanding } from "../hooks/subscriptions/subscriptions";
 import { TAB_NAMES } from "../routing/routes";
@@ -20,17 +21,22 @@ const describeTabs = ({ state, navigation }, unreadReplies) =>
     return describeTab(name, { current, unreadReplies, onPress });
   });
 
+const Bar = (props) => (useWide() ? <SiteBar {...props} /> : <TabBar {...props} />);
+
 export default function Tabs() {
   const wide = useWide();
   const { subscription, unreadReplies } = useStanding().data ?? {};
   const driving = DRIVING_STATES.includes(subscription?.state);
-  const Bar = wide ? SiteBar : TabBar;
   return (
     <Tab.Navigator
       initialRouteName={driving ? "MyCar" : "Browse"}
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition: wide ? "top" : "bottom" }}
-      tabBar={(props) => <Bar tabs={describeTabs(props, unreadReplies)} insets={props.insets} />}
+      tabBar={(props) => (
+        <EachWidth>
+          <Bar tabs={describeTabs(props, unreadReplies)} insets={props.insets} />
+        </EachWidth>
+      )}
     >
       {TAB_NAMES.map((name) => (
         <Tab.Screen key={name} {...screenProps(name)} />

@@ -2,6 +2,7 @@ import WelcomeScreen from "../screens/accounts/WelcomeScreen";
 import BrowseScreen from "../screens/catalog/BrowseScreen";
 import CarDetailScreen from "../screens/catalog/CarDetailScreen";
 import MarketScreen from "../screens/catalog/MarketScreen";
+import NotFoundScreen from "../screens/home/NotFoundScreen";
 import PrivacyScreen from "../screens/legal/PrivacyScreen";
 import TermsScreen from "../screens/legal/TermsScreen";
 
@@ -13,6 +14,7 @@ export const FIRST_SCREENS = {
   CarDetail: CarDetailScreen,
   Terms: TermsScreen,
   Privacy: PrivacyScreen,
+  NotFound: NotFoundScreen,
 };
 
 /** All the others in one download, because Metro moves whatever two share into the first. */

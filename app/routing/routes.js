@@ -22,7 +22,7 @@ export const ROUTES = {
     tab: ["person-outline", "person"],
     account: "Your details, license and settings live here.",
   },
-  Welcome: { path: "welcome", title: "Welcome" },
+  Welcome: { path: "welcome", title: "Cars by the month" },
   SignIn: { path: "sign-in", title: "Sign in" },
   PasswordReset: { path: "reset-password", title: "Reset password" },
   Market: { path: "market", title: "Choose your city" },
@@ -64,6 +64,7 @@ export const ROUTES = {
     title: "Notifications",
     account: "Then read your updates.",
   },
+  NotFound: { path: "*", title: "Page not found" },
 };
 
 export const TAB_NAMES = Object.keys(ROUTES).filter((name) => ROUTES[name].tab);

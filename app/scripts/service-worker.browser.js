@@ -2,23 +2,26 @@
 // leaves every other request alone: data is cached by the app, which knows whose it is.
 /* global BUILD -- { version, files }, which build-web.js puts above this */
 const CACHE = `website-${BUILD.version}`;
+// The empty page. One that the server drew would hold the prices of its day.
+const SHELL = "/index.html";
 const UNCHANGING = /^\/(_expo|assets|api\/photos|demo\/cars)\//;
-const NOT_THE_APP = /^\/(api|console|demo|stand-ins)(\/|$)/;
+const NOT_THE_APP = /^\/(api|console|demo|stand-ins|payment-sheet)(\/|$)/;
 
 async function install() {
-  await (await caches.open(CACHE)).addAll(BUILD.files);
+  await (await caches.open(CACHE)).addAll([SHELL, ...BUILD.files]);
   await self.skipWaiting();
 }
 
 async function activate() {
-  const outdated = (await caches.keys()).filter((name) => name !== CACHE);
+  // A tab that was open before a deploy still runs the last build, and may need its other files.
+  const outdated = (await caches.keys()).filter((name) => name !== CACHE).slice(0, -1);
   await Promise.all(outdated.map((name) => caches.delete(name)));
   await self.clients.claim();
 }
 
 async function keptOrFetched(event) {
   const cache = await caches.open(CACHE);
-  const kept = await cache.match(event.request, { ignoreVary: true });
+  const kept = await caches.match(event.request, { ignoreVary: true });
   if (kept) return kept;
   const response = await fetch(event.request);
   if (response.ok) event.waitUntil(cache.put(event.request, response.clone()));
@@ -33,6 +36,8 @@ self.addEventListener("fetch", (event) => {
   if (UNCHANGING.test(pathname)) {
     event.respondWith(keptOrFetched(event));
   } else if (event.request.mode === "navigate" && !NOT_THE_APP.test(pathname)) {
-    event.respondWith(fetch(event.request).catch(() => caches.match("/", { ignoreVary: true })));
+    event.respondWith(
+      fetch(event.request).catch(() => caches.match(SHELL, { cacheName: CACHE, ignoreVary: true })),
+    );
   }
 });

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import { belongsToViewer } from "./queryKeys";
@@ -76,6 +77,8 @@ export async function restoreCache() {
 
 /** Stores what changes, and drops a viewer's data the moment that the viewer changes. */
 export function keepCache() {
+  // What came with the server's page is there already, and would wait for a change.
+  persistQueryClientSave(persistence);
   const stops = [persistQueryClientSubscribe(persistence), useSession.subscribe(dropOtherViewers)];
   return () => stops.forEach((stop) => stop());
 }

@@ -21,21 +21,16 @@ const EXTENDED_LATIN = "U+0100-02FF, U+1E00-1EFF";
 const face = (family, url, descriptors) =>
   `@font-face { font-family: "${family}"; src: url("${url}"); ${descriptors} }`;
 
-/**
- * Never holds up the first paint. The files download while the first screen is being built, when
- * the network is idle, and text swaps if one is late. They are CSS so that the last view has them.
- */
-export async function loadFonts() {
-  const style = document.createElement("style");
-  style.textContent = [
-    face("ionicons", ionicons, "font-display: block"),
-    ...Object.entries(FILES).flatMap(([weight, [latin, extended]]) => [
-      face(fontNames[weight], latin, "font-display: swap"),
-      face(fontNames[weight], extended, `font-display: swap; unicode-range: ${EXTENDED_LATIN}`),
-    ]),
-  ].join("");
-  document.head.append(style);
-  // Browse has no regular text, and its first photo needs the bandwidth.
-  const families = ["ionicons", fontNames.semibold, fontNames.bold, fontNames.heavy];
-  Promise.allSettled(families.map((family) => document.fonts.load(`1em "${family}"`)));
-}
+/** The page's head declares these. They never hold up the first paint: text swaps if one is late. */
+export const FONT_FACES = [
+  face("ionicons", ionicons, "font-display: block"),
+  ...Object.entries(FILES).flatMap(([weight, [latin, extended]]) => [
+    face(fontNames[weight], latin, "font-display: swap"),
+    face(fontNames[weight], extended, `font-display: swap; unicode-range: ${EXTENDED_LATIN}`),
+  ]),
+].join("\n");
+
+/** The files that nearly every page needs, which the head asks for at once. */
+export const FIRST_FONTS = [semibold, bold, heavy, ionicons];
+
+export async function loadFonts() {}

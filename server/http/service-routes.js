@@ -8,11 +8,20 @@ const Settings = s.record({
   mileageAllowance: s.integer,
   approvalLimitCents: s.integer,
   mapTileUrl: s.nullable(s.string),
+  mapTileAttribution: s.nullable(s.string),
   sentryDsn: s.nullable(s.string),
   passwordReset: s.boolean,
   partnerName: s.string,
   linkMethods: s.arrayOf(s.string),
 });
+
+/** The operator's words, or else the tile server's name, which OpenStreetMap wants said its own way. */
+function tileAttribution({ mapTileUrl, mapTileAttribution }) {
+  if (!mapTileUrl) return null;
+  const host = new URL(mapTileUrl).hostname.replace("{s}.", "");
+  const owner = /(^|\.)openstreetmap\.\w+$/.test(host) ? "OpenStreetMap contributors" : host;
+  return mapTileAttribution ?? `© ${owner}`;
+}
 
 export async function serviceRoutes(app, { ctx }) {
   const { config, providers } = ctx;
@@ -42,6 +51,7 @@ export async function serviceRoutes(app, { ctx }) {
       mileageAllowance: config.mileageAllowance,
       approvalLimitCents: config.approvalLimitCents,
       mapTileUrl: config.mapTileUrl ?? null,
+      mapTileAttribution: tileAttribution(config),
       sentryDsn: config.sentryDsn ?? null,
       passwordReset: Boolean(providers.mail),
       partnerName: config.partnerName,

@@ -6,23 +6,14 @@ import QueryState from "../QueryState";
 import Section from "../Section";
 
 /** The lot of a `booking`, from a list, and `withMap` from the map too. */
-export default function LotPicker({
-  booking: { lots, lotId, chooseLot },
-  withMap = false,
-  tileUrl,
-}) {
+export default function LotPicker({ booking: { lots, lotId, chooseLot }, withMap = false }) {
   return (
     <Section small title="Where">
       <QueryState query={lots}>
         {(all) => (
           <>
             {withMap && (
-              <LotMap
-                lots={all}
-                tileUrl={tileUrl}
-                selectedId={lotId}
-                onSelect={({ id }) => chooseLot(id)}
-              />
+              <LotMap lots={all} selectedId={lotId} onSelect={({ id }) => chooseLot(id)} />
             )}
             <View role="radiogroup" aria-label="Lots" style={styles.list}>
               {all.map(({ id, name, address, hours }) => (

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { layout, space } from "../../constants/theme";
 import useBottomClearance from "../../hooks/device/useBottomClearance";
 import usePullToRefresh from "../../hooks/device/usePullToRefresh";
+import { takeover } from "../../utils/takeover";
 import Button from "../Button";
 import Column from "../Column";
 import ErrorState from "../ErrorState";
@@ -84,7 +85,7 @@ export default function CarGrid({ query, renderCar, header, empty, onHeaderLayou
       onEndReached={handleEndReached}
       onEndReachedThreshold={2}
       refreshControl={usePullToRefresh(query.refetch)}
-      initialNumToRender={Math.ceil(height / SHORTEST_ROW)}
+      initialNumToRender={Math.ceil((height + takeover.scrolled) / SHORTEST_ROW)}
       maxToRenderPerBatch={2}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

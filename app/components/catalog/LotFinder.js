@@ -8,7 +8,7 @@ import ChoiceRow from "../ChoiceRow";
 import LotMap from "../map/LotMap";
 
 /** The map of lots beside their list. Choosing the chosen lot again lets go of it. */
-export default function LotFinder({ lots, selectedId, onSelect, tileUrl }) {
+export default function LotFinder({ lots, selectedId, onSelect }) {
   const wide = useWide();
   const toggle = ({ id }) => onSelect(id === selectedId ? undefined : id);
   // On a phone the other rows make way, so that the chosen lot's cars come into sight.
@@ -21,7 +21,6 @@ export default function LotFinder({ lots, selectedId, onSelect, tileUrl }) {
         lots={lots}
         selectedId={selectedId}
         onSelect={toggle}
-        tileUrl={tileUrl}
         pinText={(lot) => lot.vehicleCount}
         style={wide && styles.wideMap}
       />

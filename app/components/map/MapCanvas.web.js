@@ -1,9 +1,11 @@
 import L from "leaflet";
 import "leaflet/dist/leaflet.css";
-import { useEffect, useRef, useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import { createPortal } from "react-dom";
-import { colors, fonts } from "../../constants/theme";
+import { colors, fonts, radii, space } from "../../constants/theme";
+import { SettingsContext } from "../../context/SettingsContext";
 import useReducedMotion from "../../hooks/device/useReducedMotion";
+import AppText from "../AppText";
 import Touchable from "../Touchable";
 import addBaseLayer from "./addBaseLayer";
 import "./leaflet.css";
@@ -16,6 +18,20 @@ const CANVAS = {
   inset: 0,
   background: colors.land,
   fontFamily: fonts.semibold,
+};
+
+// Above Leaflet's own panes, and clear of its scale and the frame's round corner.
+const CREDIT = {
+  position: "absolute",
+  zIndex: 1000,
+  right: 0,
+  bottom: 0,
+  maxWidth: "70%",
+  paddingLeft: space.sm,
+  paddingRight: space.xl,
+  paddingVertical: 2,
+  backgroundColor: colors.card,
+  borderTopLeftRadius: radii.tag,
 };
 
 function Pin({ map, lot: { lat, lng, name }, children }) {
@@ -32,7 +48,8 @@ function Pin({ map, lot: { lat, lng, name }, children }) {
   return createPortal(children, html);
 }
 
-export default function MapCanvas({ lots, selectedId, onSelect, pinText, tileUrl }) {
+export default function MapCanvas({ lots, selectedId, onSelect, pinText }) {
+  const { mapTileUrl: tileUrl, mapTileAttribution } = use(SettingsContext) ?? {};
   const element = useRef(null);
   const [map, setMap] = useState(null);
   const moving = !useReducedMotion();
@@ -64,6 +81,11 @@ export default function MapCanvas({ lots, selectedId, onSelect, pinText, tileUrl
   return (
     <>
       <div ref={element} role="group" aria-label="Map of pickup lots" style={CANVAS} />
+      {mapTileAttribution && (
+        <AppText variant="tiny" style={CREDIT}>
+          {mapTileAttribution}
+        </AppText>
+      )}
       {map &&
         lots.map((lot) => (
           <Pin key={lot.id} map={map} lot={lot}>

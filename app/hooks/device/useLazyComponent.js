@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { offlineError } from "../../api/ApiError";
 import { useOnline } from "../../stores/connection";
+import reloadIfOutdated from "./reloadIfOutdated";
 
 const loaded = new Map();
 
@@ -11,8 +12,10 @@ export async function preloadComponent(load) {
 /**
  * The default export of `load`, a module-level `() => import(…)`, once it has arrived. Unlike
  * React.lazy it tries again after a failed download: on `retry`, and when the connection returns.
+ * After a deploy it reloads the website, unless the part is `optional`. So call it as a screen
+ * opens, before anything can be entered there.
  */
-export default function useLazyComponent(load) {
+export default function useLazyComponent(load, { optional = false } = {}) {
   const online = useOnline();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState(null);
@@ -21,9 +24,12 @@ export default function useLazyComponent(load) {
     if (loaded.has(load)) return;
     preloadComponent(load).then(
       () => setOutcome({}),
-      () => setOutcome({ error: offlineError() }),
+      async (error) => {
+        if (!optional) await reloadIfOutdated(error);
+        setOutcome({ error: offlineError() });
+      },
     );
-  }, [load, attempt, online]);
+  }, [load, optional, attempt, online]);
 
   return {
     Component: loaded.get(load),

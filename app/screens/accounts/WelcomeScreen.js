@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { NOTICE_DAYS } from "../../../rules/notice";
 import WelcomeHero from "../../components/accounts/WelcomeHero";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Column from "../../components/Column";
+import EachWidth from "../../components/EachWidth";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import { colors, layout, radii, space } from "../../constants/theme";
@@ -11,19 +12,16 @@ import { useCurrentMarket } from "../../hooks/catalog/markets";
 import useWide from "../../hooks/device/useWide";
 import { goTo, resetTo } from "../../routing/navigate";
 import { useSession } from "../../stores/session";
+import HomeSections from "../home/HomeSections";
 
-export default function WelcomeScreen() {
+function Opening() {
   const wide = useWide();
   const { expired, userId } = useSession();
   const { market } = useCurrentMarket();
 
   return (
-    <Screen
-      maxWidth={layout.site}
-      style={styles.screen}
-      contentStyle={wide ? styles.wide : styles.narrow}
-    >
-      <WelcomeHero style={wide && styles.wideHero} />
+    <View style={wide ? styles.wide : styles.narrow}>
+      <WelcomeHero style={wide ? styles.wideHero : styles.narrowHero} />
       <Column maxWidth={440} style={styles.pitch}>
         <View style={styles.rule} />
         <AppText variant="hero" level={1} center>
@@ -58,15 +56,29 @@ export default function WelcomeScreen() {
           )}
         </View>
       </Column>
+    </View>
+  );
+}
+
+export default function WelcomeScreen() {
+  return (
+    <Screen maxWidth={layout.site} style={styles.screen} contentStyle={styles.content}>
+      <EachWidth>
+        <Opening />
+      </EachWidth>
+      <HomeSections />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.card },
-  narrow: { gap: space.xxl, paddingHorizontal: 0, paddingTop: 0 },
-  wide: { flexDirection: "row", alignItems: "center", gap: space.section },
-  wideHero: { height: 600, borderRadius: radii.sheet },
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  narrow: { flexGrow: 1, gap: space.xxl },
+  wide: { flexDirection: "row", alignItems: "center", gap: space.section, padding: space.lg },
+  // The website's page goes on below, so the picture has no spare height to grow into.
+  narrowHero: Platform.select({ web: { minHeight: 320 }, default: {} }),
+  wideHero: { height: 520, borderRadius: radii.sheet },
   pitch: { gap: space.md, paddingHorizontal: space.xl },
   rule: {
     alignSelf: "center",

@@ -10,7 +10,6 @@ import Section from "../../components/Section";
 import SegmentedTabs from "../../components/SegmentedTabs";
 import { useBooking } from "../../hooks/appointments/appointments";
 import { useMarkets } from "../../hooks/catalog/markets";
-import { useSettings } from "../../hooks/settings";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { APPOINTMENT_KINDS, handoverOf } from "../../utils/appointments";
 
@@ -25,7 +24,6 @@ export default function BookingStep({ title, subscription, onBooked, onGiveUp })
   const [kind, setKind] = useState(earlier?.kind ?? "pickup");
   const booking = useBooking({ subscription, kind, earlier, onBooked });
   const market = useMarkets().data?.find(({ id }) => id === subscription.vehicle.marketId);
-  const tileUrl = useSettings()?.mapTileUrl;
   const mayLeave = useLeaveGuard(booking.form.formState.isDirty, {
     title: "Leave without booking?",
     message: "The address you typed will be lost.",
@@ -39,7 +37,7 @@ export default function BookingStep({ title, subscription, onBooked, onGiveUp })
       <SegmentedTabs label="How you get the car" options={WAYS} value={kind} onChange={setKind} />
       <SlotPicker booking={booking} />
       {kind === "pickup" ? (
-        <LotPicker withMap tileUrl={tileUrl} booking={booking} />
+        <LotPicker withMap booking={booking} />
       ) : (
         <Section small title="Where">
           {market && <AppText>We deliver in and around {market.name}.</AppText>}

@@ -3,6 +3,8 @@ import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useIsExpired, useLatestScan } from "../../hooks/approval/scans";
+import useLazyComponent from "../../hooks/device/useLazyComponent";
+import { loadCamera } from "./CameraStep";
 import DecisionStep from "./DecisionStep";
 import ScanStep from "./ScanStep";
 
@@ -11,6 +13,8 @@ export default function ApprovalScreen({ route }) {
   const isExpired = useIsExpired();
   const [scanningAgain, setScanningAgain] = useState(false);
   const scan = latest.data;
+  // Now, while the reload that follows a deploy can lose no photo.
+  useLazyComponent(loadCamera);
 
   if (scan === undefined) {
     return (

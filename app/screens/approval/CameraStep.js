@@ -5,7 +5,7 @@ import Lazy from "../../components/Lazy";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 
-const loadCamera = () => import("../../components/approval/LicenseCamera");
+export const loadCamera = () => import("../../components/approval/LicenseCamera");
 const TITLES = { front: "Front of license", back: "Back of license" };
 
 // The parser is handed down: imported by two lazy chunks, it would join the first download.

@@ -1,5 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect } from "react";
+import { useEffect } from "react";
 import BrowseHeader from "../../components/catalog/BrowseHeader";
 import CarCard from "../../components/catalog/CarCard";
 import CarGrid from "../../components/catalog/CarGrid";
@@ -21,7 +20,7 @@ import useRevealRows from "../../hooks/device/useRevealRows";
 import useTabScroll from "../../hooks/device/useTabScroll";
 import { useSettings } from "../../hooks/settings";
 import { goTo } from "../../routing/navigate";
-import { keepLastView } from "../../stores/lastView";
+import { carsInTitle } from "../../routing/titles";
 import { hasFilters, NO_FILTERS } from "../../utils/browseFilters";
 import BrowseBanners from "./BrowseBanners";
 
@@ -67,8 +66,12 @@ function NoCars({ onClear }) {
 }
 
 function Lots({ query, ...props }) {
-  const tileUrl = useSettings()?.mapTileUrl;
-  if (query.data) return <LotFinder lots={query.data} tileUrl={tileUrl} {...props} />;
+  if (query.data)
+    return (
+      <EachWidth>
+        <LotFinder lots={query.data} {...props} />
+      </EachWidth>
+    );
   return query.isError ? (
     <ErrorState error={query.error} onRetry={() => query.refetch()} />
   ) : (
@@ -80,9 +83,6 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
   const dialog = useDialog();
   const { savedIds, toggleSave } = useSaveToggle();
   const grid = useTabScroll();
-  useFocusEffect(
-    useCallback(() => (cars.data && !onMap ? keepLastView() : undefined), [cars.data, onMap]),
-  );
   const handleHeaderLayout = useRevealRows(grid, filters.lotId, Boolean(cars.data));
   const clear = hasFilters(filters) ? () => onChange(NO_FILTERS) : undefined;
 
@@ -138,7 +138,7 @@ export default function BrowseScreen({ navigation, route: { params = {} } }) {
   const change = (changes) => navigation.setParams(changes);
 
   useEffect(() => {
-    if (market) navigation.setOptions({ title: `Cars in ${market.name}` });
+    if (market) navigation.setOptions({ title: carsInTitle(market) });
   }, [market, navigation]);
 
   const search = !noMarket && !comingSoon && (

@@ -1,9 +1,10 @@
 import { Group, Text, ThemeIcon } from "@mantine/core";
-import { APP_NAME } from "../../../app/constants/app.js";
 import { colors } from "../../../app/constants/theme.js";
+import useSettings from "../hooks/useSettings.js";
 import Icon from "./Icon.jsx";
 
 export default function Brand() {
+  const operatorName = useSettings()?.operatorName;
   return (
     <Group gap="sm" wrap="nowrap">
       <ThemeIcon size={40} variant="filled">
@@ -11,7 +12,7 @@ export default function Brand() {
       </ThemeIcon>
       <div>
         <Text fw={800} lh={1.3} c={colors.onDark}>
-          {APP_NAME}
+          {operatorName}
         </Text>
         <Text className="eyebrow" c={colors.onDarkMuted}>
           Console

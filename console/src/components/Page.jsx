@@ -1,9 +1,10 @@
 import { Group, Stack, Text, Title } from "@mantine/core";
+import TabTitle from "./TabTitle.jsx";
 
 export default function Page({ kind, title, status, note, actions, children }) {
   return (
     <Stack gap="lg">
-      <title>{`${title} · Console`}</title>
+      <TabTitle page={title} />
       <Group justify="space-between" align="flex-end">
         <Stack gap={4} miw={0}>
           {kind && <Text className="eyebrow">{kind}</Text>}

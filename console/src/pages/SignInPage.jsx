@@ -6,6 +6,7 @@ import { signIn } from "../api/client.js";
 import ActionForm from "../components/ActionForm.jsx";
 import Brand from "../components/Brand.jsx";
 import Card from "../components/Card.jsx";
+import TabTitle from "../components/TabTitle.jsx";
 
 const RULES = {
   email: (email) => fieldError("email", email),
@@ -15,7 +16,7 @@ const RULES = {
 export default function SignInPage() {
   return (
     <Center component="main" mih="100dvh" p="md" bg={colors.dark}>
-      <title>Sign in · Console</title>
+      <TabTitle page="Sign in" />
       <Stack w={400} maw="100%" gap="xl">
         <Brand />
         <Card>

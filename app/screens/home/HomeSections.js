@@ -1,0 +1,4 @@
+/** Whoever has installed the app needs no pitch. */
+export default function HomeSections() {
+  return null;
+}
