@@ -22,8 +22,13 @@ function keepTogether(doc, height) {
 const PIECES = /.{1,500}$|.{1,498}\S (?=\S)|.{1,500}/gsu;
 
 function write(doc, text, options) {
-  const pieces = text.replaceAll("\t", " ").match(PIECES);
-  pieces.forEach((piece, at) => doc.text(piece, { ...options, continued: at < pieces.length - 1 }));
+  // A line break inside a continued piece would keep the indent of the line before.
+  for (const line of text.replaceAll("\t", " ").split("\n")) {
+    const pieces = line.match(PIECES) ?? [];
+    pieces.forEach((piece, at) =>
+      doc.text(piece, { ...options, continued: at < pieces.length - 1 }),
+    );
+  }
   return doc;
 }
 
