@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
-import Modal from "react-native-modal";
 import { colors, motion } from "../constants/theme";
 import useReducedMotion from "../hooks/device/useReducedMotion";
+import ScrimModal from "./ScrimModal";
 
 const FADE = { animationIn: "fadeIn", animationOut: "fadeOut" };
 
@@ -18,7 +18,7 @@ export default function Overlay({ label, visible, rises = false, onClose, style,
   }, [visible]);
 
   return (
-    <Modal
+    <ScrimModal
       aria-label={label}
       isVisible={visible}
       onBackdropPress={onClose}
@@ -35,6 +35,6 @@ export default function Overlay({ label, visible, rises = false, onClose, style,
       style={style}
     >
       {children}
-    </Modal>
+    </ScrimModal>
   );
 }

@@ -94,5 +94,9 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock("../api/client", () => ({ createClient: require("../api/fake").createFakeClient }));
-// React Navigation's stack and react-native-modal still use InteractionManager, and are told so.
-jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default() {} }));
+// React Navigation's stack and react-native-modal still call InteractionManager, whose handles now
+// do nothing. The tests run the real one, and hide only this warning.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  __esModule: true,
+  default: (key, message) => key === "interaction-manager-deprecated" || console.warn(message),
+}));

@@ -3,6 +3,7 @@ import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { api } from "../api";
+import { useModalLine } from "../hooks/device/useModalTurn";
 import { noteContact } from "../stores/connection";
 import { useDeviceMarket } from "../stores/market";
 import { useOutbox } from "../stores/outbox";
@@ -38,6 +39,7 @@ beforeEach(async () => {
   noteContact({ reached: true });
   useOutbox.setState({ messages: [] });
   useDeviceMarket.setState({ marketId: null });
+  useModalLine.setState({ line: [] });
   queryClient.clear();
   await AsyncStorage.clear();
 });
