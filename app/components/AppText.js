@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from "react-native";
 import { colors, type } from "../constants/theme";
+import LiveText from "./LiveText";
 
 const MUTED_VARIANTS = ["support", "caption", "tiny", "eyebrow"];
 
@@ -13,8 +14,9 @@ export default function AppText({
   ...props
 }) {
   const defaultColor = MUTED_VARIANTS.includes(variant) ? colors.textMuted : colors.text;
+  const Kind = props["aria-live"] || props.role === "alert" ? LiveText : Text;
   return (
-    <Text
+    <Kind
       {...(level && { role: "heading", "aria-level": level })}
       maxFontSizeMultiplier={2}
       {...props}

@@ -1,7 +1,9 @@
+import useAnnouncement from "../hooks/device/useAnnouncement";
 import EmptyState from "./EmptyState";
 
 export default function ErrorState({ error, onRetry }) {
   const offline = error.code === "offline";
+  useAnnouncement(error.message);
   return (
     <EmptyState
       icon={offline ? "cloud-offline-outline" : "alert-circle-outline"}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, space, tones } from "../constants/theme";
+import useAnnouncement from "../hooks/device/useAnnouncement";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -13,6 +14,7 @@ export default function Notice({
   children,
 }) {
   const { fill, text, dot } = tones[tone];
+  useAnnouncement(title, message);
   return (
     <View style={[styles.notice, { backgroundColor: fill, borderColor: `${dot}55` }]}>
       <View style={styles.row}>

@@ -13,11 +13,15 @@ export default function Spinner({
   style,
   ...props
 }) {
-  const shared = { "aria-label": label, style: [CENTRED, style], ...props };
-  if (!useReducedMotion()) return <ActivityIndicator color={color} size={size} {...shared} />;
+  const still = useReducedMotion();
+  // On phones, ActivityIndicator ignores every aria- prop.
   return (
-    <View role="progressbar" accessible {...shared}>
-      <Icon name="hourglass-outline" color={color} size={size === "large" ? 36 : 20} />
+    <View role="progressbar" accessible aria-label={label} style={[CENTRED, style]} {...props}>
+      {still ? (
+        <Icon name="hourglass-outline" color={color} size={size === "large" ? 36 : 20} />
+      ) : (
+        <ActivityIndicator aria-hidden color={color} size={size} />
+      )}
     </View>
   );
 }

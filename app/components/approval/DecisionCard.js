@@ -3,6 +3,7 @@ import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { space, tones } from "../../constants/theme";
 import { STATUSES } from "../../constants/statuses";
+import useAnnouncement from "../../hooks/device/useAnnouncement";
 import AppText from "../AppText";
 import Card from "../Card";
 import DashedRule from "../DashedRule";
@@ -33,6 +34,7 @@ const DECISIONS = {
 export default function DecisionCard({ scan }) {
   const { icon, title, next } = DECISIONS[scan.decision];
   const { fill, text } = tones[STATUSES[scan.decision].tone];
+  useAnnouncement(title, scan.reason);
   return (
     <Card>
       <View role="status" aria-live="polite" style={styles.verdict}>

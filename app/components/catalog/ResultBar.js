@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../constants/theme";
+import useAnnouncement from "../../hooks/device/useAnnouncement";
 import { SORTS } from "../../utils/browseFilters";
 import { countOf } from "../../utils/format";
 import AppText from "../AppText";
@@ -9,6 +10,7 @@ import Touchable from "../Touchable";
 
 /** How many cars match, their order and the map. `onChange` gets the route params that changed. */
 export default function ResultBar({ total, sort, onMap, onChange, onClear }) {
+  useAnnouncement(total !== undefined && countOf(total, "car"));
   return (
     <View style={styles.row}>
       <View style={[styles.row, styles.count]}>

@@ -27,7 +27,8 @@ export default function TermsReader({ text, read, onRead }) {
     <View style={styles.frame}>
       <ScrollView
         role="region"
-        aria-label="Contract terms"
+        // ScrollView ignores aria-label on phones.
+        accessibilityLabel="Contract terms"
         tabIndex={Platform.select({ web: 0 })}
         nestedScrollEnabled
         persistentScrollbar

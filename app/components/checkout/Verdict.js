@@ -1,11 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { colors, space, tones } from "../../constants/theme";
+import useAnnouncement from "../../hooks/device/useAnnouncement";
 import AppText from "../AppText";
 import IconBox from "../IconBox";
 
 /** Where checkout stands, when there is nothing to fill in. */
 export default function Verdict({ tone, icon, title, message }) {
   const { fill, text, dot } = tones[tone];
+  useAnnouncement(title, message);
   return (
     <View role="status" aria-live="polite" style={styles.verdict}>
       <IconBox

@@ -10,8 +10,9 @@ export const pinLabel = (lot, text) =>
 
 export default function LotPin({ text, selected }) {
   const color = selected ? colors.onAccent : colors.onDark;
+  // Android sizes a marker by its first native child, which a flattened halo would not be.
   return (
-    <View style={[styles.halo, selected && styles.selectedHalo]}>
+    <View collapsable={false} style={[styles.halo, selected && styles.selectedHalo]}>
       <View style={[styles.dot, selected && styles.selectedDot]}>
         {text === undefined ? (
           <Icon name="car-sport" size={16} color={color} />

@@ -1,10 +1,15 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
 import { colors } from "../../constants/theme";
 import LoadingState from "../LoadingState";
 import MissingPage from "./MissingPage";
 import { saysConfirmed } from "./sheetMessage";
+
+// A bank's sign-in opens in its app or the browser, which shows whose page it is, and the sheet stays.
+function openOutside({ nativeEvent: { targetUrl } }) {
+  if (targetUrl.startsWith("https://")) Linking.openURL(targetUrl);
+}
 
 /** The payment provider's own page. Card and bank numbers never pass through the app. */
 export default function ProviderPage({ url, onConfirmed }) {
@@ -17,6 +22,8 @@ export default function ProviderPage({ url, onConfirmed }) {
       incognito
       nestedScrollEnabled
       startInLoadingState
+      javaScriptCanOpenWindowsAutomatically
+      onOpenWindow={openOutside}
       onMessage={({ nativeEvent }) => saysConfirmed(nativeEvent.data) && onConfirmed()}
       onError={() => setFailed(true)}
       onHttpError={() => setFailed(true)}

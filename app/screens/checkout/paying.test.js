@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { noteContact } from "../../stores/connection";
 import { confirmInSheet, openCheckout } from "../../testing/checkout";
@@ -52,6 +53,18 @@ test("a sheet that says nothing still ends when the payment does", async () => {
   await openSheet();
   fake.world.settleUpfront("succeeded");
   await screen.findByText("The Corolla is yours");
+});
+
+test("a window that the provider's page opens goes to the browser, and the sheet stays", async () => {
+  await openSheet();
+  const open = (targetUrl) =>
+    fireEvent(screen.getByTestId("provider-page"), "openWindow", { nativeEvent: { targetUrl } });
+  Linking.openURL.mockClear();
+  open("about:blank");
+  open("carsubscription://profile");
+  open("https://bank.example/sign-in");
+  expect(Linking.openURL.mock.calls).toEqual([["https://bank.example/sign-in"]]);
+  expect(screen.getByTestId("provider-page")).toBeOnTheScreen();
 });
 
 test("a payment page that fails to load can be tried again", async () => {
