@@ -18,7 +18,14 @@ config.transformer.getTransformOptions = async () => ({
 });
 config.resolver.assetExts.push("woff2", "wasm");
 
+// Without it the app would be offline for ever. Xcode does not pass on the shell's variables.
+function requireServerAddress() {
+  if (process.env.EXPO_PUBLIC_API_URL?.startsWith("https://")) return;
+  throw new Error("A release needs EXPO_PUBLIC_API_URL=https://… in app/.env.production.");
+}
+
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (platform !== "web" && !context.dev) requireServerAddress();
   // In a browser it takes a covered page out of the layout, and a list there then loses its place.
   // The navigators take it as optional, and without it only hide the page.
   if (platform === "web" && name === "react-native-screens") throw new Error("Not for the web");
