@@ -75,5 +75,7 @@ for (const release of fs.readdirSync(RELEASES)) {
     const [latest, ...earlier] = await driver.all("/payments");
     assert.deepEqual([latest.status, latest.amountCents], ["succeeded", monthlyCents]);
     assert.ok(earlier.length >= paid);
+    // The provider knows the release's payments by the keys that they had then.
+    assert.deepEqual(await server.staff.all("/staff/queues/unknown"), []);
   });
 }
