@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { sql } from "kysely";
 import { DAY, later } from "../../server/clock.js";
 import { conflict, found, Refusal, wrongState } from "../../server/errors.js";
@@ -70,7 +71,7 @@ export function createBooks({ db, clock }) {
     }
     if (first) return get(first.id);
     const { customerKey, amountCents, methods = [] } = wanted;
-    const id = `pi_${randomToken().slice(0, 24)}`;
+    const id = `pi_${randomBytes(12).toString("hex")}`;
     const added = await db
       .insertInto(TABLE)
       .values({

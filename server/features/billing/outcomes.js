@@ -29,10 +29,11 @@ async function countFailure(trx, payment, bill, subscription) {
 }
 
 function whatNext(payment, { retryOn }) {
-  const retry = retryOn ? `We will try again on ${formatDay(retryOn)}. ` : "";
-  if (neededCustomer(payment)) return `${retry}Choose Pay another way in Payments to confirm it.`;
-  return retryOn
-    ? `${retry}You can change your payment method before then.`
+  const retry = retryOn && `We will try again on ${formatDay(retryOn)}.`;
+  // Its failure message already says what to do.
+  if (neededCustomer(payment)) return retry ?? "You will find it in Payments.";
+  return retry
+    ? `${retry} You can change your payment method before then.`
     : "Change your payment method or choose Pay now in Payments.";
 }
 

@@ -17,7 +17,7 @@ const PROVIDER_STATUSES = {
   reversed: { rank: MONEY_MOVED, status: "failed", message: "The bank reversed this payment." },
 };
 
-const NEEDS_CUSTOMER = "Your bank wants you to confirm this payment yourself.";
+const NEEDS_CUSTOMER = "Your bank wants you to confirm this payment. Choose Pay another way.";
 
 // A day more than each should take. Banks take up to six days to move money.
 const FLAG_AFTER_MS = { answer: DAY, debit: 7 * DAY, refundAnswer: DAY, refund: 7 * DAY };
