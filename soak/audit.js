@@ -47,6 +47,7 @@ const RULES = {
 
   "no debt is collected twice": sql`
     select i.key, twin.key as twin from books i join books twin using (subscription_id)
+    join subscriptions s on s.id = i.subscription_id
     left join bills b on b.subscription_id = i.subscription_id and b.from_date::text = i.debt
     where i.status = 'succeeded' and twin.status = 'succeeded' and i.id <> twin.id
       and (twin.debt = i.debt or twin.debt between b.from_date::text and (b.until_date - 1)::text)`,

@@ -10,7 +10,8 @@ const METHOD_MIX = [...Array(5).fill(METHODS.good), ...Object.values(METHODS)];
  */
 export function createCustomer({ account, dice, days, cluster, anyServer, confirm }) {
   const leavesOn = Math.floor(days * 0.6) + dice.below(days * 0.6);
-  let wakesOn = dice.below(days / 6);
+  // Some come late, so that a restore loses whole subscriptions too.
+  let wakesOn = dice.below(dice.chance(0.25) ? days * 0.7 : days / 6);
   const mishaps = createMishaps({ account, dice, cluster });
 
   // Each answers for how many days to sleep, or nothing to go on at once.

@@ -15,7 +15,8 @@ const KEEP_TRYING_MS = 40 * DAY;
 
 /** The unknown payments that may hold someone's money. */
 export const NEEDS_STAFF = sql`closed_at is null and coalesce(provider_status, 'processing')
-  in ('processing', 'succeeded', 'refund_pending', 'refund_failed')`;
+  in ('processing', 'succeeded', 'refund_pending', 'refund_failed')
+  and not exists (select from payments where payments.key = unknown_payments.key)`;
 
 export const findByKey = (db, key) =>
   db.selectFrom("payments").selectAll().where("key", "=", key).executeTakeFirst();
