@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { isOwnPhoto, PREVIEW } from "../../rules/previews.js";
 import { notFound } from "../errors.js";
-import { loadSharp } from "../features/uploads/images.js";
+import { loadSharp } from "../features/uploads/shrink.js";
 import { callAsGuest } from "./own-calls.js";
 
 const KEPT_PICTURES = 50;
