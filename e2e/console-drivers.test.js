@@ -77,6 +77,9 @@ test("a promotion is previewed, started, edited beside another agent, and ended"
   await field(page, "Percentage off").fill("150");
   await seen(page, "Enter a percentage from 0.01 to 99.99.");
   await field(page, "Percentage off").fill("25");
+  await field(page, "Last day (optional)").pressSequentially("0331");
+  await button(page, "Save promotion").click();
+  await seen(page, "Finish the date, or clear it.");
   await field(page, "Last day (optional)").fill("2020-03-31");
   await seen(page, `Drivers pay less on ${before.length} cars`);
   await button(page, "Save promotion").click();

@@ -96,13 +96,20 @@ test("the consent page can be denied, mistyped, refused and tried again", async 
   await shown(page, "This isn't an active driver account").waitFor();
 
   await page.reload();
-  await shown(page, "That sign-in has expired").waitFor();
+  await shown(page, "This isn't an active driver account").waitFor();
+  await button(page, "Try again").click();
+  await button(page, "Deny").waitFor();
+  await page.goBack();
+  await shown(page, "This isn't an active driver account").waitFor();
   await button(page, "Try again").click();
   await offers.allow(page, sample("outage"));
   await shown(page, "Ride Partner isn't answering").waitFor();
 
   await button(page, "Try again").click();
+  const returned = page.waitForRequest(/driver-link\/return\?code=/);
   await offers.allow(page, sample("driver2"));
   await offers.linkedPill(page).waitFor();
   await page.waitForURL("/offers");
+  await page.goto((await returned).url());
+  await offers.linkedPill(page).waitFor();
 });

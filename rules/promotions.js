@@ -1,4 +1,4 @@
-import { addDays, formatDay } from "./days.js";
+import { addDays } from "./days.js";
 import { formatMoney, MAX_PRICE_CENTS } from "./money.js";
 
 /** What narrows a promotion to some cars. One that is left out takes in all of them. */
@@ -33,5 +33,11 @@ export const nextTurn = ({ startsOn, endsOn, endedAt }, day) =>
 export const discountText = ({ amountOffCents, percentOff }) =>
   `${amountOffCents ? formatMoney(amountOffCents) : `${percentOff}%`} off`;
 
-/** "Mar 31", as a day that is near. */
-export const shortDay = (day) => formatDay(day).split(",")[0];
+export const SIGNED_PRICE_STAYS =
+  "The price you sign stays after an offer ends, for as long as you keep the car.";
+
+/** All that is said of a market's offers before linking, or null if it has none. */
+export const largestSavingText = (market) =>
+  market?.maxDriverSavingCents
+    ? `Drivers save up to ${formatMoney(market.maxDriverSavingCents)} a month in ${market.name}`
+    : null;

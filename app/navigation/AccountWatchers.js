@@ -1,4 +1,5 @@
 import { useOutboxWatch } from "../hooks/chat/outbox";
+import { useOfferWatch } from "../hooks/driver-link/offers";
 import { useNotificationWatch } from "../hooks/notifications/notifications";
 import useStandingWatch from "../hooks/subscriptions/standingWatch";
 
@@ -7,5 +8,6 @@ export default function AccountWatchers() {
   useOutboxWatch();
   useNotificationWatch();
   useStandingWatch();
+  useOfferWatch();
   return null;
 }

@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DRIVING_STATES } from "../../rules/subscription-states";
 import EachWidth from "../components/EachWidth";
 import useWide from "../hooks/device/useWide";
+import { useHasDriverOffers } from "../hooks/driver-link/offers";
 import { useStanding } from "../hooks/subscriptions/subscriptions";
 import { TAB_NAMES } from "../routing/routes";
-import describeTab from "./describeTab";
+import describeTab, { withoutOffers } from "./describeTab";
 import { screenProps } from "./screenProps";
 import SiteBar from "./SiteBar";
 import TabBar from "./TabBar";
@@ -26,6 +27,7 @@ const Bar = (props) => (useWide() ? <SiteBar {...props} /> : <TabBar {...props} 
 export default function Tabs() {
   const wide = useWide();
   const { subscription, unreadReplies } = useStanding().data ?? {};
+  const shown = useHasDriverOffers() ? (tabs) => tabs : withoutOffers;
   const driving = DRIVING_STATES.includes(subscription?.state);
   return (
     <Tab.Navigator
@@ -34,7 +36,7 @@ export default function Tabs() {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? "top" : "bottom" }}
       tabBar={(props) => (
         <EachWidth>
-          <Bar tabs={describeTabs(props, unreadReplies)} insets={props.insets} />
+          <Bar tabs={shown(describeTabs(props, unreadReplies))} insets={props.insets} />
         </EachWidth>
       )}
     >

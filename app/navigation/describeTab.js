@@ -8,3 +8,9 @@ export default function describeTab(name, { current, unreadReplies, onPress }) {
   const control = { role: "tab", label, "aria-selected": current, onPress };
   return { title, icon: tab[Number(current)], raised, current, marked, control };
 }
+
+/** The tabs of an operator with no partner. Four have no middle to raise. */
+export const withoutOffers = (tabs) =>
+  tabs
+    .filter(({ title }) => title !== ROUTES.Offers.title)
+    .map((tab) => ({ ...tab, raised: false }));

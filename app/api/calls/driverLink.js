@@ -19,5 +19,6 @@ export default ({ get, post, remove }) => ({
       (link) => !isLive(link.status),
     ),
   listDriverLinkHistory: (query) => get("/driver-link/history", query),
+  getOffersRevision: () => get("/driver-offers/revision"),
   listDriverOffers: (query) => get("/driver-offers", query),
 });

@@ -11,6 +11,7 @@ import Touchable from "../Touchable";
 import CarPhoto from "./CarPhoto";
 import DriverBadge from "./DriverBadge";
 import MonthlyPrice from "./MonthlyPrice";
+import OfferNote from "./OfferNote";
 import SaveButton from "./SaveButton";
 
 /** A link to a car. `onToggleSave(vehicle)` adds the heart; children go under the name. */
@@ -56,6 +57,7 @@ function CarCard({
               <AppText variant="strong">{name}</AppText>
               <AppText variant="caption">{facts.join(" · ")}</AppText>
             </View>
+            {vehicle.offerName ? <OfferNote vehicle={vehicle} /> : null}
             {children}
           </View>
         </View>

@@ -2,6 +2,7 @@ import { formatDay } from "../../../rules/days";
 import { formatMoney } from "../../../rules/money";
 import { colors } from "../../constants/theme";
 import { upfrontLine } from "../../utils/standingWords";
+import { weeklyRow } from "../../utils/weeklyRow";
 import PriceSummary from "../PriceSummary";
 
 const FEE_NOTE =
@@ -23,6 +24,7 @@ export default function CarCosts({
       value: formatMoney(shownMonthlyCents),
       note: !own?.startDate && `First charged one month after you get the car${estimate}.`,
     },
+    driverOffer && weeklyRow(shownMonthlyCents),
   ];
   const total = own
     ? upfrontLine(own)

@@ -6,6 +6,7 @@ import AppText from "../AppText";
 import Icon from "../Icon";
 import DriverBadge from "./DriverBadge";
 import MonthlyPrice from "./MonthlyPrice";
+import OfferNote from "./OfferNote";
 
 function Line({ icon, children }) {
   return (
@@ -18,12 +19,8 @@ function Line({ icon, children }) {
   );
 }
 
-export default function CarTitle({
-  name,
-  city,
-  pickup,
-  vehicle: { own, trim, lotName, driverOffer, monthlyCents, shownMonthlyCents },
-}) {
+export default function CarTitle({ name, city, pickup, vehicle }) {
+  const { own, trim, lotName, driverOffer, monthlyCents, shownMonthlyCents } = vehicle;
   const room = useWordRoom(140);
   return (
     <View style={styles.title}>
@@ -50,6 +47,7 @@ export default function CarTitle({
           </AppText>
         </View>
       )}
+      {vehicle.offerName ? <OfferNote full vehicle={vehicle} /> : null}
     </View>
   );
 }

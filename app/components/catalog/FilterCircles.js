@@ -36,14 +36,16 @@ function Circle({ label, icon, picture, chosen, chosenStyle = styles.chosen, ...
 export default function FilterCircles({ bodyType, driverOffer, onChangeBody, onToggleOffers }) {
   return (
     <SideScroller gap={space.md}>
-      <Circle
-        role="checkbox"
-        label="Driver offers"
-        icon={driverOffer ? "pricetag" : "pricetag-outline"}
-        chosen={driverOffer}
-        chosenStyle={styles.gold}
-        onPress={onToggleOffers}
-      />
+      {onToggleOffers && (
+        <Circle
+          role="checkbox"
+          label="Driver offers"
+          icon={driverOffer ? "pricetag" : "pricetag-outline"}
+          chosen={driverOffer}
+          chosenStyle={styles.gold}
+          onPress={onToggleOffers}
+        />
+      )}
       <View role="radiogroup" aria-label="Body type" style={styles.bodies}>
         {BODIES.map(({ type, ...look }) => (
           <Circle

@@ -5,6 +5,7 @@ import { formatMiles, vehicleName } from "../../../rules/vehicle";
 import { space } from "../../constants/theme";
 import useWordRoom from "../../hooks/device/useWordRoom";
 import { upfrontLine } from "../../utils/standingWords";
+import { weeklyRow } from "../../utils/weeklyRow";
 import AppText from "../AppText";
 import Card from "../Card";
 import CarPhoto from "../catalog/CarPhoto";
@@ -20,6 +21,7 @@ export default function OrderCard({ subscription, children }) {
   const room = useWordRoom(100);
   const rows = [
     { label: "Every month", value: formatMoney(monthlyCents) },
+    subscription.priceBasis === "driver" && weeklyRow(monthlyCents),
     {
       label: "First monthly payment",
       value: formatDay(firstChargeDate),

@@ -34,6 +34,12 @@ const PROBLEMS = {
     title: `${partner} isn't answering`,
     message: "The trouble is on their side, and nothing has changed. Try again in a few minutes.",
   }),
+  partner_set_up: (partner) => ({
+    icon: "construct-outline",
+    title: "We can't link accounts just now",
+    message: `Our connection to ${partner} needs fixing. The fault is ours, and nothing has changed. Our team can tell you when it works.`,
+    support: true,
+  }),
   unknown_outcome: () => ({
     icon: "hourglass-outline",
     title: "We're checking your link",

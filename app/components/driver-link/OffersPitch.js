@@ -10,7 +10,7 @@ import Picture from "../Picture";
 // On a shorter screen the picture would push the buttons out of sight.
 const PICTURE_FROM_HEIGHT = 720;
 
-/** The invitation to link, over the buttons that do it. It names no price: those are for drivers. */
+/** The invitation to link, over the buttons that do it. It names no car's price. */
 export default function OffersPitch({ title, message, pictured, children }) {
   const roomy = useWindowDimensions().height >= PICTURE_FROM_HEIGHT;
   const wide = useWide();

@@ -1,6 +1,7 @@
 import { CommonActions, useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { ROUTES } from "../../routing/routes";
+import { useBrowsed } from "../../stores/browsed";
 import { keepBrowseParams, lastBrowseParams } from "../../stores/lastBrowse";
 import { useDeviceMarket } from "../../stores/market";
 import { currentUser } from "../../stores/user";
@@ -50,7 +51,9 @@ export function useBrowse(params, navigation) {
 
   const focused = useIsFocused();
   useEffect(() => {
-    if (focused) keepBrowseParams(params);
+    if (!focused) return;
+    keepBrowseParams(params);
+    useBrowsed.setState({ marketId: params.market });
   }, [focused, params]);
 
   return { user, marketId, market, noMarket, filters, onMap, cars, lots };

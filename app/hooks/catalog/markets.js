@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { marketAt } from "../../../rules/markets";
 import { api } from "../../api";
+import { useBrowsed } from "../../stores/browsed";
 import { useDeviceMarket } from "../../stores/market";
 import { useSignedIn } from "../../stores/session";
 import { acceptUser, currentUser } from "../../stores/user";
@@ -19,8 +20,8 @@ const MARKETS = {
 
 export const prefetchMarkets = () => prefetchServerQuery(MARKETS);
 
-export function useMarkets() {
-  return useServerQuery(MARKETS);
+export function useMarkets(options) {
+  return useServerQuery({ ...MARKETS, ...options });
 }
 
 /** The user's chosen market: its id (null if none yet), and its record once markets have loaded. */
@@ -30,12 +31,21 @@ export function useCurrentMarket() {
   return { marketId, market: useMarkets().data?.find(({ id }) => id === marketId) };
 }
 
+/** The same for the market that Browse last showed, which a link can make another. */
+export function useBrowsedMarket() {
+  const browsedId = useBrowsed(({ marketId }) => marketId);
+  const chosen = useCurrentMarket();
+  const market = useMarkets().data?.find(({ id }) => id === browsedId);
+  return market ? { marketId: market.id, market } : chosen;
+}
+
 /** `choose(marketId)` remembers it on the device and, for a user, with their account. */
 export function useChooseMarket(onChosen) {
   const signedIn = useSignedIn();
 
   function finish(marketId) {
     useDeviceMarket.setState({ marketId });
+    useBrowsed.setState({ marketId });
     onChosen(marketId);
   }
 

@@ -15,13 +15,14 @@ import { START_REFUSALS } from "./startRefusals";
 
 /**
  * `run({ vehicleId, upfrontCents, monthlyCents, replace? })` holds a car at the price that the user
- * saw, talks any refusal through with them, and opens Checkout with `navigate`.
+ * saw, talks any refusal through with them, and opens Checkout with `navigate`. A restart also says
+ * what its hold costs a month.
  */
 export function useHoldCar(navigate) {
   const dialog = useDialog();
   const screen = useNavigation();
 
-  async function hold(choice) {
+  async function hold(choice, heldCents) {
     try {
       const subscription = await api.startSubscription(choice);
       await acceptSubscription(subscription);
@@ -34,8 +35,8 @@ export function useHoldCar(navigate) {
       const handle = START_REFUSALS[error.code];
       if (!handle) throw error;
       refreshCars();
-      const next = await handle({ dialog, error, choice });
-      if (next) await hold(next);
+      const next = await handle({ dialog, error, choice, heldCents });
+      if (next) await hold(next, heldCents);
     }
   }
 
@@ -69,7 +70,8 @@ export function useRestartHold(navigate = replaceWith) {
   const dialog = useDialog();
   const hold = useHoldCar(navigate);
 
-  async function restart({ vehicleId, upfrontCents, restartMonthlyCents: monthlyCents, signedAt }) {
+  async function restart(held) {
+    const { vehicleId, upfrontCents, restartMonthlyCents: monthlyCents, signedAt } = held;
     const agreed =
       !signedAt ||
       (await dialog.confirm({
@@ -79,7 +81,8 @@ export function useRestartHold(navigate = replaceWith) {
         confirmLabel: "Restart and sign",
         cancelLabel: "Not now",
       }));
-    if (agreed) await hold.run({ vehicleId, upfrontCents, monthlyCents, replace: true });
+    const choice = { vehicleId, upfrontCents, monthlyCents, replace: true };
+    if (agreed) await hold.run(choice, held.monthlyCents);
   }
 
   return useAction(restart);

@@ -2,6 +2,8 @@ import { formatMoney } from "../../../rules/money";
 import { vehicleName } from "../../../rules/vehicle";
 import { api } from "../../api";
 import { goTo } from "../../routing/navigate";
+import { currentUser } from "../../stores/user";
+import { refreshMe } from "../accounts/me";
 
 const NOT_NOW = { cancelLabel: "Not now" };
 
@@ -31,8 +33,20 @@ const AMOUNTS = { monthlyCents: "Monthly", upfrontCents: "Upfront" };
 const changeText = (seen, now) =>
   seen === now ? `Still ${formatMoney(now)}` : `Was ${formatMoney(seen)}, now ${formatMoney(now)}`;
 
-async function offerNewPrice({ dialog, error, choice }) {
+async function keepHold(dialog, choice, heldCents) {
+  await refreshMe();
+  const why = currentUser()?.driverLinked ? "That offer has changed" : "Your driver link has ended";
+  await dialog.alert({
+    icon: "lock-closed",
+    title: "You keep your hold",
+    message: `${why}, so ${formatMoney(choice.monthlyCents)} a month is no longer on offer. Your hold stays as it was, at ${formatMoney(heldCents)} a month.`,
+  });
+}
+
+async function offerNewPrice({ dialog, error, choice, heldCents }) {
   const { upfrontCents, monthlyCents, priceBasis, overLimitCents } = error.extras;
+  // A restart that saves nothing would only cost the signature.
+  if (monthlyCents >= heldCents) return keepHold(dialog, choice, heldCents);
   const news = {
     icon: "pricetag-outline",
     title: "The price has changed",

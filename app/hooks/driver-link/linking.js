@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { api } from "../../api";
 import { visitConsentPage } from "../../routing/consentPage";
 import { resetTo } from "../../routing/navigate";
-import { refreshMe } from "../accounts/me";
+import { refreshMe, useMe } from "../accounts/me";
 import useAction from "../useAction";
 import useServerForm from "../useServerForm";
 import { withLinkAnswer } from "./link";
@@ -37,7 +37,12 @@ export function usePasswordLink() {
     setVisible(true);
   }
 
-  return { ...submission, form, visible, open, close: () => setVisible(false) };
+  function close() {
+    form.resetField("password");
+    setVisible(false);
+  }
+
+  return { ...submission, form, visible, open, close };
 }
 
 const fetchUrl = async (returnTo) => (await api.startDriverConsent(returnTo)).url;
@@ -50,20 +55,38 @@ export function useConsentLink() {
   });
 }
 
+const OUTCOMES = [
+  "consent_expired",
+  "driver_ineligible",
+  "partner_account_in_use",
+  "partner_set_up",
+  "partner_unavailable",
+];
+
 // The errors of OAuth 2.0 that a consent page sends back, and our own. The address is anyone's to
 // write, so nothing from it is ever shown.
 const PROBLEM_CODES = new Map([
   ["access_denied", "consent_denied"],
-  ["consent_expired", "consent_expired"],
+  ...OUTCOMES.map((code) => [code, code]),
 ]);
 
-/** Redeems the partner's answer once. Answers the problem, or null while it is on its way. */
-export function useConsentAnswer({ code, state, error }) {
+/**
+ * Redeems the partner's answer once. Answers the problem, or null while it is on its way. A refusal
+ * takes the spent answer's place in the address, so that a reload or Back shows it again.
+ */
+export function useConsentAnswer({ code, state, error }, navigation) {
   const link = useAction(linkAccount, {
     inline: true,
     offlineMessage: LINK_OFFLINE,
-    onSuccess: () => resetTo("Offers"),
+    onError(refusal) {
+      const outcome = refusal.extras?.reason ?? refusal.code;
+      if (!OUTCOMES.includes(outcome)) return;
+      navigation.setParams({ code: undefined, state: undefined, error: outcome });
+    },
   });
+  // Also when this answer was redeemed before a reload, or its reply was lost.
+  const linked = useMe().data?.driverLinked;
+  const done = linked && !link.busy;
   const redeemed = useRef(null);
   const granted = Boolean(code && state) && !error;
 
@@ -73,6 +96,11 @@ export function useConsentAnswer({ code, state, error }) {
     link.run({ code, state });
   });
 
+  useEffect(() => {
+    if (done) resetTo("Offers");
+  }, [done]);
+
+  if (done) return null;
   if (granted) return link.error;
   return { code: PROBLEM_CODES.get(error ?? "consent_expired") ?? "partner_unavailable" };
 }

@@ -18,6 +18,7 @@ import { useSaveToggle } from "../../hooks/catalog/savedVehicles";
 import { useWaitlist } from "../../hooks/catalog/waitlist";
 import useRevealRows from "../../hooks/device/useRevealRows";
 import useTabScroll from "../../hooks/device/useTabScroll";
+import { useHasDriverOffers } from "../../hooks/driver-link/offers";
 import { useSettings } from "../../hooks/settings";
 import { goTo } from "../../routing/navigate";
 import { carsInTitle } from "../../routing/titles";
@@ -79,9 +80,10 @@ function Lots({ query, ...props }) {
   );
 }
 
-function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
+function Results({ browse: { user, market, filters, onMap, cars, lots }, onChange }) {
   const dialog = useDialog();
   const { savedIds, toggleSave } = useSaveToggle();
+  const hasOffers = useHasDriverOffers();
   const grid = useTabScroll();
   const handleHeaderLayout = useRevealRows(grid, filters.lotId, Boolean(cars.data));
   const clear = hasFilters(filters) ? () => onChange(NO_FILTERS) : undefined;
@@ -106,13 +108,13 @@ function Results({ browse: { user, filters, onMap, cars, lots }, onChange }) {
       empty={<NoCars onClear={clear} />}
       header={
         <>
-          <BrowseBanners />
+          <BrowseBanners market={market} />
           <FilterBar
             filters={filters}
             lotName={lots.data?.find(({ id }) => id === filters.lotId)?.name}
             driverLinked={user?.driverLinked}
             onChange={onChange}
-            onWantOffers={handleWantOffers}
+            onWantOffers={hasOffers ? handleWantOffers : undefined}
           />
           <ResultBar
             total={cars.data?.total}

@@ -22,8 +22,8 @@ function Problem({ error }) {
 }
 
 /** Where the partner's consent page sends the driver back to. */
-export default function DriverLinkReturnScreen({ route: { params = {} } }) {
-  const error = useConsentAnswer(params);
+export default function DriverLinkReturnScreen({ route: { params = {} }, navigation }) {
+  const error = useConsentAnswer(params, navigation);
   return (
     <Screen header={<PageHeader title="Link your driver account" onBack={backToOffers} />}>
       {error ? <Problem error={error} /> : <LoadingState label="Linking your account" />}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { keptPriceText } from "../../../rules/driver-link";
+import { SIGNED_PRICE_STAYS } from "../../../rules/promotions";
 import AppText from "../../components/AppText";
 import CarGrid from "../../components/catalog/CarGrid";
 import Chip from "../../components/Chip";
@@ -10,7 +11,7 @@ import LightHeader from "../../components/LightHeader";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import { layout, space } from "../../constants/theme";
-import { useCurrentMarket } from "../../hooks/catalog/markets";
+import { useBrowsedMarket } from "../../hooks/catalog/markets";
 import { useSaveToggle } from "../../hooks/catalog/savedVehicles";
 import useTabScroll from "../../hooks/device/useTabScroll";
 import { useOffers } from "../../hooks/driver-link/offers";
@@ -44,7 +45,7 @@ const NoOffers = ({ where }) => (
 );
 
 export default function LinkedOffers({ user, partnerName }) {
-  const { marketId, market } = useCurrentMarket();
+  const { marketId, market } = useBrowsedMarket();
   const limitCents = user.approvedMonthlyLimitCents;
   const [within, setWithin] = useState(false);
   const maxCents = within ? limitCents : null;
@@ -92,11 +93,13 @@ export default function LinkedOffers({ user, partnerName }) {
             <OwnCar />
             {status}
             <View style={styles.count}>
-              <View>
+              <View style={styles.heading}>
                 <AppText variant="heading" level={2}>
                   {total === undefined ? "Your offers" : countOf(total, "offer")}
                 </AppText>
-                <AppText variant="caption">Best saving first</AppText>
+                <AppText variant="caption">
+                  {limitCents === null ? "Best saving first" : "Cars you can start first"}
+                </AppText>
               </View>
               {limitCents !== null && (
                 <Chip
@@ -106,6 +109,7 @@ export default function LinkedOffers({ user, partnerName }) {
                 />
               )}
             </View>
+            {total > 0 && <AppText variant="caption">{SIGNED_PRICE_STAYS}</AppText>}
           </>
         }
         empty={<NoOffers where={maxCents ? "within your limit" : `in ${place}`} />}
@@ -115,6 +119,7 @@ export default function LinkedOffers({ user, partnerName }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexShrink: 1 },
   count: {
     flexDirection: "row",
     flexWrap: "wrap",

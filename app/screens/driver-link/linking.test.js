@@ -73,6 +73,7 @@ test("closing the consent page changes nothing, and a denial can be tried again"
 test.each([
   ["code=abc&state=stale", "That sign-in has expired"],
   ["", "That sign-in has expired"],
+  ["error=partner_set_up", "We can't link accounts just now"],
   ["error=Call+this+number", "RidePartner isn't answering"],
 ])("coming back with ?%s says: %s", async (query, title) => {
   await signInAs();

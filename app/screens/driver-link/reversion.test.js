@@ -1,33 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../api";
-import { acceptUser } from "../../stores/user";
-import {
-  APPROVED,
-  currentRoute,
-  fake,
-  press,
-  renderApp,
-  setOffline,
-  signInAs,
-} from "../../testing/renderApp";
+import { returnToForeground, signInLinked } from "../../testing/driver";
+import { currentRoute, fake, press, renderApp, setOffline } from "../../testing/renderApp";
 
 const DRIVER_PRICE = "driver price $349 a month, down from $399";
-
-async function signInLinked(fields) {
-  const user = await signInAs({ ...APPROVED, ...fields });
-  fake.world.changeLink(user, "active", "password");
-  acceptUser({ ...user });
-  return user;
-}
-
-async function returnToForeground() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === "change");
-  for (const state of ["background", "active"]) {
-    await act(async () => listeners.forEach(([, listener]) => listener(state)));
-  }
-}
 
 const storedCache = () => AsyncStorage.getItem("cache");
 

@@ -12,7 +12,8 @@ const [[, ...headings], , ...rows] = manual
   .match(/^\| Event .*(\n\|.*)+/m)[0]
   .split("\n")
   .map((line) => line.split(/\s*\|\s*/).slice(1, -1));
-const MOMENTS = headings.map((heading) => heading.toLowerCase());
+const COLUMNS = headings.map((heading) => heading.toLowerCase().split(", "));
+const MOMENTS = COLUMNS.flat();
 const JOURNEY = ["browsing", "draft", "signed", "paid", "scheduled", "active", "returning"];
 
 const server = await startServer();
@@ -131,7 +132,8 @@ test("the price shown, drafted and charged, for every event at every moment", as
   }
   await server.advance({ days: 32 });
 
-  for (const [event, ...expected] of rows) {
+  for (const [event, ...cells] of rows) {
+    const expected = COLUMNS.flatMap((moments, at) => moments.map(() => cells[at]));
     await t.test(event, async () =>
       assert.deepEqual(await Promise.all(played[event].map(pricesOf)), expected),
     );

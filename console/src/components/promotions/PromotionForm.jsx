@@ -32,7 +32,15 @@ const discountRule =
     return way === name && !fits ? message : undefined;
   };
 
+// A half-typed date reads as none, which would run the promotion for ever.
+const wholeDay = (value, values, name) =>
+  document.querySelector(`[data-path=${name}]`).validity.badInput
+    ? "Finish the date, or clear it."
+    : undefined;
+
 const RULES = {
+  startsOn: wholeDay,
+  endsOn: wholeDay,
   name: isNotEmpty(PROMOTION_FIELDS.name.message),
   amountOffCents: discountRule("amountOffCents"),
   percentOff: discountRule("percentOff"),

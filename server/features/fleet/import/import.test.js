@@ -23,7 +23,8 @@ test("the sample file previews without saving, imports, and then changes nothing
 
   const { body: first } = await sendFleet(staff, sample);
   const { outcome, ...car } = first.vehicles[1];
-  assert.deepEqual(await stored(vin), car);
+  const { promotionId, promotionName, promotionMonthlyCents, ...saved } = await stored(vin);
+  assert.deepEqual(saved, car);
   assert.deepEqual({ ...car, id: null, outcome }, preview.vehicles[1]);
   assert.deepEqual(
     [car.lotName, car.monthlyCents, car.driverMonthlyCents],

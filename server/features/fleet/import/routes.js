@@ -10,8 +10,11 @@ import { importFleet } from "./import.js";
 
 export const SAMPLE_FILE = new URL("../../../../docs/sample-fleet.csv", import.meta.url);
 
+// A car's promotion is known only once the car is written.
+const { promotionId, promotionName, promotionMonthlyCents, ...carFields } = StaffVehicle.properties;
+
 const ImportedVehicle = s.record({
-  ...StaffVehicle.properties,
+  ...carFields,
   id: s.nullable(s.id),
   outcome: s.oneOf(["new", "changed", "unchanged"]),
   before: StaffVehicle,

@@ -1,0 +1,8 @@
+import { formatMoney } from "../../rules/money";
+import { weeklyCents } from "../../rules/price";
+
+/** A price summary's row for drivers, who earn by the week. */
+export const weeklyRow = (monthlyCents) => ({
+  label: "That is, a week",
+  value: formatMoney(weeklyCents(monthlyCents)),
+});
