@@ -33,6 +33,19 @@ async function choosePhotos(page, back) {
   await choosePhoto(page, "Choose photo of the back", back);
 }
 
+/** Waits until nothing covers the message, at its top or at its foot. */
+async function assertInSight(page, message) {
+  await page.waitForFunction(
+    (element) => {
+      const { x, top, bottom } = element.getBoundingClientRect();
+      return [top + 2, bottom - 2].every((y) =>
+        element.contains(document.elementFromPoint(x + 2, y)),
+      );
+    },
+    await message.elementHandle(),
+  );
+}
+
 test("Acceptance check 3: an expired license is blocked at capture", async (t) => {
   const { page, customer } = await openApproval(t);
   const { today } = (await customer.all("/markets")).find(({ id }) => id === "chicago");
@@ -51,14 +64,24 @@ test("on a small phone, why a license is blocked shows without scrolling", async
   const { page } = await openApproval(t, { viewport: { width: 320, height: 568 } });
   await button(page, "Expired sample").click();
   await button(page, "Submit for approval").waitFor();
-  const message = page.getByRole("alert").filter({ hasText: "expired license" });
-  await message.waitFor();
-  const [notice, header, submit] = await Promise.all(
-    [message, button(page, "Back"), button(page, "Submit for approval")].map((part) =>
-      part.boundingBox(),
-    ),
-  );
-  assert.ok(notice.y >= header.y + header.height && notice.y + notice.height <= submit.y);
+  await assertInSight(page, page.getByRole("alert").filter({ hasText: "expired license" }));
+});
+
+test("an expired date that was typed is refused in sight", async (t) => {
+  const { page } = await openApproval(t, { viewport: { width: 320, height: 568 } });
+  await choosePhotos(page, front);
+  await button(page, "Type the details instead").click();
+  const typed = {
+    "Full name": "Jordan Sample",
+    "License number": "S1",
+    State: "IL",
+    "Expiry date": "1/1/2020",
+    "Date of birth": "4/17/1990",
+  };
+  for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
+  await field(page, "Full name").focus();
+  await button(page, "Submit for approval").click();
+  await assertInSight(page, page.getByText("This is an expired license."));
 });
 
 test("a barcode scanned in the browser is approved, and leads back to the same car", async (t) => {

@@ -23,11 +23,39 @@ test("Acceptance check 1: a coming-soon market shows the waitlist toggle and no 
 
   const customer = await server.signUp({ marketId: undefined });
   await page.getByRole("switch", { name: "Notify me" }).click();
+  await page.waitForURL(/sign-in/);
+  await page.reload();
   await submitSignIn(page, customer);
   await page.getByRole("switch", { name: "Notify me", checked: true }).waitFor();
   assert.deepEqual(
     (await customer.all("/waitlist")).map(({ marketId }) => marketId),
     ["austin"],
+  );
+});
+
+test("a reload while signing in still leads back to the car, and starts it", async (t) => {
+  const customer = await server.approved();
+  const car = await server.cheapestCar(customer);
+  const page = await open(t, `/cars/${car.id}`);
+  await button(page, "Start").click();
+  await page.waitForURL(/sign-in/);
+  await page.reload();
+  await button(page, "Back").click();
+  await page.waitForURL(`/cars/${car.id}`);
+
+  await button(page, "Start").click();
+  await page.waitForURL(/sign-in/);
+  await page.reload();
+  await page.getByRole("tab", { name: "Sign in" }).click();
+  await submitSignIn(page, customer);
+  await page.waitForURL(/checkout/);
+  assert.deepEqual(
+    (await customer.all("/subscriptions")).map(({ vehicleId }) => vehicleId),
+    [car.id],
+  );
+  assert.doesNotMatch(
+    await page.evaluate(() => JSON.stringify(sessionStorage)),
+    new RegExp(car.id),
   );
 });
 
@@ -86,6 +114,8 @@ test("a forgotten password is reset with the mailed code, which signs the user i
   await button(page, "Forgot your password?").click();
   await page.getByRole("textbox", { name: "Email" }).fill(email);
   await button(page, "Send code").click();
+  await seen(page, `If ${email} has an account`);
+  await page.reload();
   await seen(page, `If ${email} has an account`);
   await review(page, "password-reset");
 

@@ -181,6 +181,7 @@ for (const [name, create] of Object.entries(CLIENTS)) {
       assert.equal((await submit({ fullName: "Someone Else" })).decision, "pending");
       const scan = await submit();
       assert.deepEqual([scan.decision, scan.limitCents], ["approved", 500_00]);
+      assert.deepEqual(await submit({ fullName: "Someone Else", keepApproval: true }), scan);
       assert.deepEqual((await api.listLicenseScans({ limit: 1 })).items, [scan]);
       assert.equal((await api.getMe()).approvedMonthlyLimitCents, 500_00);
     });

@@ -1,4 +1,4 @@
-import { useId, useState } from "react";
+import { useEffect, useId, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, radii, space, type } from "../constants/theme";
 import AppText from "./AppText";
@@ -21,8 +21,14 @@ export default function TextField({
   const [revealed, setRevealed] = useState(false);
   const note = error ?? hint;
 
+  // A browser brings only the input into view, which leaves its error under a pinned bar.
+  const whole = useRef(null);
+  useEffect(() => {
+    if (error && focused) whole.current.scrollIntoView?.({ block: "nearest" });
+  }, [error, focused]);
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={whole} style={[styles.field, style]}>
       <AppText variant="label" aria-hidden>
         {label}
       </AppText>

@@ -2,6 +2,7 @@
 export const STATUSES = {
   none: { tone: "finished", label: "Not scanned" },
   pending: { tone: "waiting", label: "Pending" },
+  expired: { tone: "failed", label: "Expired" },
   approved: { tone: "live", label: "Approved" },
   declined: { tone: "failed", label: "Declined" },
   draft: { tone: "waiting", label: "On hold" },

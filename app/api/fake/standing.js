@@ -18,6 +18,8 @@ export default function standing(world) {
           nextCharge: nextChargeOf(own),
         },
         approvalStatus: user.approvalStatus,
+        licenseExpired:
+          world.scansOf(user).find(({ decision }) => decision === "approved")?.expired ?? false,
         driverLinkStatus: user.driverLinkStatus,
         unreadReplies: world.messages.filter(
           ({ userId, fromAgent, status }) => userId === user.id && fromAgent && status === "sent",

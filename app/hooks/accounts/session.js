@@ -1,11 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useIsFocused, useRoute } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { cleanEmail } from "../../../rules/typed-text";
 import { api } from "../../api";
 import { useDialog } from "../../context/DialogContext";
 import { goTo, resetTo } from "../../routing/navigate";
 import { useDeviceMarket } from "../../stores/market";
 import { eraseOthersMessages, readOutbox } from "../../stores/outbox";
 import { clearSession, useSignedIn, watchUserLeaving } from "../../stores/session";
+import { useSignInDetour } from "../../stores/signInDetour";
 import { openSession } from "../../stores/user";
 import { countOf } from "../../utils/format";
 import useAction from "../useAction";
@@ -22,12 +24,12 @@ export function useSignIn({ signingUp, onSignedIn }) {
       signingUp
         ? api.signUp({
             name,
-            email: email.trim(),
+            email,
             password,
             phone: phone.trim() || undefined,
             marketId: useDeviceMarket.getState().marketId ?? undefined,
           })
-        : api.signIn({ email: email.trim(), password }),
+        : api.signIn({ email, password }),
     async onSuccess(session) {
       await openSession(session);
       await onSignedIn(session.user);
@@ -37,15 +39,16 @@ export function useSignIn({ signingUp, onSignedIn }) {
 
 /** Two steps in one form: ask for a code, then send it with the new password. */
 export function usePasswordReset({ onSignedIn }) {
-  const [sentTo, setSentTo] = useState(null);
+  const sentTo = useSignInDetour((detour) => detour.codeSentTo);
+  const setSentTo = (codeSentTo) => useSignInDetour.setState({ codeSentTo });
 
   const reset = useServerForm({
-    defaultValues: { email: "", code: "", password: "" },
+    defaultValues: { email: sentTo ?? "", code: "", password: "" },
     fieldForCode: { bad_code: "code" },
     async send({ email, code, password }) {
       if (!sentTo) {
-        await api.requestPasswordReset({ email: email.trim() });
-        setSentTo(email.trim());
+        await api.requestPasswordReset({ email });
+        setSentTo(cleanEmail(email));
         return;
       }
       const session = await api.confirmPasswordReset({ email: sentTo, code, password });
@@ -59,27 +62,28 @@ export function usePasswordReset({ onSignedIn }) {
 
 /**
  * Wraps an action that needs an account. A guest is asked to sign in, and the action then runs
- * with the same arguments. Call it in the screen itself, which stays mounted meanwhile.
+ * with the same arguments, which must be plain data, when its screen shows again.
  * `reason` picks the sign-in page's wording: "start", "save", "waitlist" or "link".
+ * `name` tells apart two actions of one screen that share a reason.
  */
-export function useWithAccount(action, reason) {
+export function useWithAccount(action, reason, name = reason) {
   const signedIn = useSignedIn();
   const focused = useIsFocused();
-  const waiting = useRef(null);
+  const id = `${useRoute().key} ${name}`;
 
-  useEffect(() => {
-    if (!waiting.current) return;
-    if (!focused) waiting.current.left = true;
-    else if (waiting.current.left) {
-      const { args } = waiting.current;
-      waiting.current = null;
-      if (signedIn) action(...args);
-    }
+  const carryOn = useEffectEvent(() => {
+    const { waiting } = useSignInDetour.getState();
+    if (waiting?.id !== id) return;
+    useSignInDetour.setState({ waiting: null });
+    if (signedIn) action(...waiting.args);
   });
+  useEffect(() => {
+    if (focused) carryOn();
+  }, [focused]);
 
   return (...args) => {
     if (signedIn) return action(...args);
-    waiting.current = { args, left: false };
+    useSignInDetour.setState({ waiting: { id, args } });
     return goTo("SignIn", { reason });
   };
 }
@@ -147,7 +151,7 @@ export function useLeaveAccount() {
       icon: "trash-outline",
       title: "Delete your account?",
       message:
-        "This erases your profile, license, chat, saved cars and driver link for good, and releases a car on hold. We keep signed contracts and payment records, but you won't be able to open them.",
+        "This erases your profile, license, chat, saved cars and driver link for good, and releases a car on hold. We keep signed contracts and payment records, but you won't be able to open them. We also keep a one-way fingerprint of your license, so that our decisions about it still apply to a new account.",
       confirmLabel: "Delete for good",
       cancelLabel: "Keep my account",
       danger: true,

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { api } from "../../api";
 import { queryClient } from "../../stores/queryCache";
@@ -11,12 +12,14 @@ import { useServerQuery } from "../useServerQuery";
 import { useLicensePhotos } from "./licensePhotos";
 
 const KEY = "latest-license-scan";
-const PENDING_POLL_MS = 3000;
+const POLL_MS = 3000;
 
 /** The user comes first, so that Start already works when a decision shows. */
 async function fetchLatestScan() {
   const [scan = null] = (await api.listLicenseScans({ limit: 1 })).items;
-  if (scan && scan.decision !== currentUser()?.approvalStatus) await refreshMe();
+  const { approvalStatus, approvedMonthlyLimitCents } = currentUser() ?? {};
+  if (scan && (scan.decision !== approvalStatus || scan.limitCents !== approvedMonthlyLimitCents))
+    await refreshMe();
   return scan;
 }
 
@@ -27,13 +30,17 @@ export async function rememberScan(scan) {
   queryClient.setQueryData(key, scan);
 }
 
-/** The user's newest LicenseScan or null, watched while it is pending. Never kept on the device. */
+/**
+ * The user's newest LicenseScan or null. An agent can change any decision and a license can
+ * run out, so it is watched while shown and forgotten afterwards.
+ */
 export function useLatestScan() {
   return useServerQuery({
     key: [KEY],
     queryFn: fetchLatestScan,
     staleTime: 0,
-    refetchInterval: ({ state }) => state.data?.decision === "pending" && PENDING_POLL_MS,
+    gcTime: 0,
+    refetchInterval: useIsFocused() && POLL_MS,
   });
 }
 
@@ -57,7 +64,7 @@ const formValuesOf = ({ fullName, licenseNumber, dob, expiry, issuingState }) =>
 });
 
 /** One attempt at approval: the photos, the details read or typed, and sending them. */
-export function useLicenseForm({ onSubmitted }) {
+export function useLicenseForm({ replacesApproval, onSubmitted }) {
   const [typing, setTyping] = useState(false);
   const isExpired = useIsExpired();
 
@@ -80,11 +87,10 @@ export function useLicenseForm({ onSubmitted }) {
     const scan = await api.submitLicenseScan({
       frontImageRef,
       backImageRef,
-      fullName: values.fullName.trim(),
-      licenseNumber: values.licenseNumber.trim(),
+      keepApproval: !replacesApproval,
+      ...values,
       dob: parseTypedDay(values.dob),
       expiry: parseTypedDay(values.expiry),
-      issuingState: values.issuingState.trim().toUpperCase(),
     });
     await rememberScan(scan);
   }

@@ -12,6 +12,7 @@ import { useMe } from "../../hooks/accounts/me";
 import { useLeaveAccount } from "../../hooks/accounts/session";
 import { useCurrentMarket } from "../../hooks/catalog/markets";
 import { unreadIn, useNotifications } from "../../hooks/notifications/notifications";
+import { useStanding } from "../../hooks/subscriptions/subscriptions";
 import { goTo } from "../../routing/navigate";
 
 const LinkRow = ({ to, ...row }) => <ListRow {...row} onPress={() => goTo(to)} />;
@@ -19,7 +20,8 @@ const LinkRow = ({ to, ...row }) => <ListRow {...row} onPress={() => goTo(to)} /
 function Account({ user }) {
   const { market } = useCurrentMarket();
   const unread = unreadIn(useNotifications().data).length;
-  const approved = user.approvalStatus === "approved";
+  const lapsed = useStanding().data?.licenseExpired && user.approvalStatus === "approved";
+  const license = lapsed ? "expired" : user.approvalStatus;
   return (
     <>
       <Identity user={user} />
@@ -34,8 +36,10 @@ function Account({ user }) {
           to="Approval"
           icon="id-card-outline"
           title="License"
-          subtitle={approved && `Up to ${formatMoney(user.approvedMonthlyLimitCents)} a month`}
-          pill={<StatusPill status={user.approvalStatus} />}
+          subtitle={
+            license === "approved" && `Up to ${formatMoney(user.approvedMonthlyLimitCents)} a month`
+          }
+          pill={<StatusPill status={license} />}
         />
         <LinkRow
           to="Market"

@@ -2,7 +2,7 @@ import { useState } from "react";
 import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
-import { useIsExpired, useLatestScan } from "../../hooks/approval/scans";
+import { useLatestScan } from "../../hooks/approval/scans";
 import useLazyComponent from "../../hooks/device/useLazyComponent";
 import { loadCamera } from "./CameraStep";
 import DecisionStep from "./DecisionStep";
@@ -10,8 +10,8 @@ import ScanStep from "./ScanStep";
 
 export default function ApprovalScreen({ route }) {
   const latest = useLatestScan();
-  const isExpired = useIsExpired();
-  const [scanningAgain, setScanningAgain] = useState(false);
+  // The decision that "Scan again" was chosen on. An approval that comes meanwhile ends the scan.
+  const [againAfter, setAgainAfter] = useState(null);
   const scan = latest.data;
   // Now, while the reload that follows a deploy can lose no photo.
   useLazyComponent(loadCamera);
@@ -23,13 +23,14 @@ export default function ApprovalScreen({ route }) {
       </Screen>
     );
   }
-  const lapsedOn = scan && isExpired(scan.expiry) ? scan.expiry : null;
+  const lapsedOn = scan?.expired ? scan.expiry : null;
+  const scanningAgain = againAfter && (againAfter === "approved" || scan?.decision !== "approved");
   if (!scan || scanningAgain || lapsedOn) {
     return (
       <ScanStep
         lapsedOn={lapsedOn}
         replacesApproval={scan?.decision === "approved" && !lapsedOn}
-        onSubmitted={() => setScanningAgain(false)}
+        onSubmitted={() => setAgainAfter(null)}
       />
     );
   }
@@ -37,7 +38,7 @@ export default function ApprovalScreen({ route }) {
     <DecisionStep
       latest={latest}
       vehicleId={route.params?.vehicleId}
-      onScanAgain={() => setScanningAgain(true)}
+      onScanAgain={() => setAgainAfter(scan.decision)}
     />
   );
 }

@@ -194,6 +194,43 @@ test("a decline gives its reason, and the user may scan again", async () => {
   expect(await screen.findByRole("button", { name: "Scan the front" })).toBeOnTheScreen();
 });
 
+async function declinedUser() {
+  await openApproval();
+  await choosePhotos(barcode({ dob: "04172012" }));
+  await screen.findByText("Check your details");
+  await press("Submit for approval");
+  await screen.findByText("Declined");
+  return () => fake.world.decideScan(fake.world.licenseScans[0], { decision: "approved" });
+}
+
+test("a decline gives way when an agent approves after all", async () => {
+  (await declinedUser())();
+  expect(await screen.findByText("You're approved")).toBeOnTheScreen();
+});
+
+test("so does the new scan that it led to, which cannot undo the approval", async () => {
+  const approve = await declinedUser();
+  await press("Scan again");
+  await choosePhotos(barcode({ dob: "04172012" }));
+  await screen.findByText("Check your details");
+  approve();
+  await press("Submit for approval");
+  expect(await screen.findByText("You're approved")).toBeOnTheScreen();
+  expect(fake.world.licenseScans).toHaveLength(1);
+});
+
+test("a license that runs out on screen stops reading as approved, in Profile too", async () => {
+  await openApproval("/profile");
+  await press(/^License/);
+  await scanWithCamera({ data: barcode({ expiry: "03012027" }) });
+  await press("Submit for approval");
+  await screen.findByText("You're approved");
+  fake.world.now = "2027-03-02T07:00:00.000Z";
+  expect(await screen.findByText(/expired license on file/)).toBeOnTheScreen();
+  await press("Back");
+  expect(await screen.findByText("Expired")).toBeOnTheScreen();
+});
+
 test("an approved user is warned that a new scan replaces the approval", async () => {
   const warning = "A new scan replaces your approval";
   await openApproval();

@@ -30,7 +30,7 @@ const LEAVE_QUESTION = {
 
 /** `lapsedOn` is the expiry of the license on file, once it has passed. */
 export default function ScanStep({ lapsedOn, replacesApproval, onSubmitted }) {
-  const license = useLicenseForm({ onSubmitted });
+  const license = useLicenseForm({ replacesApproval, onSubmitted });
   const { photos, reading, details, showsDetails, canSubmit } = license;
   const [cameraSide, setCameraSide] = useState(null);
   const settings = useSettings();

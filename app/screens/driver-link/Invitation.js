@@ -23,7 +23,7 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
   const consent = useConsentLink();
   const password = usePasswordLink();
   const startConsent = useWithAccount(consent.run, "link");
-  const startPassword = useWithAccount(password.open, "link");
+  const startPassword = useWithAccount(password.open, "link", "link by password");
   const subscription = useCurrentSubscription().data;
   const wide = useWide();
   const column = [styles.column, wide && styles.half];
@@ -63,14 +63,14 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
               <Button
                 label={`Link with ${partnerName}`}
                 busy={consent.busy}
-                onPress={startConsent}
+                onPress={() => startConsent()}
               />
             )}
             {linkMethods.includes("password") && (
               <Button
                 variant={byConsent ? "link" : "primary"}
                 label="Link with email and password"
-                onPress={startPassword}
+                onPress={() => startPassword()}
               />
             )}
           </OffersPitch>

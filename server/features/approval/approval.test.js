@@ -204,6 +204,7 @@ test("expiry is checked again at an agent's approval, Start, signing and handove
   const expiring = () => server.approved({}, { expiry: "2027-03-09" });
   await server.moveClock("2027-03-10T05:50:00Z");
   const waiting = await scan({ expiry: "2027-03-09" }, NO_BARCODE);
+  const renewer = await expiring();
   const starter = await expiring();
   const signer = await server.reach("draft", { customer: await expiring() });
   const collector = await server.reach("scheduled", { customer: await expiring() });
@@ -213,6 +214,9 @@ test("expiry is checked again at an agent's approval, Start, signing and handove
     decision: "approved",
   });
   assert.match((await staff.get(waitingPath)).obstacle, /expired/);
+  assert.equal((await starter.get("/standing")).licenseExpired, true);
+  assert.equal((await starter.all("/license-scans"))[0].expired, true);
+  assert.equal((await scan({}, { keepApproval: true }, renewer)).expired, false);
   await assert.rejects(server.draft(starter), /409.*license_expired/);
   await assert.rejects(server.sign(signer.customer, signer.subscription), /409.*license_expired/);
   await staff.refused(

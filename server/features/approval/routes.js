@@ -1,7 +1,6 @@
-import { pageOf } from "../../db/paging.js";
 import * as s from "../../http/schema.js";
-import { readLicense, submitScan } from "./scans.js";
-import { licenseFields, LicenseScan } from "./schemas.js";
+import { listScans, readLicense, submitScan } from "./scans.js";
+import { licenseFields, OwnScan } from "./schemas.js";
 
 const ignored = (maxLength, why) => ({
   ...s.nullable(s.text(maxLength)),
@@ -25,20 +24,23 @@ export async function approvalRoutes(app, { ctx }) {
       body: s.input(
         { frontImageRef: s.id, backImageRef: s.id, ...licenseFields },
         {
+          keepApproval: {
+            ...s.boolean,
+            description: "If I am approved by now, answer that scan instead.",
+          },
           barcode: ignored(8000, "since only the photo of the back decides"),
           firstName: namePart,
           lastName: namePart,
         },
       ),
-      reply: LicenseScan,
+      reply: OwnScan,
     }),
     ({ user, body: { barcode, firstName, lastName, ...scan } }) => submitScan(ctx, user.id, scan),
   );
 
   app.get(
     "/license-scans",
-    s.route("My scans, newest first", { querystring: s.listQuery(), reply: s.listOf(LicenseScan) }),
-    ({ user, query }) =>
-      pageOf(ctx.db.selectFrom("licenseScans").selectAll().where("userId", "=", user.id), query),
+    s.route("My scans, newest first", { querystring: s.listQuery(), reply: s.listOf(OwnScan) }),
+    ({ user, query }) => listScans(ctx, user.id, query),
   );
 }

@@ -1,5 +1,6 @@
 import { decide } from "../../../rules/approval.js";
-import { insertRow } from "../../db/rows.js";
+import { pageOf } from "../../db/paging.js";
+import { findRow, insertRow } from "../../db/rows.js";
 import { lockName } from "../../db/transaction.js";
 import { invalid, unprocessable } from "../../errors.js";
 import { countAttempt } from "../accounts/attempts.js";
@@ -25,7 +26,22 @@ export async function readLicense(ctx, userId, imageRef) {
   return fields;
 }
 
-export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...confirmed }) {
+const scansOf = (db, userId) =>
+  db.selectFrom("licenseScans").selectAll().where("userId", "=", userId);
+
+const asOf = (today, scan) => ({ ...scan, expired: scan.expiry < today });
+
+export async function listScans(ctx, userId, query) {
+  const today = await licenseToday(ctx, ctx.db, await findRow(ctx.db, "users", userId));
+  const page = await pageOf(scansOf(ctx.db, userId), query);
+  return { ...page, items: page.items.map((scan) => asOf(today, scan)) };
+}
+
+export async function submitScan(
+  ctx,
+  userId,
+  { frontImageRef, backImageRef, keepApproval, ...confirmed },
+) {
   const read = await readingOf(ctx, userId, backImageRef);
   await countAttempt(ctx, `license ${userId}`, { max: 20, minutes: 60 });
   if (read.refuse === "id_card") throw readRefusal("id_card");
@@ -34,10 +50,16 @@ export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...
   const barcodeKey = barcode && licenseKeyOf(barcode) !== licenseKey ? licenseKeyOf(barcode) : null;
 
   return withAccount(ctx, userId, async (trx, user) => {
+    const today = await licenseToday(ctx, trx, user);
+    if (keepApproval && user.approvalStatus === "approved" && user.licenseExpiry >= today) {
+      return asOf(
+        today,
+        await scansOf(trx, userId).orderBy("seq", "desc").executeTakeFirstOrThrow(),
+      );
+    }
     for (const ref of [frontImageRef, backImageRef]) {
       await keepUpload(trx, userId, ref, { purpose: "license" });
     }
-    const today = await licenseToday(ctx, trx, user);
     if (confirmed.dob > today) throw invalid("dob", "The date of birth is in the future.");
     await lockName(trx, `license ${licenseKey}`);
     const others = await othersWith(ctx, trx, userId, keysOf({ licenseKey, barcodeKey }));
@@ -68,6 +90,6 @@ export async function submitScan(ctx, userId, { frontImageRef, backImageRef, ...
       createdAt: ctx.clock.now(),
     });
     await applyToUser(ctx, trx, scan);
-    return scan;
+    return asOf(today, scan);
   });
 }

@@ -19,3 +19,5 @@ export const LicenseScan = s.record({
   limitCents: s.nullable(s.integer),
   createdAt: s.instant,
 });
+
+export const OwnScan = s.record({ ...LicenseScan.properties, expired: s.boolean });

@@ -22,8 +22,12 @@ export async function licenseToday(ctx, db, user) {
   return dayIn(market?.timeZone ?? DEFAULT_TIME_ZONE, ctx.clock.now());
 }
 
+/** Whether the last license that was approved has run out. */
+export const isLicenseExpired = async (ctx, db, user) =>
+  Boolean(user.licenseExpiry) && user.licenseExpiry < (await licenseToday(ctx, db, user));
+
 async function requireValidLicense(ctx, db, user) {
-  if (user.licenseExpiry < (await licenseToday(ctx, db, user))) {
+  if (await isLicenseExpired(ctx, db, user)) {
     throw conflict("license_expired", "The license on file has expired. Scan a current one.");
   }
 }

@@ -3,6 +3,7 @@ import { subscriptionsInView } from "../../../rules/standing.js";
 import { findRow } from "../../db/rows.js";
 import * as s from "../../http/schema.js";
 import { User } from "../accounts/schemas.js";
+import { isLicenseExpired } from "../approval/standing.js";
 import { threadOf } from "../chat/chat.js";
 import { Subscription } from "../subscriptions/schemas.js";
 import { Money, readMoney } from "./money.js";
@@ -14,6 +15,7 @@ export const Standing = s.record({
   returned: s.nullable(Subscription),
   money: Money,
   approvalStatus: User.properties.approvalStatus,
+  licenseExpired: s.boolean,
   driverLinkStatus: User.properties.driverLinkStatus,
   unreadReplies: s.integer,
 });
@@ -51,6 +53,7 @@ export async function readStanding(ctx, userId) {
     ...subscriptionsInView(subscriptions, ctx.clock.now()),
     money: await readMoney(ctx, user, subscriptions),
     approvalStatus: user.approvalStatus,
+    licenseExpired: await isLicenseExpired(ctx, db, user),
     driverLinkStatus: user.driverLinkStatus,
     ...unread,
   };

@@ -1,0 +1,2 @@
+// Outlasts a reload, and goes with the tab.
+export default globalThis.sessionStorage;
