@@ -4,6 +4,7 @@ import { configure } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { api } from "../api";
 import { useModalLine } from "../hooks/device/useModalTurn";
+import { useBrowsed } from "../stores/browsed";
 import { noteContact } from "../stores/connection";
 import { useDeviceMarket } from "../stores/market";
 import { useOutbox } from "../stores/outbox";
@@ -39,6 +40,7 @@ beforeEach(async () => {
   noteContact({ reached: true });
   useOutbox.setState({ messages: [] });
   useDeviceMarket.setState({ marketId: null });
+  useBrowsed.setState({ marketId: null });
   useModalLine.setState({ line: [] });
   queryClient.clear();
   await AsyncStorage.clear();

@@ -11,6 +11,7 @@ import StatusPill from "../../components/StatusPill";
 import { useMe } from "../../hooks/accounts/me";
 import { useLeaveAccount } from "../../hooks/accounts/session";
 import { useCurrentMarket } from "../../hooks/catalog/markets";
+import { useHasDriverOffers } from "../../hooks/driver-link/offers";
 import { unreadIn, useNotifications } from "../../hooks/notifications/notifications";
 import { useStanding } from "../../hooks/subscriptions/subscriptions";
 import { goTo } from "../../routing/navigate";
@@ -19,6 +20,7 @@ const LinkRow = ({ to, ...row }) => <ListRow {...row} onPress={() => goTo(to)} /
 
 function Account({ user }) {
   const { market } = useCurrentMarket();
+  const hasOffers = useHasDriverOffers();
   const unread = unreadIn(useNotifications().data).length;
   const lapsed = useStanding().data?.licenseExpired && user.approvalStatus === "approved";
   const license = lapsed ? "expired" : user.approvalStatus;
@@ -47,12 +49,14 @@ function Account({ user }) {
           title="City"
           subtitle={market?.name ?? "Choose your city"}
         />
-        <LinkRow
-          to="Offers"
-          icon="pricetag-outline"
-          title="Driver account"
-          subtitle={LINK_PILLS[user.driverLinkStatus]?.label ?? "Not linked"}
-        />
+        {hasOffers && (
+          <LinkRow
+            to="Offers"
+            icon="pricetag-outline"
+            title="Driver account"
+            subtitle={LINK_PILLS[user.driverLinkStatus]?.label ?? "Not linked"}
+          />
+        )}
       </Section>
       <Section small title="Activity">
         <LinkRow to="Payments" icon="card-outline" title="Payments and contracts" />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { keptPriceText } from "../../../rules/driver-link";
+import { largestSavingText } from "../../../rules/promotions";
 import { HOLD_STATES } from "../../../rules/subscription-states";
 import Button from "../../components/Button";
 import LinkFacts from "../../components/driver-link/LinkFacts";
@@ -12,8 +13,10 @@ import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import { layout, space } from "../../constants/theme";
 import { useWithAccount } from "../../hooks/accounts/session";
+import { useBrowsedMarket } from "../../hooks/catalog/markets";
 import useWide from "../../hooks/device/useWide";
 import { useConsentLink, usePasswordLink } from "../../hooks/driver-link/linking";
+import { useSavingWatch } from "../../hooks/driver-link/offers";
 import { useCurrentSubscription } from "../../hooks/subscriptions/subscriptions";
 import LinkStatus from "./LinkStatus";
 import LossNotice from "./LossNotice";
@@ -25,6 +28,8 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
   const startConsent = useWithAccount(consent.run, "link");
   const startPassword = useWithAccount(password.open, "link", "link by password");
   const subscription = useCurrentSubscription().data;
+  const saving = largestSavingText(useBrowsedMarket().market);
+  useSavingWatch();
   const wide = useWide();
   const column = [styles.column, wide && styles.half];
   const byConsent = linkMethods.includes("consent");
@@ -55,8 +60,8 @@ export default function Invitation({ status, settings: { partnerName, linkMethod
         <View style={column}>
           <OffersPitch
             pictured={first}
-            title={first ? "Drive for a living?\nPay less." : "Get your driver\nprices back"}
-            message={`Link your ${partnerName} account for lower monthly prices.`}
+            title={first ? (saving ?? "Drive for a living?") : "Get your driver\nprices back"}
+            message={`${!first && saving ? `${saving}. ` : ""}Link your ${partnerName} account to get driver prices on cars with an offer.`}
           >
             <LinkProblem error={consent.error} partnerName={partnerName} />
             {byConsent && (
