@@ -63,13 +63,19 @@ export const tidy = (cell = "") =>
     .replace(/\s+/g, " ")
     .trim();
 
+// The main photo comes first and numbered ones in their order, wherever their columns stand.
+const photoPlace = ({ header }) =>
+  Number(/\d+/.exec(header)?.[0] ?? -1) + (/additional|other/i.test(header) ? 1000 : 0);
+
 /**
  * Makes `readCells(cells)` for a header's `columns`. It answers the `values` that could be read, a
  * sentence for each of the `problems` and `warnings`, and the `unknown` words that an agent could
  * explain. `meanings` are such explanations: `{ column, text, meaning }`.
  */
 export function cellReader(columns, meanings = []) {
-  const photoCells = columns.filter(({ name }) => name === "photos");
+  const photoCells = columns
+    .filter(({ name }) => name === "photos")
+    .sort((a, b) => photoPlace(a) - photoPlace(b));
   const others = columns.filter(({ name }) => name && name !== "photos");
   const explained = new Map(meanings.map((it) => [`${it.column} ${it.text}`, it.meaning]));
   const mileage = columns.find(({ name }) => name === "mileage");

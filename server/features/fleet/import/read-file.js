@@ -19,7 +19,7 @@ const MAX_UNKNOWN_VALUES = 30;
 function notACar(cells) {
   const texts = cells.map((cell) => tidy(cell));
   if (texts.some((text) => TOTAL.test(text))) return "This is a total row, not a car. Delete it.";
-  if (!texts.some((text) => UNIT.test(text))) return undefined;
+  if (!texts.some((text) => UNIT.test(text) || text === "-")) return undefined;
   const keepUnit = texts.some((text) => KILOMETERS.test(text));
   return `This is a row of units, not a car. Delete it${keepUnit ? ", and head the mileage “Mileage (km)”" : ""}.`;
 }
@@ -86,7 +86,7 @@ export function readCars(filled, markets, choices = {}) {
     if (problem || isTooWide(cells)) return badRow(row, problem ?? TOO_WIDE);
     const { values, problems, warnings, unknown } = readCells(cells);
     const { market, lot, ...car } = values;
-    const other = !car.vin && !car.model && notACar(cells);
+    const other = !car.vin && !car.year && notACar(cells);
     if (other) return badRow(row, other);
     for (const value of unknown) unknownValues.set(`${value.column} ${value.text}`, value);
     const { problem: placeProblem, ...place } = choices.place ?? findPlace(values);

@@ -185,8 +185,8 @@ test("dealer feeds' headers and words give the same car", () => {
       `9000 miles,SEDAN,Red,fwd,${a},${b}`,
     ],
     [
-      "VIN,ModelYear,Make,Model,Miles,Body,Exterior,ExteriorColor,DriveType,Photo 1,Photo 2,PhotoCount,MPG",
-      `9000,4dr Car,X1,Red,Front-Wheel Drive,${a},${b},2,N/A`,
+      "VIN,ModelYear,Make,Model,Miles,Body,Exterior,ExteriorColor,DriveType,Photo 2,Photo 1,PhotoCount,MPG",
+      `9000,4dr Car,X1,Red,Front-Wheel Drive,${b},${a},2,N/A`,
     ],
   ]) {
     assert.deepEqual(dealerCar(header, `${CAMRY},${cells}`), {
