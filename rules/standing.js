@@ -67,5 +67,3 @@ export function overdueOf(subscription, today) {
   const costUntil = (day) => totalOf(remainingBills({ ...subscription, returnDate: day }));
   return { days: daysBetween(returnDate, today), cents: costUntil(today) - costUntil(returnDate) };
 }
-
-export { asOwnCar } from "./own-car.js";
