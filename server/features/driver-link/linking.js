@@ -3,7 +3,8 @@ import { FIELDS } from "../../../rules/fields.js";
 import { lockName } from "../../db/transaction.js";
 import { invalid } from "../../errors.js";
 import { normalEmail } from "../accounts/accounts.js";
-import { countAttempt, forgetAttempts } from "../accounts/attempts.js";
+import { countAttempt } from "../accounts/attempts.js";
+import { limitGuesses, PASSWORD_GUESSES, rememberOwner } from "../accounts/guesses.js";
 import { withAccount } from "../accounts/lock.js";
 import { IS_OPEN } from "../subscriptions/subscriptions.js";
 import { takeConsent } from "./consent.js";
@@ -15,19 +16,19 @@ import { giveBackTokens } from "./tokens.js";
 
 const { askPartner } = refusals;
 
-async function grantByPassword(ctx, { email, password }, userId, ip) {
+async function grantByPassword(ctx, { email, password }, userId, address) {
   refusals.requireMethod(ctx.config, "password", "password");
   if (!email) throw invalid("email", FIELDS.email.message);
   if (!password) throw invalid("password", FIELDS.partnerPassword.message);
-  // Counted three ways, so that neither many accounts nor many addresses help to guess a password.
-  const accountKey = `link to ${normalEmail(email)}`;
   await countAttempt(ctx, `link by ${userId}`, { max: 10, minutes: 15 });
-  await countAttempt(ctx, `link from ${ip}`, { max: 100, minutes: 15 });
-  await countAttempt(ctx, accountKey, { max: 10, minutes: 15 });
 
-  const tokens = await askPartner(ctx, (p) => p.grantByPassword({ email: email.trim(), password }));
+  // Marked, since anyone can sign up here under a driver's email and pass for its owner.
+  const caller = { email: `partner ${normalEmail(email)}`, address };
+  const tokens = await limitGuesses(ctx, PASSWORD_GUESSES, caller, () =>
+    askPartner(ctx, (p) => p.grantByPassword({ email, password })),
+  );
   if (!tokens) throw refusals.wrongCredentials(ctx.config);
-  await forgetAttempts(ctx, accountKey);
+  await rememberOwner(ctx, caller);
   return tokens;
 }
 
@@ -72,9 +73,14 @@ const storeLink = (ctx, userId, columns) =>
   });
 
 /** Links a partner account. A refusal leaves any link that the user has as it was. */
-export async function linkAccount(ctx, userId, credentials, ip) {
+export async function linkAccount(ctx, userId, credentials, address) {
   const byConsent = "code" in credentials || "state" in credentials;
-  const tokens = await (byConsent ? grantByConsent : grantByPassword)(ctx, credentials, userId, ip);
+  const tokens = await (byConsent ? grantByConsent : grantByPassword)(
+    ctx,
+    credentials,
+    userId,
+    address,
+  );
   const askedAt = ctx.clock.now();
   const profile = await askPartner(ctx, (partner) => partner.profile(tokens));
   if (!profile) throw refusals.notADriver(ctx.config);
@@ -86,7 +92,7 @@ export async function linkAccount(ctx, userId, credentials, ip) {
       ...grant,
       ...verifiedColumns(ctx, askedAt),
       accountName: profile.name,
-      accountEmail: profile.email ?? credentials.email?.trim() ?? null,
+      accountEmail: profile.email ?? credentials.email ?? null,
       cause: byConsent ? "consent" : "password",
     });
   } catch (error) {

@@ -5,7 +5,7 @@ import { SAMPLE_PASSWORD } from "../../../demo/partner/accounts.js";
 import { linkStatus, offeredCar } from "../../testing/partner.js";
 import { startServer } from "../../testing/server.js";
 
-const server = await startServer();
+const server = await startServer({ TRUST_PROXY: "loopback" });
 after(() => server.close());
 
 const refusedLink = (customer, expected, credentials) =>
@@ -144,7 +144,7 @@ test("deleting the account revokes the tokens, erases the link and frees the acc
   assert.equal((await heir.post("/driver-link", driver.partner)).status, "active");
 });
 
-test("guesses are limited for a user and for a partner account", async (t) => {
+test("guesses are limited for a user and for a partner account, whose owner still links", async (t) => {
   const [first, second] = await Promise.all([server.signUp(), server.signUp()]);
   const [target, own] = await Promise.all([server.partnerAccount(), server.partnerAccount()]);
   server.ctx.config.rateLimits = "on";
@@ -161,6 +161,9 @@ test("guesses are limited for a user and for a partner account", async (t) => {
   });
   assert.equal(grant.mock.callCount(), 10);
 
+  const elsewhere = { "x-forwarded-for": "192.0.2.1" };
+  assert.equal((await second.post("/driver-link", target, elsewhere)).status, "active");
+
   await server.advance({ minutes: 15 });
-  assert.equal((await first.post("/driver-link", target)).status, "active");
+  assert.equal((await first.post("/driver-link", own)).status, "active");
 });

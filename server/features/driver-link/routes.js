@@ -2,7 +2,7 @@ import { isLive } from "../../../rules/driver-link.js";
 import { pageOf } from "../../db/paging.js";
 import * as s from "../../http/schema.js";
 import { webhookRoute } from "../../http/webhook.js";
-import { countAttempt } from "../accounts/attempts.js";
+import { addressOf, countAttempt } from "../accounts/attempts.js";
 import { createCatalogCache } from "../catalog/cache.js";
 import { vehicleFilters } from "../catalog/schemas.js";
 import { checkLink, hearFromPartner } from "./checks.js";
@@ -39,7 +39,8 @@ export async function driverLinkRoutes(app, { ctx }) {
       ),
       reply: DriverLink,
     }),
-    async ({ user, body, ip }) => presentLink(await linkAccount(ctx, user.id, body, ip)),
+    async (request) =>
+      presentLink(await linkAccount(ctx, request.user.id, request.body, addressOf(request))),
   );
 
   app.delete(

@@ -9,7 +9,7 @@ async function emailNotification({ db, clock, providers, log }, id) {
   const { email } = await findRow(db, "users", notification.userId);
   let emailAt = null;
   try {
-    await providers.mail?.send({ to: email, subject: notification.title, text: notification.body });
+    await providers.mail.send({ to: email, subject: notification.title, text: notification.body });
   } catch (error) {
     log.warn({ code: error.code, id }, "a notification was not emailed");
     if (clock.now() - notification.createdAt < GIVE_UP_AFTER_MS) emailAt = later(clock.now(), HOUR);
