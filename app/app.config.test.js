@@ -1,4 +1,7 @@
 import { execFileSync } from "node:child_process";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
 import { Platform } from "react-native";
 
 const inApp = (args, env) =>
@@ -53,7 +56,10 @@ if (Platform.OS === "ios") {
 
 test("a release bundle without the server's address fails", () => {
   const args = [EXPO, "export:embed", "--platform", Platform.OS, "--dev", "false"];
-  const output = ["--entry-file", "app/index.js", "--bundle-output", "/dev/null"];
+  // Expo deletes whatever is at the output's path before it bundles.
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), "car-subscription-"));
+  const output = ["--entry-file", "index.js", "--bundle-output", path.join(folder, "bundle.js")];
   const env = { EXPO_PUBLIC_API_URL: "", EXPO_NO_DOTENV: "1", NODE_ENV: "production" };
   expect(() => inApp([...args, ...output], env)).toThrow(/needs EXPO_PUBLIC_API_URL/);
+  fs.rmSync(folder, { recursive: true });
 });

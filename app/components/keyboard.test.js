@@ -41,7 +41,7 @@ test.each([
   { url: "/reset-password", label: "Email", name: "Send code" },
   { url: "/profile/details", label: "Phone", name: "Save" },
   { url: "/chat", label: "Message", name: "Send" },
-  { url: "/cars?market=chicago", opener: "Price", label: "Maximum ($)", name: "Show cars" },
+  { url: "/cars?market=chicago", opener: "Filters", label: "Maximum ($)", name: "Show cars" },
   { url: "/offers", opener: /^Link with email/, label: /account password/, name: "Link account" },
   { url: "/my-car", opener: /^Roadside/, label: /^What happened/, name: "Share my location" },
 ])("at $url, $name stays above the keyboard", async ({ url, opener, label, name }) => {
