@@ -27,6 +27,7 @@ const APP_LAYERS = {
   context: ["stores", "components"],
   screens: ["constants", "utils", "stores", "routing", "context", "hooks", "components"],
   navigation: ["constants", "stores", "routing", "hooks", "components", "screens"],
+  site: ["constants", "utils", "stores", "routing", "api", "hooks", "navigation"],
 };
 const TESTS = ["**/*.test.{js,jsx}", "**/testing/**"];
 const NO_DEMO = { regex: "(^|/)demo/", message: "Production never loads demo/." };

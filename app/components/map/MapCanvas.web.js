@@ -2,7 +2,7 @@ import L from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { use, useEffect, useRef, useState } from "react";
 import { createPortal } from "react-dom";
-import { colors, fonts, radii, space } from "../../constants/theme";
+import { colors, fonts, radii, shadows, space } from "../../constants/theme";
 import { SettingsContext } from "../../context/SettingsContext";
 import useReducedMotion from "../../hooks/device/useReducedMotion";
 import AppText from "../AppText";
@@ -18,6 +18,7 @@ const CANVAS = {
   inset: 0,
   background: colors.land,
   fontFamily: fonts.semibold,
+  "--shadow": shadows.dialog,
 };
 
 // Above Leaflet's own panes, and clear of its scale and the frame's round corner.

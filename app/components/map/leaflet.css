@@ -2,7 +2,7 @@
   overflow: hidden;
   border: 0;
   border-radius: 14px;
-  box-shadow: 0 2px 8px rgb(0 0 0 / 15%);
+  box-shadow: var(--shadow);
 }
 
 .leaflet-container.leaflet-container .leaflet-bar a {

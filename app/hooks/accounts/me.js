@@ -1,10 +1,8 @@
-import { useState } from "react";
 import { api } from "../../api";
 import { refreshQueries } from "../../stores/queryCache";
 import { accountKey } from "../../stores/queryKeys";
 import { acceptUser, currentUser } from "../../stores/user";
 import useAction from "../useAction";
-import useServerForm from "../useServerForm";
 import { useServerQuery } from "../useServerQuery";
 
 async function fetchMe() {
@@ -25,25 +23,6 @@ export function useMe(options) {
     refetchOnWindowFocus: "always",
     ...options,
   });
-}
-
-const detailsOf = ({ name, phone }) => ({ name, phone });
-
-/** The form for the user's name and phone. `saved` is true from a save until the next edit. */
-export function useDetailsForm(user) {
-  const [saved, setSaved] = useState(false);
-  const details = useServerForm({
-    defaultValues: detailsOf(user),
-    send: (values) => api.updateMe(values),
-    offlineMessage: "Saving your details needs a connection.",
-    onSuccess(changed) {
-      acceptUser(changed);
-      details.form.reset(detailsOf(changed));
-      setSaved(true);
-    },
-  });
-  const { isDirty } = details.form.formState;
-  return { ...details, unsaved: isDirty, saved: saved && !isDirty && !details.error };
 }
 
 /** `run(name, value)` saves one of the user's two switches. */

@@ -1,64 +1,14 @@
 import { useIsFocused, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { cleanEmail } from "../../../rules/typed-text";
 import { api } from "../../api";
 import { useDialog } from "../../context/DialogContext";
 import { goTo, resetTo } from "../../routing/navigate";
-import { useDeviceMarket } from "../../stores/market";
 import { eraseOthersMessages, readOutbox } from "../../stores/outbox";
 import { clearSession, useSignedIn, watchUserLeaving } from "../../stores/session";
 import { useSignInDetour } from "../../stores/signInDetour";
-import { openSession } from "../../stores/user";
 import { countOf } from "../../utils/format";
 import useAction from "../useAction";
-import useServerForm from "../useServerForm";
 import { useMe } from "./me";
-
-/** One form for both ways in, so that switching between them keeps what was typed. */
-export function useSignIn({ signingUp, onSignedIn }) {
-  return useServerForm({
-    defaultValues: { name: "", email: "", password: "", phone: "" },
-    fieldForCode: { email_taken: "email" },
-    offlineMessage: "You're offline. Signing in needs a connection.",
-    send: ({ name, email, password, phone }) =>
-      signingUp
-        ? api.signUp({
-            name,
-            email,
-            password,
-            phone: phone.trim() || undefined,
-            marketId: useDeviceMarket.getState().marketId ?? undefined,
-          })
-        : api.signIn({ email, password }),
-    async onSuccess(session) {
-      await openSession(session);
-      await onSignedIn(session.user);
-    },
-  });
-}
-
-/** Two steps in one form: ask for a code, then send it with the new password. */
-export function usePasswordReset({ onSignedIn }) {
-  const sentTo = useSignInDetour((detour) => detour.codeSentTo);
-  const setSentTo = (codeSentTo) => useSignInDetour.setState({ codeSentTo });
-
-  const reset = useServerForm({
-    defaultValues: { email: sentTo ?? "", code: "", password: "" },
-    fieldForCode: { bad_code: "code" },
-    async send({ email, code, password }) {
-      if (!sentTo) {
-        await api.requestPasswordReset({ email });
-        setSentTo(cleanEmail(email));
-        return;
-      }
-      const session = await api.confirmPasswordReset({ email: sentTo, code, password });
-      await openSession(session);
-      await onSignedIn(session.user);
-    },
-  });
-
-  return { ...reset, sentTo, startOver: () => setSentTo(null) };
-}
 
 /**
  * Wraps an action that needs an account. A guest is asked to sign in, and the action then runs

@@ -5,7 +5,7 @@ import FormField from "../../components/FormField";
 import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 import leaveSignIn from "../../hooks/accounts/leaveSignIn";
-import { usePasswordReset } from "../../hooks/accounts/session";
+import { usePasswordReset } from "../../hooks/accounts/forms";
 
 export default function PasswordResetScreen() {
   const { control, submit, busy, error, sentTo, startOver } = usePasswordReset({

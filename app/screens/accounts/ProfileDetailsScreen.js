@@ -7,7 +7,8 @@ import Notice from "../../components/Notice";
 import PageHeader from "../../components/PageHeader";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
-import { useDetailsForm, useMe } from "../../hooks/accounts/me";
+import { useDetailsForm } from "../../hooks/accounts/forms";
+import { useMe } from "../../hooks/accounts/me";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 
 const HEADER = <PageHeader title="Personal details" />;

@@ -7,7 +7,7 @@ import PageHeader from "../../components/PageHeader";
 import Screen from "../../components/Screen";
 import SegmentedTabs from "../../components/SegmentedTabs";
 import leaveSignIn from "../../hooks/accounts/leaveSignIn";
-import { useSignIn } from "../../hooks/accounts/session";
+import { useSignIn } from "../../hooks/accounts/forms";
 import { useSettings } from "../../hooks/settings";
 import { goTo } from "../../routing/navigate";
 
