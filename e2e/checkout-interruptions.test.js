@@ -15,6 +15,7 @@ import {
 } from "./support/checkout.js";
 import { button } from "./support/locators.js";
 import { review } from "./support/review.js";
+import { untilInstalled, untilStored } from "./support/storage.js";
 
 const { server, open } = await startWebsite();
 const openAt = checkoutOpener(server, open);
@@ -90,6 +91,43 @@ test("offline, signing and paying are blocked with a message, and the signature 
   await button(page, "Pay now").click();
   await page.getByRole("dialog").getByText("Paying needs a connection").waitFor();
   assert.equal(await state(), "signed");
+});
+
+test("a signature whose answer is lost goes on to pay, and a missing payment page is retried", async (t) => {
+  const { page } = await openAt(t, "draft", { serviceWorkers: "block" });
+  await page.route("**/signature", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await sign(page);
+  assert.equal(await page.getByRole("dialog").count(), 0);
+
+  const failures = [
+    (route) => route.abort(),
+    (route) => route.fulfill({ status: 502, body: "Bad" }),
+  ];
+  await page.route("**/stand-ins/payments/**", (route) => failures.shift()(route), { times: 2 });
+  await button(page, "Pay now").click();
+  await page.getByText("The payment page did not arrive").waitFor();
+  await review(page, "checkout-sheet-missing");
+  await Promise.all([
+    page.waitForResponse((answer) => answer.status() === 502),
+    button(page, "Try again").click(),
+  ]);
+  await button(page, "Try again").click();
+  await fillSheet(page);
+  await paidHeading(page).waitFor();
+});
+
+test("after a reload with no connection, the countdown still goes by the server's clock", async (t) => {
+  const { page, subscription } = await openAt(t, "signed");
+  await page.clock.setSystemTime(Date.now() + 24 * 3_600_000);
+  await page.reload();
+  await page.getByRole("timer").waitFor();
+  await Promise.all([untilInstalled(page), untilStored(page, subscription.id)]);
+  await page.context().setOffline(true);
+  await page.reload();
+  assert.match(await page.getByRole("timer").textContent(), /^2\d:\d\d$/);
 });
 
 test("double taps make one draft, one signature and one charge", async (t) => {

@@ -85,7 +85,8 @@ test("an ended hold is held again from Browse, or its news is dismissed", async 
   await reach("draft");
   fake.world.passMinutes(31);
   await renderApp("/cars");
-  await press(/^Your hold on the 2024 Toyota Corolla has ended.*Hold it again/);
+  await screen.findByText("Your hold on the 2024 Toyota Corolla has ended");
+  await press("Hold it again");
   await screen.findByText("Accept and sign");
   fake.world.passMinutes(31);
   await press("Browse cars");
