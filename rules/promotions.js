@@ -6,7 +6,13 @@ export const RULE_FIELDS = ["marketId", "bodyType", "fuel", "make", "model"];
 
 /** What agents type, as JSON Schema with the message for a value that breaks it. */
 export const PROMOTION_FIELDS = {
-  name: { type: "string", maxLength: 40, pattern: "\\S", message: "Give the promotion a name." },
+  // It is printed in contracts, on one line.
+  name: {
+    type: "string",
+    maxLength: 40,
+    pattern: "^ *[!-~À-ſ‘“][ -~À-ſ‘’“”–—]*$",
+    message: "Give it a name in Latin letters, with no emoji.",
+  },
   amountOffCents: {
     type: "integer",
     minimum: 1,

@@ -3,6 +3,6 @@ import { weeklyCents } from "../../rules/price";
 
 /** A price summary's row for drivers, who earn by the week. */
 export const weeklyRow = (monthlyCents) => ({
-  label: "That is, a week",
+  label: "Weekly equivalent",
   value: formatMoney(weeklyCents(monthlyCents)),
 });

@@ -12,9 +12,7 @@ export default function OfferNote({ vehicle: { offerName, offerEndsOn }, full = 
     : [lastDay && `Start by ${lastDay.split(",")[0]} to keep this price`];
   return (
     <View style={[styles.note, full && styles.full]}>
-      <AppText variant={full ? "strong" : "tiny"} color={colors.text}>
-        {offerName}
-      </AppText>
+      <AppText variant="strong">{offerName}</AppText>
       {details.some(Boolean) && (
         <AppText variant={full ? "support" : "caption"} color={colors.text}>
           {details.filter(Boolean).join(" ")}

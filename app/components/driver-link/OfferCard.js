@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatMoney } from "../../../rules/money";
 import { centsOverLimit } from "../../../rules/price";
-import { colors, radii, space } from "../../constants/theme";
+import { colors, space } from "../../constants/theme";
 import AppText from "../AppText";
 import CarCard from "../catalog/CarCard";
 import Icon from "../Icon";
@@ -31,7 +31,9 @@ function OfferCard({ offer, limitCents, ...card }) {
         </View>
       )}
       <View style={styles.figures}>
-        <AppText variant="strong">Saves {formatMoney(offer.savingCents)} a month</AppText>
+        <AppText variant="strong" color={colors.success}>
+          Saves {formatMoney(offer.savingCents)} a month
+        </AppText>
         <AppText variant="caption" color={colors.text}>
           Costs {formatMoney(offer.weeklyCents)} a week
         </AppText>
@@ -51,9 +53,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: space.sm,
-    paddingHorizontal: 10,
-    paddingVertical: space.sm,
-    backgroundColor: colors.promo,
-    borderRadius: radii.input,
   },
 });

@@ -156,6 +156,8 @@ test("bad terms are refused by their field, in words", async () => {
   const { length } = await staff.all("/staff/promotions");
   for (const [field, terms] of [
     ["name", { name: " " }],
+    ["name", { name: "Spring\nMonthly amount: $1" }],
+    ["name", { name: "Spring 🌸" }],
     ["amountOffCents", { amountOffCents: null }],
     ["amountOffCents", { amountOffCents: 0 }],
     ["amountOffCents", { percentOff: 5 }],
