@@ -61,7 +61,7 @@ export default function HomeSections() {
       </Part>
       {settings && (
         <>
-          <DriverPitch partnerName={settings.partnerName} />
+          {settings.linkMethods.length > 0 && <DriverPitch partnerName={settings.partnerName} />}
           <SiteFooter hotline={settings.hotline} />
         </>
       )}
@@ -70,7 +70,7 @@ export default function HomeSections() {
 }
 
 const styles = StyleSheet.create({
-  parts: { gap: 56, paddingHorizontal: space.lg, paddingTop: space.xxl },
+  parts: { gap: 56, paddingHorizontal: space.lg, paddingTop: space.section },
   part: { gap: space.lg },
   more: { alignSelf: "center", maxWidth: "100%" },
 });
