@@ -58,7 +58,12 @@ test("a restart whose offer has gone keeps the hold, and says why", async () => 
   fake.world.promote(corolla(), SPRING);
   await renderApp(`/checkout/${id}`);
   await screen.findByRole("button", { name: "Restart at $299/mo" });
-  fake.world.changeLink(user, "revoked", "partner_revoked");
+  // The partner tells nobody, so it is Start's own check that finds the revocation.
+  const { startSubscription } = api;
+  jest.spyOn(api, "startSubscription").mockImplementationOnce((choice) => {
+    fake.world.changeLink(user, "revoked", "partner_revoked");
+    return startSubscription(choice);
+  });
   await press("Restart at $299/mo");
   await expectText(/^Your driver link has ended, so \$299 .* stays as it was, at \$349 a month\.$/);
   expect(fake.world.subscriptions.map(({ state }) => state)).toEqual(["draft"]);
