@@ -146,9 +146,10 @@ test("passwords never cross a network in the clear", () => {
   for (const url of ["http://partner.example", "http://localhost.partner.example"]) {
     assert.throws(() => readConfig({ PARTNER_URL: url }), /PARTNER_URL must be an https URL/);
   }
-  for (const url of ["https://partner.example/oauth", "http://127.0.0.1:8080/partner"]) {
-    assert.equal(readConfig({ PARTNER_URL: url }).partnerUrl, url);
-  }
+  const local = "http://127.0.0.1:8080/partner";
+  assert.equal(readConfig({ PARTNER_URL: local }).partnerUrl, local);
+  // An https address is well formed, but only production may leave the machine.
+  assert.throws(() => readConfig({ PARTNER_URL: "https://partner.example/oauth" }), /demo refuses/);
 });
 
 test("a webhook is read only with its signature", () => {
