@@ -11,7 +11,8 @@ const usersWith = (typed) => sql`select id from users where ${hasWords("users", 
 
 export const searchUsers = searching((typed) => hasWords("users", typed));
 export const searchVehicles = searching(
-  (typed) => sql`vehicles.words @@ (search_for(${typed}) || plate_word(${typed})::tsquery)`,
+  (typed) =>
+    sql`(name_words || private_words) @@ (search_for(${typed}) || plate_word(${typed})::tsquery)`,
 );
 
 /** For any query with a `userId` column. */

@@ -2,15 +2,16 @@
 alter table subscriptions add end_reason text;
 
 -- Letters that have no accent to drop, such as ø, are spelled as a caller's agent would type them,
--- and typographic dashes and quotes part words as plain ones do.
+-- and typographic dashes and quotes part words as plain ones do. Plain ASCII skips all that.
 create or replace function search_words(words text) returns text[] language sql immutable
   return array_remove(
     regexp_split_to_array(
-      regexp_replace(regexp_replace(regexp_replace(regexp_replace(
-        lower(translate(
-          regexp_replace(normalize(translate(words, '´', ''''), nfkd), '[\u0300-\u036f]', '', 'g'),
-          'ØøŁłĐđÐðĦħı', 'oollddddhhi')),
-        '[Ææ]', 'ae', 'g'), '[Œœ]', 'oe', 'g'), '[ẞß]', 'ss', 'g'), '[Þþ]', 'th', 'g'),
+      case when octet_length(words) = length(words) then lower(words) else
+        regexp_replace(regexp_replace(regexp_replace(regexp_replace(
+          lower(translate(
+            regexp_replace(normalize(translate(words, '´', ''''), nfkd), '[\u0300-\u036f]', '', 'g'),
+            'ØøŁłĐđÐðĦħı', 'oollddddhhi')),
+          '[Ææ]', 'ae', 'g'), '[Œœ]', 'oe', 'g'), '[ẞß]', 'ss', 'g'), '[Þþ]', 'th', 'g') end,
       '[\s!-/:-@[-`{-~\u02bb\u02bc\u2010-\u201f\u202a-\u202e]+'),
     '');
 

@@ -33,8 +33,9 @@ create function plate_word(plate text) returns text language sql immutable
 
 alter table vehicles drop words;
 drop function vehicle_words;
-alter table vehicles add words tsvector generated always as (
-  name_words(year, make, model, "trim")
-  || array_to_tsvector(array_remove(array[lower(vin), lower(right(vin, 6)), plate_word(plate)], null))
+-- Staff search these beside the name's.
+alter table vehicles add private_words tsvector generated always as (
+  array_to_tsvector(array_remove(array[lower(vin), lower(right(vin, 6)), plate_word(plate)], null))
 ) stored;
-create index vehicles_search on vehicles using gin (words) with (gin_pending_list_limit = 256);
+create index vehicles_search on vehicles using gin ((name_words || private_words))
+  with (gin_pending_list_limit = 256);

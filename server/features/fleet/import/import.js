@@ -11,28 +11,55 @@ import { inBatches, plan, rowsWith, versionOf } from "./plan.js";
 const READER_LIMITS = { maxOldGenerationSizeMb: 1024 };
 
 // All that an import writes. A car's status is not among them.
-const WRITTEN = Object.entries({
+const TYPES = {
   ...mapCarFields(carFieldNames(), ({ rule }) => (rule.type === "string" ? "text" : "integer")),
   marketId: "text",
   lotId: "uuid",
   photos: "text[]",
-});
-const NAMES = WRITTEN.map(([name]) => name);
-const COLUMN_LIST = sql.join(NAMES.map(sql.ref));
-const RECORD_TYPE = sql.raw(WRITTEN.map(([name, type]) => `"${name}" ${type}`).join());
-const NEW_VALUES = sql.join(NAMES.map((name) => sql.ref(`excluded.${name}`)));
+};
+
+const columnsOf = (names, table = "") => sql.join(names.map((name) => sql.ref(table + name)));
+
+function asTable(planned, names) {
+  const cars = JSON.stringify(
+    planned.map(({ car }) => car),
+    names,
+  );
+  const columns = sql.raw(names.map((name) => `"${name}" ${TYPES[name]}`).join());
+  return sql`json_to_recordset(${cars}::text::json) as given (${columns})`;
+}
+
+async function addCars(trx, planned) {
+  if (planned.length === 0) return;
+  const names = Object.keys(TYPES);
+  const { rows } = await sql`
+    insert into vehicles (${columnsOf(names)}) select * from ${asTable(planned, names)}
+    on conflict (vin) do update set (${columnsOf(names)}) = (${columnsOf(names, "excluded.")})
+    returning vin, id`.execute(trx);
+  const ids = new Map(rows.map(({ vin, id }) => [vin, id]));
+  for (const { car } of planned) car.id = ids.get(car.vin);
+}
+
+// Writing only the columns that change spares working out each car's search words again.
+async function changeCars(trx, planned) {
+  if (planned.length === 0) return;
+  const names = [...new Set(planned.flatMap(({ changes }) => Object.keys(changes)))];
+  const values = sql.join(names.map((name) => sql.raw(`given."${name}"`)));
+  await sql`update vehicles set (${columnsOf(names)}) = row(${values})
+    from ${asTable(planned, ["vin", ...names])} where vehicles.vin = given.vin`.execute(trx);
+}
 
 async function write(ctx, trx, staff, batch) {
   const touched = batch.filter(({ outcome }) => outcome !== "unchanged");
   if (touched.length === 0) return batch;
-  const cars = JSON.stringify(touched.map(({ car }) => car));
-  const { rows } = await sql`
-    insert into vehicles (${COLUMN_LIST})
-    select * from json_to_recordset(${cars}::text::json) as cars (${RECORD_TYPE})
-    on conflict (vin) do update set (${COLUMN_LIST}) = (${NEW_VALUES})
-    returning vin, id`.execute(trx);
-  const ids = new Map(rows.map(({ vin, id }) => [vin, id]));
-  for (const { car } of touched) car.id = ids.get(car.vin);
+  await addCars(
+    trx,
+    batch.filter(({ outcome }) => outcome === "new"),
+  );
+  await changeCars(
+    trx,
+    batch.filter(({ outcome }) => outcome === "changed"),
+  );
   const details = JSON.stringify(touched.map(({ car, changes }) => [car.id, changes]));
   const entries = sql`select entry ->> 0 as id, entry -> 1 as detail
     from jsonb_array_elements(${details}::text::jsonb) as entry`;
