@@ -57,7 +57,7 @@ test("after a failed debit the car can be held again, and paid for by card only"
   await pay(page, METHODS.failingBank);
   await page.getByRole("heading", { name: "Your bank payment is on its way" }).waitFor();
   await server.advance({ days: 2, minutes: 1 });
-  await page.getByText(/insufficient funds.*pay by card/).waitFor();
+  await page.getByText(/insufficient funds.*needs a card/).waitFor();
   await review(page, "checkout-debit-failed");
 
   await button(page, "Hold this car again").click();
