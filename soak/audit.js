@@ -31,6 +31,15 @@ const signedCents = (label) => sql`(select round(100 * replace(
   where g.subscription_id = s.id and g.terms_version = s.terms_version
     and line ->> 'label' = ${label})`;
 
+const refundRequested = (id) => sql`exists (select from audit_events
+  where subject_type = 'subscription' and subject_id = ${sql.raw(id)}::text
+    and action = 'refund_requested')`;
+
+// Staff gave the fee up before we heard that the bank had taken it back, so it is not owed again.
+const FEES_REVERSED_BEFORE_REFUND = sql`(select subscription_id from payments p
+  where kind = 'upfront' and bill_id is null and refund_due and provider_status = 'reversed'
+    and ${refundRequested("p.subscription_id")})`;
+
 export const UNSETTLED = "nothing is unsettled without a flag";
 
 // Each query lists what breaks its rule. They work the dates and cents out in SQL, apart from rules/.
@@ -92,15 +101,14 @@ const RULES = {
           and not s.flags && '{unpaid, reversed}')`,
 
   "the provider kept each debt that is paid, unless staff refunded it, and no other": sql`
-    select d.id, d.debt, d.status, d.amount_cents, kept from ${DEBTS} d,
+    select d.id, d.debt, d.status, d.amount_cents, d.flags, kept, statuses from ${DEBTS} d,
       lateral (select coalesce(sum(amount_cents) filter (where status = 'succeeded'), 0) as kept,
-          bool_or(status like 'refund%') as refunded
+          bool_or(status like 'refund%') as refunded, string_agg(status, ' ') as statuses
         from books where subscription_id = d.id and debt = d.debt) k,
-      lateral (select 'unrecorded' = any(d.flags) or d.debt = 'upfront' and exists (
-          select from audit_events where subject_type = 'subscription' and subject_id = d.id::text
-            and action = 'refund_requested') as by_staff) r
+      lateral (select d.debt = 'upfront' and ${refundRequested("d.id")} as by_staff) r
     where kept <> case when d.status = 'paid' then d.amount_cents else 0 end
-      and not (kept = 0 and coalesce(refunded, false) and by_staff)`,
+      and not (kept = 0 and coalesce(refunded, false) and (by_staff or 'unrecorded' = any(d.flags)))
+      and not (kept = 0 and d.debt = 'upfront' and d.id in ${FEES_REVERSED_BEFORE_REFUND})`,
 
   [UNSETTLED]: sql`
     select p.id, p.stage, s.flags from payments p join subscriptions s on s.id = p.subscription_id
@@ -144,6 +152,7 @@ const FIGURES = sql`
     (select count(*) from payments where flagged) as "late payments",
     (select count(*) from payments where status = 'refunded') as refunds,
     (select count(*) from payments where stage = 'refund_failed') as "failed refunds",
+    (select count(*) from ${FEES_REVERSED_BEFORE_REFUND} fees) as "fees reversed before their refund",
     (select sum(amount_cents) from payments where stage = 'succeeded') as "cents in our books",
     (select coalesce(sum(amount_cents), 0) from unknown_payments where provider_status = 'succeeded')
       as "cents in unknown payments",

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { dropWebhooks, providerStatus } from "../../testing/faults.js";
+import { dropWebhooks, providerStatus, reversePayment } from "../../testing/faults.js";
 import { METHODS } from "../../testing/journeys.js";
 import { createPayers } from "../../testing/payers.js";
 import { startServer } from "../../testing/server.js";
@@ -48,6 +48,16 @@ test("a dispute won while a debit is on its way keeps the money in hand, and giv
   await dispute("succeeded");
   await server.advance({ days: 3 });
   assert.deepEqual(await stages(), ["succeeded", "refunded"]);
+});
+
+test("a fee that staff refund before we hear of its reversal is neither owed nor called refunded", async (t) => {
+  dropWebhooks(t, server);
+  const { stages, payments, owed, told } = await reach("paid");
+  const [fee] = await payments();
+  await reversePayment(server, fee);
+  await server.staff.post(`/staff/payments/${fee.id}/refund`, { reason: "Goodwill" });
+  assert.deepEqual([await stages(), await owed()], [["reversed"], 0]);
+  assert.ok(!(await told()).includes("payment_refunded"));
 });
 
 test("a dispute won after a cancel gives the money back, and none is promised before", async () => {
