@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { formatMoney } from "../../../rules/money";
 import { formatMiles, fuelLabel, vehicleName } from "../../../rules/vehicle";
 import { colors, motion, radii, shadows, space } from "../../constants/theme";
@@ -47,7 +47,7 @@ function CarCard({
           )}
           <View>
             <MonthlyPrice cents={vehicle.shownMonthlyCents} standardCents={vehicle.monthlyCents} />
-            <AppText variant="caption" color={colors.text}>
+            <AppText variant="caption" color={colors.text} style={styles.measure}>
               {formatMoney(vehicle.upfrontCents)}&nbsp;upfront
             </AppText>
           </View>
@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
   },
   status: { alignItems: "flex-start" },
   body: { flexGrow: 1, gap: 6, padding: space.sm },
+  // Grows with a browser's text, so that the card keeps room for a model's name.
+  measure: Platform.select({ web: { minWidth: "8em" }, default: {} }),
   // As wide as the card, with no say in how wide that is.
   about: { flexGrow: 1, width: 0, minWidth: "100%", gap: space.sm },
   names: { flexGrow: 1 },

@@ -51,8 +51,8 @@ test("a dispute won while a debit is on its way keeps the money in hand, and giv
 });
 
 test("a fee that staff refund before we hear of its reversal is neither owed nor called refunded", async (t) => {
-  dropWebhooks(t, server);
   const { stages, payments, owed, told } = await reach("paid");
+  dropWebhooks(t, server);
   const [fee] = await payments();
   await reversePayment(server, fee);
   await server.staff.post(`/staff/payments/${fee.id}/refund`, { reason: "Goodwill" });
