@@ -32,6 +32,9 @@ const GRIDS = ["home", "city"];
 
 const newDevice = (t, options) => open(t, "/robots.txt", { ...NO_WORKER, ...options });
 
+// The carousel arrives at its own time after the app, with the photos beside the one in view.
+const holdCarousel = (page) => page.route("**/Swiper-*.js", () => {});
+
 function assertSame(after, before, name) {
   const words = (parts) => parts.map(({ what, look }) => `${what} in ${look}`);
   assert.deepEqual(words(after), words(before), name);
@@ -47,6 +50,7 @@ for (const [name, url] of Object.entries(PAGES)) {
       const page = await newDevice(t, { viewport });
       const label = `${name}-${viewport.width}`;
       const inspected = viewport === PHONE || viewport === WIDE;
+      await holdCarousel(page);
       const letAppStart = await visitBeforeApp(page, url);
       if (inspected) await inspect(page, `served-${label}`);
       const [before, title] = [await page.evaluate(whatShows), await page.title()];
@@ -93,6 +97,7 @@ for (const [name, distance] of [
 ]) {
   test(`${name}: the scroll position is kept`, async (t) => {
     const page = await newDevice(t);
+    await holdCarousel(page);
     const letAppStart = await visitBeforeApp(page, PAGES[name]);
     // The car's bar turns solid only in the app.
     const content = async () => (await page.evaluate(whatShows)).filter(({ box }) => box[1] > 70);

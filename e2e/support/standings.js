@@ -1,6 +1,7 @@
 // What each screen must say, and must never say, about a standing. Amounts are the server's.
 import { remainingBills } from "../../rules/billing.js";
 import { formatExactMoney as exact, formatMoney as money, totalOf } from "../../rules/money.js";
+import { weeklyCents } from "../../rules/price.js";
 import { COMMITTED_STATES, HOLD_STATES, OPEN_STATES } from "../../rules/subscription-states.js";
 import { vehicleName } from "../../rules/vehicle.js";
 
@@ -195,6 +196,7 @@ export async function readFacts(customer, { id, vehicleId }) {
       monthlyCents,
       standardMonthlyCents,
       standardMonthlyCents - monthlyCents,
+      weeklyCents(monthlyCents),
       subscription.upfrontCents,
       debtCents,
       extraCents,
