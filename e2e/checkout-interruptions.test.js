@@ -119,6 +119,22 @@ test("a signature whose answer is lost goes on to pay, and a missing payment pag
   await paidHeading(page).waitFor();
 });
 
+test("a payment page of another origin, whose failure is hidden, can be loaded again", async (t) => {
+  const { page } = await openAt(t, "signed");
+  await page.route("**/payment-intent", async (route) => {
+    const intent = await (await route.fetch()).json();
+    await route.fulfill({
+      json: { ...intent, sheetUrl: intent.sheetUrl.replace("http:", "https:") },
+    });
+  });
+  await button(page, "Pay now").click();
+  const first = await page.getByTitle("Payment details").elementHandle();
+  await button(page, "Page didn't load? Try again").click();
+  await review(page, "checkout-sheet-elsewhere");
+  assert.equal(await first.evaluate((frame) => frame.isConnected), false);
+  assert.equal(await page.getByTitle("Payment details").count(), 1);
+});
+
 test("after a reload with no connection, the countdown still goes by the server's clock", async (t) => {
   const { page, subscription } = await openAt(t, "signed");
   await page.clock.setSystemTime(Date.now() + 24 * 3_600_000);

@@ -1,13 +1,17 @@
 import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Button from "../Button";
 import LoadingState from "../LoadingState";
 import MissingPage from "./MissingPage";
 import { saysConfirmed } from "./sheetMessage";
 
 const FRAME = { position: "absolute", width: "100%", height: "100%", border: 0 };
 
+const isOurs = (url) => new URL(url).origin === location.origin;
+
 // A frame reports "load" for the browser's error page too. Only one of our own origin can be read.
 function failedToLoad({ src, contentDocument, contentWindow }) {
-  if (new URL(src).origin !== location.origin) return false;
+  if (!isOurs(src)) return false;
   if (!contentDocument) return true;
   return contentWindow.performance.getEntriesByType("navigation")[0]?.responseStatus >= 400;
 }
@@ -15,6 +19,7 @@ function failedToLoad({ src, contentDocument, contentWindow }) {
 export default function ProviderPage({ url, onConfirmed }) {
   const frame = useRef(null);
   const [phase, setPhase] = useState("loading");
+  const [loads, setLoads] = useState(0);
 
   useEffect(() => {
     function handleMessage({ source, data }) {
@@ -32,15 +37,29 @@ export default function ProviderPage({ url, onConfirmed }) {
   if (phase === "failed") return <MissingPage onRetry={() => setPhase("loading")} />;
   return (
     <>
-      {phase === "loading" && <LoadingState />}
-      <iframe
-        ref={frame}
-        title="Payment details"
-        src={url}
-        allow="payment"
-        onLoad={handleLoad}
-        style={FRAME}
-      />
+      <View style={styles.page}>
+        {phase === "loading" && <LoadingState />}
+        <iframe
+          key={loads}
+          ref={frame}
+          title="Payment details"
+          src={url}
+          allow="payment"
+          onLoad={handleLoad}
+          style={FRAME}
+        />
+      </View>
+      {phase === "shown" && !isOurs(url) && (
+        <Button
+          variant="link"
+          label="Page didn't load? Try again"
+          onPress={() => setLoads(loads + 1)}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});
