@@ -56,7 +56,11 @@ describe("races across two servers", ON_POSTGRES, () => {
     const [slot] = await paid[0].customer.all(
       `/slots?subscriptionId=${paid[0].subscription.id}&kind=delivery`,
     );
-    const booking = { kind: "delivery", slotStart: slot.slotStart, address: "1 Main St" };
+    const booking = {
+      kind: "delivery",
+      slotStart: slot.slotStart,
+      address: "1 Main St, Chicago 60606",
+    };
     const answers = await Promise.all(
       paid.map(({ customer, subscription }, index) =>
         viaEither(index, customer).send("POST", "/appointments", {
